@@ -1,0 +1,7 @@
+import type { Dependencies } from '../dependencies';
+
+export type Listening = object;
+
+export function createListening(dependencies: Dependencies): Listening {
+  return dependencies;
+}

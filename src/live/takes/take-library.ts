@@ -1,0 +1,7 @@
+import type { Dependencies } from '../dependencies';
+
+export type TakeLibrary = object;
+
+export function createTakeLibrary(dependencies: Dependencies): TakeLibrary {
+  return dependencies;
+}

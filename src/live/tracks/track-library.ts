@@ -1,0 +1,7 @@
+import type { Dependencies } from '../dependencies';
+
+export type TrackLibrary = object;
+
+export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
+  return dependencies;
+}

@@ -1,0 +1,5 @@
+import type { AppLifecycle } from '../../ports/app-lifecycle';
+
+export function createAppLifecycle(): AppLifecycle {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { AudioDecoder } from '../../ports/audio-decoder';
+
+export function createAudioDecoder(): AudioDecoder {
+  return {};
+}

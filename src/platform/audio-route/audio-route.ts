@@ -1,0 +1,5 @@
+import type { AudioRoute } from '../../ports/audio-route';
+
+export function createAudioRoute(): AudioRoute {
+  return {};
+}

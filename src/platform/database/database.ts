@@ -1,0 +1,5 @@
+import type { Database } from '../../ports/database';
+
+export function createDatabase(): Database {
+  return {};
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../ports/services';
+import { createAppLifecycle } from './app-lifecycle/app-lifecycle';
+import { createAudioDecoder } from './audio-decoder/audio-decoder';
+import { createAudioRoute } from './audio-route/audio-route';
+import { createClock } from './clock/clock';
+import { createDatabase } from './database/database';
+import { createFilePicker } from './file-picker/file-picker';
+import { createFiles } from './files/files';
+import { createHaptics } from './haptics/haptics';
+import { createMicrophone } from './microphone/microphone';
+import { createPlayerFactory } from './player-factory/player-factory';
+import { createSharing } from './sharing/sharing';
+import { createSpeaker } from './speaker/speaker';
+import { createWakeLock } from './wake-lock/wake-lock';
+
+export function createDeviceServices(): Services {
+  return {
+    appLifecycle: createAppLifecycle(),
+    audioDecoder: createAudioDecoder(),
+    audioRoute: createAudioRoute(),
+    clock: createClock(),
+    database: createDatabase(),
+    filePicker: createFilePicker(),
+    files: createFiles(),
+    haptics: createHaptics(),
+    microphone: createMicrophone(),
+    playerFactory: createPlayerFactory(),
+    sharing: createSharing(),
+    speaker: createSpeaker(),
+    wakeLock: createWakeLock(),
+    generateId: randomUUID,
+  };
+}

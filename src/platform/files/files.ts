@@ -1,0 +1,5 @@
+import type { Files } from '../../ports/files';
+
+export function createFiles(): Files {
+  return {};
+}

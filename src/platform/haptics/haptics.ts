@@ -1,0 +1,5 @@
+import type { Haptics } from '../../ports/haptics';
+
+export function createHaptics(): Haptics {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Microphone } from '../../ports/microphone';
+
+export function createMicrophone(): Microphone {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlayerFactory } from '../../ports/player-factory';
+
+export function createPlayerFactory(): PlayerFactory {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Sharing } from '../../ports/sharing';
+
+export function createSharing(): Sharing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Speaker } from '../../ports/speaker';
+
+export function createSpeaker(): Speaker {
+  return {};
+}

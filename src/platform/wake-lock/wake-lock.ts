@@ -1,0 +1,5 @@
+import type { WakeLock } from '../../ports/wake-lock';
+
+export function createWakeLock(): WakeLock {
+  return {};
+}

@@ -1,0 +1,32 @@
+import type { AppLifecycle } from './app-lifecycle';
+import type { AudioDecoder } from './audio-decoder';
+import type { AudioRoute } from './audio-route';
+import type { Clock } from './clock';
+import type { Database } from './database';
+import type { FilePicker } from './file-picker';
+import type { Files } from './files';
+import type { Haptics } from './haptics';
+import type { Microphone } from './microphone';
+import type { PlayerFactory } from './player-factory';
+import type { Sharing } from './sharing';
+import type { Speaker } from './speaker';
+import type { WakeLock } from './wake-lock';
+
+/** Everything that an entry point passes to `startApp`. */
+export interface Services {
+  appLifecycle: AppLifecycle;
+  audioDecoder: AudioDecoder;
+  audioRoute: AudioRoute;
+  clock: Clock;
+  database: Database;
+  filePicker: FilePicker;
+  files: Files;
+  haptics: Haptics;
+  microphone: Microphone;
+  playerFactory: PlayerFactory;
+  sharing: Sharing;
+  speaker: Speaker;
+  wakeLock: WakeLock;
+  /** Returns a unique id that is safe to use as a file name. */
+  generateId: () => string;
+}
