@@ -1,0 +1,32 @@
+// The subset of Web Audio that both the DOM and react-native-audio-api implement.
+
+export interface AudioBufferLike {
+  readonly duration: number;
+  copyToChannel(samples: Float32Array<ArrayBuffer>, channelIndex: number): void;
+}
+
+interface AudioParamLike {
+  value: number;
+  cancelScheduledValues(cancelTime: number): unknown;
+  setTargetAtTime(target: number, startTime: number, timeConstant: number): unknown;
+}
+
+interface AudioNodeLike {
+  connect(destination: AudioNodeLike): unknown;
+}
+
+interface BufferSourceNodeLike extends AudioNodeLike {
+  buffer: AudioBufferLike | null;
+  readonly playbackRate: AudioParamLike;
+  start(when: number): void;
+  stop(when: number): void;
+}
+
+export interface AudioContextLike {
+  readonly currentTime: number;
+  readonly sampleRate: number;
+  readonly destination: AudioNodeLike;
+  createBuffer(channelCount: number, length: number, sampleRate: number): AudioBufferLike;
+  createBufferSource(): BufferSourceNodeLike;
+  createGain(): AudioNodeLike & { readonly gain: AudioParamLike };
+}
