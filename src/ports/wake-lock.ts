@@ -1,1 +1,4 @@
-export type WakeLock = object;
+export interface WakeLock {
+  /** Keeps the screen on until every acquired lock is released. Returns the release function. */
+  acquireLock(): () => void;
+}

@@ -1,3 +1,7 @@
+import { createEmitter } from '../../src/core/events/emitter';
+import type { LifecycleState } from '../../src/ports/app-lifecycle';
+
 export function createFakeAppLifecycle() {
-  return {};
+  const states = createEmitter<LifecycleState>();
+  return { subscribeToState: states.subscribe, setState: states.emit };
 }

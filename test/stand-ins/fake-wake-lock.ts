@@ -1,3 +1,12 @@
 export function createFakeWakeLock() {
-  return {};
+  let lockCount = 0;
+  return {
+    acquireLock() {
+      lockCount++;
+      return () => {
+        lockCount--;
+      };
+    },
+    isHeld: () => lockCount > 0,
+  };
 }
