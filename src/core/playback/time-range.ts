@@ -1,0 +1,4 @@
+export interface TimeRange {
+  startSec: number;
+  endSec: number;
+}
