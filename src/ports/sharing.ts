@@ -9,4 +9,6 @@ export interface SharedFile {
 export interface Sharing {
   /** Opens the share sheet, or downloads the file where there is none. Dismissal is not an error. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes any temporary copy that `shareFile` left for its receiver. */
+  deleteCopies(): Promise<void>;
 }

@@ -14,5 +14,6 @@ export function createFakeSharing() {
       if (error) throw error;
       sharedFiles.push(file);
     },
+    deleteCopies: async () => undefined,
   };
 }
