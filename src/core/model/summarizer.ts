@@ -1,0 +1,17 @@
+import type { GenericSchema } from 'valibot';
+
+/** Reduces any number of rows to one small value, such as a count, the latest or the best. */
+export interface Summarizer<Row, Summary> {
+  schema: GenericSchema<unknown, Summary>;
+  summarizeRow: (row: Row) => Summary;
+  /** Must be associative: rows merge into months, months into years, and years into the total. */
+  mergeSummaries: (older: Summary, newer: Summary) => Summary;
+}
+
+/** `rows` must be ordered oldest first. Returns null if there are none. */
+export function summarizeRows<Row, Summary>(
+  rows: readonly Row[],
+  { summarizeRow, mergeSummaries }: Summarizer<Row, Summary>,
+): Summary | null {
+  return rows.length === 0 ? null : rows.map(summarizeRow).reduce(mergeSummaries);
+}

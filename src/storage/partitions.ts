@@ -1,0 +1,105 @@
+import { getYearKey } from '../core/model/dates';
+import { summarizeRows } from '../core/model/summarizer';
+import { type Collection, createCollection } from './collection';
+import type { StorageContext } from './storage-context';
+import type { TableOptions } from './table';
+import { createTotals, writeSummary } from './total-summary';
+
+export interface DatedRow {
+  /** An ISO date or timestamp that starts with the local day. */
+  date: string;
+}
+
+export interface PeriodSummary<Summary> {
+  /** `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+  periodKey: string;
+  summary: Summary;
+}
+
+interface Partitions<Row, Summary> {
+  loadRows(monthKey: string): Promise<Collection<Row>>;
+  loadMonthSummaries(yearKey: string): Promise<Collection<Summary>>;
+  loadYearSummaries(): Promise<Collection<Summary>>;
+  changeMonth(monthKey: string, changeRows: (rows: Collection<Row>) => void): Promise<void>;
+}
+
+export function listRowsByDate<Row extends DatedRow>(rows: Collection<Row>): Row[] {
+  return rows
+    .getIds()
+    .map(rows.get)
+    .filter((row) => row !== undefined)
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+}
+
+export function listPeriodSummaries<Summary>(
+  summaries: Collection<Summary>,
+): PeriodSummary<Summary>[] {
+  return summaries
+    .getIds()
+    .sort()
+    .flatMap((periodKey) => {
+      const summary = summaries.get(periodKey);
+      return summary === undefined ? [] : [{ periodKey, summary }];
+    });
+}
+
+/**
+ * The stores of a monthly table form a tree: `name/YYYY-MM` holds rows, `name/YYYY` a summary of
+ * each month, `name` a summary of each year, and the launch store the total. A change rewrites one
+ * store at each level, however many rows there are. Loading recomputes an invalid summary.
+ */
+export function createPartitions<Row extends DatedRow, Summary>(
+  { launchStore, loadStore }: StorageContext,
+  { name, schema, summarizer }: Required<TableOptions<Row, Summary>>,
+): Partitions<Row, Summary> {
+  const totals = createTotals(launchStore, summarizer);
+
+  function summarizeMonth(rows: Collection<Row>): Summary | null {
+    return summarizeRows(listRowsByDate(rows), summarizer);
+  }
+
+  function mergePeriods(periods: Collection<Summary>): Summary | null {
+    const summaries = listPeriodSummaries(periods).map(({ summary }) => summary);
+    return summaries.length === 0 ? null : summaries.reduce(summarizer.mergeSummaries);
+  }
+
+  async function loadRows(monthKey: string): Promise<Collection<Row>> {
+    return createCollection(await loadStore(`${name}/${monthKey}`), name, schema);
+  }
+
+  async function loadMonthSummaries(yearKey: string): Promise<Collection<Summary>> {
+    const store = await loadStore(`${name}/${yearKey}`);
+    const months = createCollection(store, 'months', summarizer.schema);
+    for (const monthKey of months.getIds().filter(months.isInvalid)) {
+      writeSummary(months, monthKey, summarizeMonth(await loadRows(monthKey)));
+    }
+    return months;
+  }
+
+  async function loadYearSummaries(): Promise<Collection<Summary>> {
+    const years = createCollection(await loadStore(name), 'years', summarizer.schema);
+    for (const yearKey of years.getIds().filter(years.isInvalid)) {
+      writeSummary(years, yearKey, mergePeriods(await loadMonthSummaries(yearKey)));
+    }
+    if (totals.isInvalid(name)) writeSummary(totals, name, mergePeriods(years));
+    return years;
+  }
+
+  return {
+    loadRows,
+    loadMonthSummaries,
+    loadYearSummaries,
+    async changeMonth(monthKey, changeRows) {
+      const yearKey = getYearKey(monthKey);
+      const [rows, months, years] = await Promise.all([
+        loadRows(monthKey),
+        loadMonthSummaries(yearKey),
+        loadYearSummaries(),
+      ]);
+      changeRows(rows);
+      writeSummary(months, monthKey, summarizeMonth(rows));
+      writeSummary(years, yearKey, mergePeriods(months));
+      writeSummary(totals, name, mergePeriods(years));
+    },
+  };
+}
