@@ -1,3 +1,4 @@
+import { createEmitter } from '../core/events/emitter';
 import { getMonthKey } from '../core/model/dates';
 import { type Collection, serializeValue } from './collection';
 import {
@@ -43,12 +44,12 @@ export function createMonthlyTable<Row extends DatedRow, Summary>(
   const { saveQueue } = context;
   const { name, schema, getId } = definition;
   const partitions = createPartitions(context, definition);
-  const listeners = new Set<() => void>();
+  const changedRows = createEmitter<Row>();
 
   function enqueueChange(row: Row, changeRows: (rows: Collection<Row>) => void): void {
     saveQueue.enqueueChange(name, async () => {
       await partitions.changeMonth(getMonthKey(row.date), changeRows);
-      for (const listener of listeners) listener();
+      changedRows.emit(row);
     });
   }
 
@@ -74,9 +75,6 @@ export function createMonthlyTable<Row extends DatedRow, Summary>(
       await saveQueue.waitUntilSettled();
       return listPeriodSummaries(await partitions.loadYearSummaries());
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: changedRows.subscribe,
   };
 }

@@ -1,8 +1,8 @@
-import type { GenericSchema } from 'valibot';
+import * as v from 'valibot';
 
 /** Reduces any number of rows to one small value, such as a count, the latest or the best. */
 export interface Summarizer<Row, Summary> {
-  schema: GenericSchema<unknown, Summary>;
+  schema: v.GenericSchema<unknown, Summary>;
   summarizeRow: (row: Row) => Summary;
   /** Must be associative: rows merge into months, months into years, and years into the total. */
   mergeSummaries: (older: Summary, newer: Summary) => Summary;
@@ -15,3 +15,9 @@ export function summarizeRows<Row, Summary>(
 ): Summary | null {
   return rows.length === 0 ? null : rows.map(summarizeRow).reduce(mergeSummaries);
 }
+
+export const rowCountSummarizer: Summarizer<unknown, number> = {
+  schema: v.number(),
+  summarizeRow: () => 1,
+  mergeSummaries: (older, newer) => older + newer,
+};

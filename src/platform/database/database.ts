@@ -1,9 +1,10 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Database } from '../../ports/database';
+import { prepareAppDirectory } from '../files/app-directory';
 
 async function openConnection(): Promise<SQLiteDatabase> {
-  const connection = await openDatabaseAsync('vocal-pitch-practice.db');
+  const connection = await openDatabaseAsync('stores.db', {}, await prepareAppDirectory());
   await connection.execAsync(
     'CREATE TABLE IF NOT EXISTS stores (name TEXT PRIMARY KEY NOT NULL, json TEXT NOT NULL)',
   );
