@@ -1,11 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type {
-  Capture,
-  CaptureInterruption,
-  Microphone,
-  MicrophoneFailure,
-} from '../../ports/microphone';
+import type { Capture, CaptureInterruption, MicrophoneFailure } from '../../ports/microphone';
+import type { Services } from '../../ports/services';
 
 /** Why a lease ended without being released. */
 export type CaptureEndReason = MicrophoneFailure | CaptureInterruption | 'background';
@@ -23,9 +19,11 @@ export interface LeaseHandlers {
   onEnd?: (reason: CaptureEndReason) => void;
 }
 
-export interface CaptureSink {
+interface CaptureSink {
   startCapture: (sampleRate: number) => void;
   pushSamples: (samples: Float32Array) => void;
+  /** Called before an unrequested end, while the leases still want the last frames. */
+  flushFrames: () => void;
   finishCapture: () => void;
 }
 
@@ -33,14 +31,14 @@ export interface SharedCapture {
   statusStore: StoreApi<CaptureStatus>;
   /** Keeps the microphone open until the returned function is called or `onEnd` is. */
   acquireMicrophone: (handlers?: LeaseHandlers) => () => void;
-  endCapture: (reason: CaptureEndReason) => void;
 }
 
 /** One capture, open for as long as at least one lease is held. */
-export function createSharedCapture(microphone: Microphone, sink: CaptureSink): SharedCapture {
+export function createSharedCapture(services: Services, sink: CaptureSink): SharedCapture {
   const statusStore = createStore<CaptureStatus>(() => ({ phase: 'closed', endReason: null }));
   const leases = new Set<LeaseHandlers>();
   let capture: Capture | null = null;
+  let isInBackground = false;
 
   function closeCapture(endReason: CaptureEndReason | null): void {
     if (capture !== null) {
@@ -52,6 +50,7 @@ export function createSharedCapture(microphone: Microphone, sink: CaptureSink): 
   }
 
   function endCapture(reason: CaptureEndReason): void {
+    sink.flushFrames();
     const endedLeases = [...leases];
     leases.clear();
     closeCapture(reason);
@@ -60,7 +59,7 @@ export function createSharedCapture(microphone: Microphone, sink: CaptureSink): 
 
   async function openCapture(): Promise<void> {
     statusStore.setState({ phase: 'opening', endReason: null });
-    const result = await microphone.openCapture({
+    const result = await services.microphone.openCapture({
       onSamples: sink.pushSamples,
       onInterruption: endCapture,
     });
@@ -69,6 +68,9 @@ export function createSharedCapture(microphone: Microphone, sink: CaptureSink): 
     } else if (leases.size === 0) {
       result.capture.close();
       statusStore.setState({ phase: 'closed' });
+    } else if (isInBackground) {
+      result.capture.close();
+      endCapture('background');
     } else {
       capture = result.capture;
       const waitingLeases = [...leases];
@@ -92,5 +94,11 @@ export function createSharedCapture(microphone: Microphone, sink: CaptureSink): 
     };
   }
 
-  return { statusStore, acquireMicrophone, endCapture };
+  services.appLifecycle.subscribeToState((state) => {
+    isInBackground = state === 'background';
+    // An opening capture is left alone: Android's permission prompt also backgrounds the app.
+    if (isInBackground && capture !== null) endCapture('background');
+  });
+
+  return { statusStore, acquireMicrophone };
 }
