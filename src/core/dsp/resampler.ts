@@ -1,3 +1,5 @@
+import { applyKernel, createSincKernel, UNROLL_FACTOR } from './sinc-kernel';
+
 export interface ResamplerOptions {
   inputRateHz: number;
   outputRateHz: number;
@@ -15,36 +17,8 @@ export interface Resampler {
 /** Bounds the kernel table for unusual rate pairs; common pairs need fewer phases and are exact. */
 const MAX_PHASE_COUNT = 512;
 
-/** The inner loop is unrolled by this factor, which saves interpreter time on Hermes. */
-const UNROLL_FACTOR = 4;
-
 function getGreatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : getGreatestCommonDivisor(b, a % b);
-}
-
-/** Hann-windowed sinc with unity gain at DC, centered `fraction` after tap `tapCount / 2 - 1`. */
-function createKernel(tapCount: number, zeroSpacing: number, fraction: number): Float64Array {
-  const kernel = Float64Array.from({ length: tapCount }, (_, index) => {
-    const offset = index - (tapCount / 2 - 1) - fraction;
-    const angle = (Math.PI * offset) / zeroSpacing;
-    const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
-    return sinc * Math.cos((Math.PI * offset) / tapCount) ** 2;
-  });
-  const gain = kernel.reduce((sum, tap) => sum + tap);
-  return kernel.map((tap) => tap / gain);
-}
-
-function applyKernel(kernel: Float64Array, input: Float32Array, startIndex: number): number {
-  const tapCount = kernel.length;
-  let sum = 0;
-  for (let tap = 0, index = startIndex; tap < tapCount; tap += 4, index += 4) {
-    sum +=
-      kernel[tap] * input[index] +
-      kernel[tap + 1] * input[index + 1] +
-      kernel[tap + 2] * input[index + 2] +
-      kernel[tap + 3] * input[index + 3];
-  }
-  return sum;
 }
 
 /**
@@ -61,7 +35,7 @@ export function createResampler(options: ResamplerOptions): Resampler {
   const exactPhaseCount = outputRateHz / getGreatestCommonDivisor(inputRateHz, outputRateHz);
   const phaseCount = Math.min(exactPhaseCount, MAX_PHASE_COUNT);
   const kernels = Array.from({ length: phaseCount }, (_, phase) =>
-    createKernel(tapCount, zeroSpacing, phase / phaseCount),
+    createSincKernel(tapCount, zeroSpacing, phase / phaseCount),
   );
 
   let input = new Float32Array(tapCount);
