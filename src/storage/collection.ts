@@ -10,6 +10,7 @@ const INVALID_VALUES_TABLE = 'invalid-values';
 /** Validated values by id, in one tinybase table. An invalid stored value reads as absent. */
 export interface Collection<Value> {
   get(id: string): Value | undefined;
+  getValues(): Value[];
   /** Includes the ids of invalid values. */
   getIds(): string[];
   isInvalid(id: string): boolean;
@@ -61,6 +62,11 @@ export function createCollection<Value>(
 
   return {
     get,
+    getValues: () =>
+      store
+        .getRowIds(tableId)
+        .map(get)
+        .filter((value) => value !== undefined),
     getIds: () => store.getRowIds(tableId),
     isInvalid,
     set,

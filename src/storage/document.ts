@@ -1,8 +1,9 @@
 import type { Store } from 'tinybase/store';
 import type { GenericSchema } from 'valibot';
 
-import { createCollection } from './collection';
-import { createSubscribe, type Subscribe } from './subscription';
+import { createEmitter } from '../core/events/emitter';
+import { createCollection, serializeValue } from './collection';
+import type { Subscribe } from './subscription';
 
 export interface DocumentDefinition<Value> {
   /** Part of the stored format: never rename it. */
@@ -15,6 +16,7 @@ export interface DocumentDefinition<Value> {
 export interface StoredDocument<Value> {
   /** Returns the same object until the document changes. */
   get: () => Value;
+  /** Throws, and changes nothing, if a field does not match the schema. */
   update: (changes: Partial<Value>) => void;
   subscribe: Subscribe;
 }
@@ -42,17 +44,18 @@ export function createDocument<Value extends object>(
     return { ...defaults, ...Object.fromEntries(storedEntries) };
   }
 
-  function update(changes: Partial<Value>): void {
-    const newValues = new Map(Object.entries(changes));
-    const changedFields = fields.filter(({ key }) => newValues.get(key) !== undefined);
-    for (const { key, collection } of changedFields) collection.set(key, newValues.get(key));
-  }
-
-  const subscribe = createSubscribe(store, name);
+  const { subscribe, emit } = createEmitter<Value>();
   let value = readValue();
-  subscribe(() => {
+
+  function update(changes: Partial<Value>): void {
+    if (serializeValue(schema, { ...value, ...changes }) === JSON.stringify(value)) return;
+    const newValues = new Map(Object.entries(changes));
+    for (const { key, collection } of fields) {
+      if (newValues.has(key)) collection.set(key, newValues.get(key));
+    }
     value = readValue();
-  });
+    emit(value);
+  }
 
   return { get: () => value, update, subscribe };
 }

@@ -1,7 +1,7 @@
 import type { Store } from 'tinybase/store';
 
 /** Increment it whenever an older release could misread or damage what this one writes. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_VALUE = 'formatVersion';
 

@@ -2,13 +2,13 @@ import { createEmitter } from '../core/events/emitter';
 import { getMonthKey } from '../core/model/dates';
 import { type Collection, serializeValue } from './collection';
 import {
-  createPartitions,
   type DatedRow,
   listPeriodSummaries,
   listRowsByDate,
+  type Partitions,
   type PeriodSummary,
 } from './partitions';
-import type { StorageContext } from './storage-context';
+import type { SaveQueue } from './save-queue';
 import type { Subscribe } from './subscription';
 import type { TableOptions } from './table';
 
@@ -38,17 +38,16 @@ export function defineMonthlyTable<Row extends DatedRow, Summary>(
 }
 
 export function createMonthlyTable<Row extends DatedRow, Summary>(
-  context: StorageContext,
-  definition: MonthlyTableDefinition<Row, Summary>,
+  saveQueue: SaveQueue,
+  partitions: Partitions<Row, Summary>,
+  { name, schema, getId }: MonthlyTableDefinition<Row, Summary>,
 ): MonthlyTable<Row, Summary> {
-  const { saveQueue } = context;
-  const { name, schema, getId } = definition;
-  const partitions = createPartitions(context, definition);
   const changedRows = createEmitter<Row>();
 
   function enqueueChange(row: Row, changeRows: (rows: Collection<Row>) => void): void {
-    saveQueue.enqueueChange(name, async () => {
-      await partitions.changeMonth(getMonthKey(row.date), changeRows);
+    const monthKey = getMonthKey(row.date);
+    saveQueue.enqueueChange(`${name}/${monthKey}`, async () => {
+      await partitions.changeMonth(monthKey, changeRows);
       changedRows.emit(row);
     });
   }

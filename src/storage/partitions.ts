@@ -1,9 +1,9 @@
 import { getYearKey } from '../core/model/dates';
 import { summarizeRows } from '../core/model/summarizer';
 import { type Collection, createCollection } from './collection';
-import type { StorageContext } from './storage-context';
+import type { StoreLoader } from './store-loader';
 import type { TableOptions } from './table';
-import { createTotals, writeSummary } from './total-summary';
+import { type WritableTotalSummary, writeSummary } from './total-summary';
 
 export interface DatedRow {
   /** An ISO date or timestamp that starts with the local day. */
@@ -16,7 +16,7 @@ export interface PeriodSummary<Summary> {
   summary: Summary;
 }
 
-interface Partitions<Row, Summary> {
+export interface Partitions<Row, Summary> {
   loadRows(monthKey: string): Promise<Collection<Row>>;
   loadMonthSummaries(yearKey: string): Promise<Collection<Summary>>;
   loadYearSummaries(): Promise<Collection<Summary>>;
@@ -24,11 +24,7 @@ interface Partitions<Row, Summary> {
 }
 
 export function listRowsByDate<Row extends DatedRow>(rows: Collection<Row>): Row[] {
-  return rows
-    .getIds()
-    .map(rows.get)
-    .filter((row) => row !== undefined)
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+  return rows.getValues().sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
 }
 
 export function listPeriodSummaries<Summary>(
@@ -49,11 +45,10 @@ export function listPeriodSummaries<Summary>(
  * store at each level, however many rows there are. Loading recomputes an invalid summary.
  */
 export function createPartitions<Row extends DatedRow, Summary>(
-  { launchStore, loadStore }: StorageContext,
+  loadStore: StoreLoader,
+  total: WritableTotalSummary<Summary>,
   { name, schema, summarizer }: Required<TableOptions<Row, Summary>>,
 ): Partitions<Row, Summary> {
-  const totals = createTotals(launchStore, summarizer);
-
   function summarizeMonth(rows: Collection<Row>): Summary | null {
     return summarizeRows(listRowsByDate(rows), summarizer);
   }
@@ -81,7 +76,7 @@ export function createPartitions<Row extends DatedRow, Summary>(
     for (const yearKey of years.getIds().filter(years.isInvalid)) {
       writeSummary(years, yearKey, mergePeriods(await loadMonthSummaries(yearKey)));
     }
-    if (totals.isInvalid(name)) writeSummary(totals, name, mergePeriods(years));
+    if (total.isInvalid()) total.set(mergePeriods(years));
     return years;
   }
 
@@ -99,7 +94,7 @@ export function createPartitions<Row extends DatedRow, Summary>(
       changeRows(rows);
       writeSummary(months, monthKey, summarizeMonth(rows));
       writeSummary(years, yearKey, mergePeriods(months));
-      writeSummary(totals, name, mergePeriods(years));
+      total.set(mergePeriods(years));
     },
   };
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '../ports/database';
 
-export const RETRY_INTERVAL_MS = 5000;
+const RETRY_INTERVAL_MS = 5000;
 
 export interface SaveStatus {
   hasFailed: boolean;
@@ -15,8 +15,8 @@ type Change = () => Promise<void>;
 export interface SaveQueue {
   status: StoreApi<SaveStatus>;
   markDirty(storeName: string, store: Store): void;
-  /** Applies a table's changes in order. One that rejects stays queued and is retried. */
-  enqueueChange(tableName: string, change: Change): void;
+  /** Applies a store's changes in order. One that rejects stays queued and is retried. */
+  enqueueChange(storeName: string, change: Change): void;
   /** Resolves when every earlier change is durable. Rejects if that attempt fails. */
   flush(): Promise<void>;
   /** Resolves when every earlier change has been attempted. */
@@ -30,7 +30,7 @@ export interface SaveQueue {
 export function createSaveQueue(database: Database): SaveQueue {
   const status = createStore<SaveStatus>(() => ({ hasFailed: false }));
   const dirtyStores = new Map<string, Store>();
-  const changesByTable = new Map<string, Change[]>();
+  const changesByStore = new Map<string, Change[]>();
   let lastAttempt = Promise.resolve();
   let scheduledSave: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -56,8 +56,8 @@ export function createSaveQueue(database: Database): SaveQueue {
 
   async function save(): Promise<void> {
     scheduledSave = null;
-    // A table that cannot load must not keep the others from being saved.
-    const results = await Promise.allSettled([...changesByTable.values()].map(applyChanges));
+    // A store that cannot load must not keep the others from being saved.
+    const results = await Promise.allSettled([...changesByStore.values()].map(applyChanges));
     await writeDirtyStores();
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) throw failure.reason;
@@ -86,10 +86,10 @@ export function createSaveQueue(database: Database): SaveQueue {
       dirtyStores.set(storeName, store);
       void flush();
     },
-    enqueueChange(tableName, change) {
-      const changes = changesByTable.get(tableName) ?? [];
+    enqueueChange(storeName, change) {
+      const changes = changesByStore.get(storeName) ?? [];
       changes.push(change);
-      changesByTable.set(tableName, changes);
+      changesByStore.set(storeName, changes);
       void flush();
     },
     flush,

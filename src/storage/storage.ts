@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Settings } from '../core/model/settings';
+import { summarizeRows } from '../core/model/summarizer';
 import type { Database } from '../ports/database';
 import { createDocument, type DocumentDefinition, type StoredDocument } from './document';
 import { applyFormatVersion } from './format-version';
@@ -9,14 +10,12 @@ import {
   type MonthlyTable,
   type MonthlyTableDefinition,
 } from './monthly-table';
-import type { DatedRow } from './partitions';
+import { createPartitions, type DatedRow } from './partitions';
 import { createSaveQueue, type SaveStatus } from './save-queue';
 import { settingsDocument } from './settings';
-import type { StorageContext } from './storage-context';
 import { createStoreLoader } from './store-loader';
-import { createSubscribe } from './subscription';
 import { createTable, type LaunchTableDefinition, type Table, type TableDefinition } from './table';
-import { createTotals, TOTALS_TABLE, type TotalSummary } from './total-summary';
+import { createTotalSummary, type TotalSummary, type WritableTotalSummary } from './total-summary';
 
 export type SummarizedDefinition<Row, Summary> =
   TableDefinition<Row, Summary> | MonthlyTableDefinition<Row & DatedRow, Summary>;
@@ -37,55 +36,13 @@ export interface Storage {
   saveStatus: StoreApi<SaveStatus>;
 }
 
-function createStorage(context: StorageContext): Storage {
-  const { launchStore, loadStore, saveQueue } = context;
-  const instances = new Map<string, unknown>();
-
-  function getInstance<Instance>(key: string, createInstance: () => Instance): Instance {
-    if (!instances.has(key)) instances.set(key, createInstance());
-    return instances.get(key) as Instance;
-  }
-
-  function createTotalSummary<Row, Summary>(
-    definition: SummarizedDefinition<Row, Summary>,
-  ): TotalSummary<Summary> {
-    const { name, summarizer } = definition;
-    if (summarizer === undefined) throw new Error(`Table "${name}" has no summarizer`);
-    const totals = createTotals(launchStore, summarizer);
-    if (totals.isInvalid(name)) {
-      // Loading a table recomputes its summary. If that fails, the next load does it.
-      void Promise.allSettled([
-        definition.kind === 'monthly'
-          ? storage.getMonthlyTable(definition).loadYearSummaries()
-          : storage.loadTable(definition),
-      ]);
-    }
-    return {
-      get: () => totals.get(name) ?? null,
-      subscribe: createSubscribe(launchStore, TOTALS_TABLE),
-    };
-  }
-
-  const getDocument: Storage['getDocument'] = (definition) =>
-    getInstance(definition.name, () => createDocument(launchStore, definition));
-
-  const storage: Storage = {
-    settings: getDocument(settingsDocument),
-    getDocument,
-    getLaunchTable: (definition) =>
-      getInstance(definition.name, () => createTable(launchStore, launchStore, definition)),
-    async loadTable(definition) {
-      const store = await loadStore(definition.name);
-      return getInstance(definition.name, () => createTable(store, launchStore, definition));
-    },
-    getMonthlyTable: (definition) =>
-      getInstance(definition.name, () => createMonthlyTable(context, definition)),
-    getSummary: (definition) =>
-      getInstance(`${TOTALS_TABLE}/${definition.name}`, () => createTotalSummary(definition)),
-    flush: saveQueue.flush,
-    saveStatus: saveQueue.status,
+/** Returns a function that creates one instance for each name. */
+function createInstanceCache(): <Instance>(name: string, create: () => Instance) => Instance {
+  const instances = new Map();
+  return (name, create) => {
+    if (!instances.has(name)) instances.set(name, create());
+    return instances.get(name);
   };
-  return storage;
 }
 
 /** Loads only the launch store. Rejects, having written nothing, if it is unreadable or newer. */
@@ -94,5 +51,61 @@ export async function openStorage(database: Database): Promise<Storage> {
   const loadStore = createStoreLoader(database, saveQueue);
   const launchStore = await loadStore('launch');
   applyFormatVersion(launchStore);
-  return createStorage({ launchStore, loadStore, saveQueue });
+  const getInstance = createInstanceCache();
+
+  function getTotal<Row, Summary>({
+    name,
+    summarizer,
+  }: SummarizedDefinition<Row, Summary>): WritableTotalSummary<Summary> {
+    if (summarizer === undefined) throw new Error(`Table "${name}" has no summarizer`);
+    return getInstance(`${name}/total`, () =>
+      createTotalSummary(launchStore, name, summarizer.schema),
+    );
+  }
+
+  const getDocument: Storage['getDocument'] = (definition) =>
+    getInstance(definition.name, () => createDocument(launchStore, definition));
+
+  const loadTable: Storage['loadTable'] = async (definition) => {
+    const { name, summarizer } = definition;
+    const store = await loadStore(name);
+    return getInstance(name, () => {
+      const table = createTable(store, definition);
+      if (summarizer === undefined) return table;
+      const updateTotal = (): void =>
+        getTotal(definition).set(summarizeRows(table.getRows(), summarizer));
+      table.subscribe(updateTotal);
+      updateTotal();
+      return table;
+    });
+  };
+
+  const getMonthlyTable: Storage['getMonthlyTable'] = (definition) =>
+    getInstance(definition.name, () => {
+      const partitions = createPartitions(loadStore, getTotal(definition), definition);
+      return createMonthlyTable(saveQueue, partitions, definition);
+    });
+
+  return {
+    settings: getDocument(settingsDocument),
+    getDocument,
+    getLaunchTable: (definition) =>
+      getInstance(definition.name, () => createTable(launchStore, definition)),
+    loadTable,
+    getMonthlyTable,
+    getSummary(definition) {
+      const total = getTotal(definition);
+      if (total.isInvalid()) {
+        // Loading a table recomputes its summary. If this load fails, the next one does it.
+        void Promise.allSettled([
+          definition.kind === 'monthly'
+            ? getMonthlyTable(definition).loadYearSummaries()
+            : loadTable(definition),
+        ]);
+      }
+      return total;
+    },
+    flush: saveQueue.flush,
+    saveStatus: saveQueue.status,
+  };
 }

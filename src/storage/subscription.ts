@@ -1,11 +1,5 @@
-import type { Store } from 'tinybase/store';
-
-/** Calls `listener` after each change, until the returned function is called. */
+/**
+ * Calls `listener` after each change, until the returned function is called. These are not tinybase
+ * listeners, because tinybase silently ignores a write made from inside one.
+ */
 export type Subscribe = (listener: () => void) => () => void;
-
-export function createSubscribe(store: Store, tableId: string): Subscribe {
-  return (listener) => {
-    const listenerId = store.addTableListener(tableId, () => listener());
-    return () => void store.delListener(listenerId);
-  };
-}

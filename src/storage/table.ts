@@ -1,10 +1,10 @@
 import type { Store } from 'tinybase/store';
 import type { GenericSchema } from 'valibot';
 
-import { type Summarizer, summarizeRows } from '../core/model/summarizer';
+import { createEmitter } from '../core/events/emitter';
+import type { Summarizer } from '../core/model/summarizer';
 import { createCollection } from './collection';
-import { createSubscribe, type Subscribe } from './subscription';
-import { createTotals, writeSummary } from './total-summary';
+import type { Subscribe } from './subscription';
 
 export interface TableOptions<Row, Summary> {
   /** Part of the stored format: never rename it. */
@@ -52,42 +52,34 @@ export function defineLaunchTable<Row>(
 
 export function createTable<Row, Summary>(
   store: Store,
-  launchStore: Store,
-  { name, schema, getId, summarizer }: TableOptions<Row, Summary>,
+  { name, schema, getId }: TableOptions<Row, Summary>,
 ): Table<Row> {
   const collection = createCollection(store, name, schema);
-  const subscribe = createSubscribe(store, name);
+  const changedIds = createEmitter<string>();
   let cachedRows: Row[] | null = null;
-
-  function getRows(): readonly Row[] {
-    cachedRows ??= collection
-      .getIds()
-      .map(collection.get)
-      .filter((row) => row !== undefined);
-    return cachedRows;
-  }
-
-  function updateSummary(): void {
-    if (summarizer === undefined) return;
-    writeSummary(createTotals(launchStore, summarizer), name, summarizeRows(getRows(), summarizer));
-  }
-
-  subscribe(() => {
+  changedIds.subscribe(() => {
     cachedRows = null;
-    updateSummary();
   });
-  updateSummary();
+
+  function putRow(row: Row): void {
+    collection.set(getId(row), row);
+    changedIds.emit(getId(row));
+  }
 
   return {
     getRow: collection.get,
-    getRows,
-    putRow: (row) => collection.set(getId(row), row),
+    getRows: () => (cachedRows ??= collection.getValues()),
+    putRow,
     updateRow(id, changes) {
       const row = collection.get(id);
-      if (row !== undefined) collection.set(id, { ...row, ...changes });
+      if (row !== undefined) putRow({ ...row, ...changes });
     },
-    deleteRow: collection.delete,
+    deleteRow(id) {
+      if (!store.hasRow(name, id)) return;
+      collection.delete(id);
+      changedIds.emit(id);
+    },
     getStoredIds: collection.getIds,
-    subscribe,
+    subscribe: changedIds.subscribe,
   };
 }

@@ -1,24 +1,20 @@
 import type { Store } from 'tinybase/store';
+import type { GenericSchema } from 'valibot';
 
-import type { Summarizer } from '../core/model/summarizer';
+import { createEmitter } from '../core/events/emitter';
 import { type Collection, createCollection } from './collection';
 import type { Subscribe } from './subscription';
 
-/** The launch store's table of summaries, by table name. */
-export const TOTALS_TABLE = 'summaries';
-
-/** The summary of a whole table, readable without loading the table. */
+/** The summary of a whole table. It is in the launch store, so reading it loads nothing. */
 export interface TotalSummary<Summary> {
   /** Null while the table has no rows. */
   get: () => Summary | null;
   subscribe: Subscribe;
 }
 
-export function createTotals<Row, Summary>(
-  launchStore: Store,
-  summarizer: Summarizer<Row, Summary>,
-): Collection<Summary> {
-  return createCollection(launchStore, TOTALS_TABLE, summarizer.schema);
+export interface WritableTotalSummary<Summary> extends TotalSummary<Summary> {
+  set(summary: Summary | null): void;
+  isInvalid(): boolean;
 }
 
 export function writeSummary<Summary>(
@@ -28,4 +24,22 @@ export function writeSummary<Summary>(
 ): void {
   if (summary === null) summaries.delete(id);
   else summaries.set(id, summary);
+}
+
+export function createTotalSummary<Summary>(
+  launchStore: Store,
+  tableName: string,
+  schema: GenericSchema<unknown, Summary>,
+): WritableTotalSummary<Summary> {
+  const summaries = createCollection(launchStore, 'summaries', schema);
+  const { subscribe, emit } = createEmitter<Summary | null>();
+  return {
+    get: () => summaries.get(tableName) ?? null,
+    set(summary) {
+      writeSummary(summaries, tableName, summary);
+      emit(summary);
+    },
+    isInvalid: () => summaries.isInvalid(tableName),
+    subscribe,
+  };
 }

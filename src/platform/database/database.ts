@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Database } from '../../ports/database';
 import { prepareAppDirectory } from '../files/app-directory';
+import { createConnectionRunner } from './connection-runner';
 
 async function openConnection(): Promise<SQLiteDatabase> {
   const connection = await openDatabaseAsync('stores.db', {}, await prepareAppDirectory());
@@ -12,35 +13,21 @@ async function openConnection(): Promise<SQLiteDatabase> {
 }
 
 export function createDatabase(): Database {
-  let opening: Promise<SQLiteDatabase> | null = null;
-
-  function getConnection(): Promise<SQLiteDatabase> {
-    opening ??= openConnection().catch((error: unknown) => {
-      opening = null;
-      throw error;
-    });
-    return opening;
-  }
-
+  const runWithConnection = createConnectionRunner(openConnection);
   return {
     // A phone runs one instance of the app.
     acquireLock: () => Promise.resolve(),
     async read(name) {
-      const connection = await getConnection();
-      const row = await connection.getFirstAsync<{ json: string }>(
-        'SELECT json FROM stores WHERE name = ?',
-        name,
+      const row = await runWithConnection((connection) =>
+        connection.getFirstAsync<{ json: string }>('SELECT json FROM stores WHERE name = ?', name),
       );
       return row?.json ?? null;
     },
     async write(entries) {
-      const connection = await getConnection();
       // One statement is one transaction.
       const placeholders = [...entries].map(() => '(?, ?)').join(', ');
-      await connection.runAsync(
-        `INSERT OR REPLACE INTO stores (name, json) VALUES ${placeholders}`,
-        [...entries].flat(),
-      );
+      const statement = `INSERT OR REPLACE INTO stores (name, json) VALUES ${placeholders}`;
+      await runWithConnection((connection) => connection.runAsync(statement, [...entries].flat()));
     },
   };
 }

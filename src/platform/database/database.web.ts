@@ -1,6 +1,8 @@
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
+import { InsecureContextError } from '../../core/errors/insecure-context-error';
 import type { Database } from '../../ports/database';
+import { createConnectionRunner } from './connection-runner';
 
 const DATABASE_NAME = 'vocal-pitch-practice';
 
@@ -25,24 +27,18 @@ function holdTabLock(onBlocked: () => void): Promise<void> {
   });
 }
 
-/** Opens a connection for each operation, because Safari closes idle ones in the background. */
-async function runWithConnection<Result>(
-  operation: (connection: IDBPDatabase<Schema>) => Promise<Result>,
-): Promise<Result> {
-  const connection = await openDB<Schema>(DATABASE_NAME, 1, {
-    upgrade: (database) => void database.createObjectStore('stores'),
+function openConnection(): Promise<IDBPDatabase<Schema>> {
+  return openDB<Schema>(DATABASE_NAME, 1, {
+    upgrade: (connection) => void connection.createObjectStore('stores'),
   });
-  try {
-    return await operation(connection);
-  } finally {
-    connection.close();
-  }
 }
 
 export function createDatabase(): Database {
+  const runWithConnection = createConnectionRunner(openConnection);
   let hasLock = false;
   return {
     async acquireLock(onBlocked) {
+      if (!('locks' in navigator)) throw new InsecureContextError('navigator.locks');
       if (!hasLock) await holdTabLock(onBlocked);
       hasLock = true;
     },

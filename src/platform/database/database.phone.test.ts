@@ -1,0 +1,36 @@
+import { dirname } from 'node:path/posix';
+
+import { describeDatabaseContract } from '../../../test/contracts/database-contract';
+import { sqliteFiles } from '../../../test/native/expo-sqlite';
+import { phoneDisk } from '../../../test/native/phone-disk';
+import { createDatabase } from './database';
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  jest.requireActual('../../../test/native/react-native-fs'),
+);
+jest.mock(
+  '../../../node_modules/expo-sqlite/build/ExpoSQLite',
+  () => jest.requireActual('../../../test/native/expo-sqlite').ExpoSQLite,
+);
+// In development builds expo-sqlite also connects to the bundler's inspector.
+jest.mock('expo/devtools', () => ({
+  getDevToolsPluginClientAsync: async () => ({ addMessageListener: jest.fn() }),
+}));
+
+beforeEach(() => sqliteFiles.clear());
+
+describeDatabaseContract('SQLite', () => ({
+  createDatabase,
+  failWriteOf(name) {
+    const [file] = sqliteFiles.values();
+    file.run(`CREATE TRIGGER fault BEFORE INSERT ON stores WHEN NEW.name = '${name}'
+      BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`);
+    return () => file.run('DROP TRIGGER fault');
+  },
+}));
+
+it('keeps the database file in a directory that is excluded from backups', async () => {
+  await createDatabase().read('launch');
+  const [path] = sqliteFiles.keys();
+  expect(phoneDisk.directoriesExcludedFromBackup).toContain(dirname(path));
+});

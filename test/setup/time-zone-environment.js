@@ -1,0 +1,16 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Runs a test file in the `timeZone` option's zone. A test cannot set TZ from inside its sandbox. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.previousTimeZone = process.env.TZ;
+    process.env.TZ = config.projectConfig.testEnvironmentOptions.timeZone;
+  }
+
+  async teardown() {
+    if (this.previousTimeZone === undefined) delete process.env.TZ;
+    else process.env.TZ = this.previousTimeZone;
+    await super.teardown();
+  }
+};
