@@ -1,7 +1,120 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Recording } from '../../core/model/recording';
+import { getExportFileName } from '../../core/takes/export-file-name';
+import { TAKES_DIRECTORY } from '../../core/takes/take-paths';
+import type { TakeSummary } from '../../core/takes/take-summary';
+import { recordingsTable } from '../../storage/recordings';
+import type { Table } from '../../storage/table';
 import type { Dependencies } from '../dependencies';
+import type { SlicedJob } from '../jobs/sliced-job';
+import type { Listening } from '../listening/listening';
+import { readSummary } from './pitch-line-file';
+import { releaseSpace } from './space-reserve';
+import { analyzeTake } from './take-analysis';
+import { deleteTakeFiles, reconcileTakes } from './take-files';
 
-export type TakeLibrary = object;
+export interface SummaryRequest {
+  /** Rejects if the analysis fails or is canceled. */
+  summary: Promise<TakeSummary>;
+  cancel(): void;
+}
 
-export function createTakeLibrary(dependencies: Dependencies): TakeLibrary {
-  return dependencies;
+export interface TakeLibrary {
+  /** The takes that were recovered since launch, until the user dismisses the notice. */
+  recoveryStore: StoreApi<{ recoveredTakes: Recording[] }>;
+  /** Resolves once the rows agree with the files. If it rejects, the next call tries again. */
+  loadTable(): Promise<Table<Recording>>;
+  /** Resolves at once from the stored summary, or analyzes the take. Cancels any earlier request. */
+  requestSummary(take: Recording, onProgress: SlicedJob['onProgress']): SummaryRequest;
+  /** If it rejects, the take is still listed and still plays. */
+  deleteTake(take: Recording): Promise<void>;
+  shareTake(take: Recording): Promise<void>;
+}
+
+export function createTakeLibrary(
+  dependencies: Dependencies & { listening: Listening },
+): TakeLibrary {
+  const { services, storage, listening } = dependencies;
+  const { files, sharing } = services;
+  const recoveryStore = createStore(() => ({ recoveredTakes: [] as Recording[] }));
+  let tableLoad: Promise<Table<Recording>> | null = null;
+  let lastRequest: SummaryRequest | null = null;
+  // Stays valid until `loadTable` succeeds, because every change to the files waits for that.
+  let launchPaths: string[] | undefined;
+
+  async function listLaunchPaths(): Promise<string[]> {
+    return (launchPaths ??= await files.list(TAKES_DIRECTORY));
+  }
+
+  async function loadReconciledTable(): Promise<Table<Recording>> {
+    await launchCleanup;
+    const table = await storage.loadTable(recordingsTable);
+    const recoveredTakes = await reconcileTakes(files, table, await listLaunchPaths());
+    if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
+    return table;
+  }
+
+  function loadTable(): Promise<Table<Recording>> {
+    tableLoad ??= loadReconciledTable().catch((error: unknown) => {
+      tableLoad = null;
+      throw error;
+    });
+    return tableLoad;
+  }
+
+  /** Compares counts first, so that an ordinary launch does not load the table. */
+  async function recoverAtLaunch(): Promise<void> {
+    await launchCleanup;
+    const rowCount = storage.getSummary(recordingsTable).get() ?? 0;
+    if ((await listLaunchPaths()).length !== rowCount) await loadTable();
+  }
+
+  /** Resolves when no analysis has a file open. */
+  async function cancelLastRequest(): Promise<void> {
+    lastRequest?.cancel();
+    await Promise.allSettled([lastRequest?.summary]);
+  }
+
+  const launchCleanup = Promise.allSettled([
+    listLaunchPaths(),
+    releaseSpace(files),
+    sharing.deleteCopies(),
+  ]);
+  // The next `loadTable` retries after a failure here, and its caller reports it.
+  void Promise.allSettled([recoverAtLaunch()]);
+
+  return {
+    recoveryStore,
+    loadTable,
+    requestSummary(take, onProgress) {
+      const controller = new AbortController();
+      const options = {
+        files,
+        settings: storage.settings.get(),
+        isSinging: () => listening.statusStore.getState().phase === 'open',
+        onProgress,
+        signal: controller.signal,
+      };
+      const summary = cancelLastRequest().then(
+        async () => (await readSummary(files, take.id)) ?? analyzeTake(take, options),
+      );
+      lastRequest = { summary, cancel: () => controller.abort() };
+      return lastRequest;
+    },
+    async deleteTake(take) {
+      const table = await loadTable();
+      await cancelLastRequest();
+      await sharing.deleteCopies();
+      await deleteTakeFiles(files, take);
+      table.deleteRow(take.id);
+      recoveryStore.setState({ recoveredTakes: [] });
+    },
+    async shareTake({ fileUri, name }) {
+      const { url, release } = await files.openUrl(fileUri);
+      await sharing
+        .shareFile({ url, fileName: getExportFileName(name), mimeType: 'audio/wav' })
+        .finally(release);
+    },
+  };
 }

@@ -1,0 +1,78 @@
+import {
+  BYTES_PER_SAMPLE,
+  decodePcm16,
+  decodeWavRate,
+  encodePcm16,
+  encodeWavHeader,
+  WAV_HEADER_BYTES,
+} from '../../core/sound/wav';
+import type { Files, FileWriter } from '../../ports/files';
+import { createAppender } from './appender';
+
+/** The most sound that is held in memory, and so lost if the process is killed. */
+const BLOCK_SEC = 0.5;
+
+export interface WavFormat {
+  rateHz: number;
+  sampleCount: number;
+}
+
+export interface WavStream {
+  pushSamples(samples: Float32Array): void;
+  /** Resolves when every write has settled. */
+  flushSamples(): Promise<void>;
+}
+
+function getSampleCount(fileBytes: number): number {
+  return Math.floor((fileBytes - WAV_HEADER_BYTES) / BYTES_PER_SAMPLE);
+}
+
+/** Rewrites the header after each block, so the file is playable at every moment. */
+export function createWavStream(
+  writer: FileWriter,
+  rateHz: number,
+  onError: (error: unknown) => void,
+): WavStream {
+  let lastWrite: Promise<unknown> = writer.write(0, encodeWavHeader(0, rateHz)).catch(onError);
+  const appender = createAppender(writer, {
+    startOffset: WAV_HEADER_BYTES,
+    blockBytes: Math.round(BLOCK_SEC * rateHz) * BYTES_PER_SAMPLE,
+    onWrite(write, endOffset) {
+      const headerWrite = writer.write(0, encodeWavHeader(getSampleCount(endOffset), rateHz));
+      lastWrite = Promise.all([write, headerWrite]).catch(onError);
+    },
+  });
+  return {
+    pushSamples: (samples) => appender.appendBytes(encodePcm16(samples)),
+    async flushSamples() {
+      appender.flushBytes();
+      await lastWrite;
+    },
+  };
+}
+
+/** Takes the length from the file's size, not its header. Returns null if it holds no sample. */
+export async function readWavFormat(files: Files, path: string): Promise<WavFormat | null> {
+  const sampleCount = getSampleCount((await files.getSize(path)) ?? 0);
+  if (sampleCount <= 0) return null;
+  const header = await files.read(path, { offset: 0, byteCount: WAV_HEADER_BYTES });
+  return { rateHz: decodeWavRate(header), sampleCount };
+}
+
+export async function writeWavHeader(files: Files, path: string, format: WavFormat): Promise<void> {
+  const writer = await files.openWriter(path);
+  try {
+    await writer.write(0, encodeWavHeader(format.sampleCount, format.rateHz));
+  } finally {
+    await writer.close();
+  }
+}
+
+export async function readWavSamples(
+  files: Files,
+  path: string,
+  { startIndex, sampleCount }: { startIndex: number; sampleCount: number },
+): Promise<Float32Array> {
+  const offset = WAV_HEADER_BYTES + startIndex * BYTES_PER_SAMPLE;
+  return decodePcm16(await files.read(path, { offset, byteCount: sampleCount * BYTES_PER_SAMPLE }));
+}
