@@ -19,12 +19,14 @@ export interface SessionState {
   problem: SessionProblem | null;
 }
 
-export interface VoiceSessionController {
+interface VoiceSessionController {
   store: StoreApi<SessionState>;
   setHandlers: (handlers: SessionHandlers) => void;
   /** May show the system's permission prompt. Does nothing if already started. */
   startListening: () => void;
   stopListening: () => void;
+  /** Tries to clear `problem`, which may show the prompt. Listens only if the tool asked to. */
+  requestAccess: () => void;
   /** Call when the tool gains focus, and call the returned function when it loses focus. */
   enterTool: (options: { startsAutomatically: boolean }) => () => void;
 }
@@ -38,9 +40,11 @@ export function createVoiceSession(
   let handlers: SessionHandlers = {};
   let releaseLease: (() => void) | null = null;
   let isFocused = false;
+  let isListeningRequested = false;
 
   function startListening(): void {
     if (!isFocused || releaseLease !== null) return;
+    isListeningRequested = true;
     releaseLease = listening.acquireMicrophone({
       onOpen(sampleRate) {
         store.setState({ isListening: true, problem: null });
@@ -55,6 +59,7 @@ export function createVoiceSession(
   }
 
   function endListening(reason: 'stopped' | 'left'): void {
+    isListeningRequested = false;
     if (releaseLease === null) return;
     releaseLease();
     releaseLease = null;
@@ -62,11 +67,33 @@ export function createVoiceSession(
     handlers.onEnd?.(reason);
   }
 
+  /** Opens the microphone only to learn whether it can be opened. */
+  function probeMicrophone(): void {
+    const releaseProbe = listening.acquireMicrophone({
+      onOpen() {
+        store.setState({ problem: null });
+        // Deferred because `onOpen` may run before `releaseProbe` is assigned.
+        void Promise.resolve().then(() => releaseProbe());
+      },
+      onEnd: (problem) => store.setState({ problem }),
+    });
+  }
+
+  function requestAccess(): void {
+    if (isListeningRequested) startListening();
+    else probeMicrophone();
+  }
+
   /** The system prompt must follow the app's own explanation, so this never triggers it. */
-  async function startWithoutPrompt(): Promise<void> {
-    if ((await microphone.getPermission()) !== 'undetermined') startListening();
-    else if (releaseLease === null) {
+  async function checkPermission(): Promise<void> {
+    const permission = await microphone.getPermission();
+    if (!isFocused || releaseLease !== null) return;
+    if (permission === 'undetermined') {
       store.setState(({ problem }) => ({ problem: problem ?? 'needs-permission' }));
+    } else if (permission === 'granted' && !isListeningRequested) {
+      store.setState({ problem: null });
+    } else {
+      requestAccess();
     }
   }
 
@@ -77,13 +104,15 @@ export function createVoiceSession(
     },
     startListening,
     stopListening: () => endListening('stopped'),
+    requestAccess,
     enterTool({ startsAutomatically }) {
       isFocused = true;
-      if (startsAutomatically) void startWithoutPrompt();
+      isListeningRequested = startsAutomatically;
+      void checkPermission();
       const unsubscribe = appLifecycle.subscribeToState((state) => {
         const { problem } = store.getState();
         const lacksPermission = problem === 'needs-permission' || problem === 'permission-denied';
-        if (state === 'foreground' && lacksPermission) void startWithoutPrompt();
+        if (state === 'foreground' && lacksPermission) void checkPermission();
       });
       return () => {
         isFocused = false;

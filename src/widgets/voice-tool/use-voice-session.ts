@@ -17,6 +17,7 @@ interface VoiceSessionOptions extends SessionHandlers {
 export interface VoiceSession extends SessionState {
   startListening: () => void;
   stopListening: () => void;
+  requestAccess: () => void;
 }
 
 /** Holds the microphone and keeps the screen awake, at most for as long as the screen has focus. */
@@ -24,7 +25,7 @@ export function useVoiceSession(options: VoiceSessionOptions = {}): VoiceSession
   const { startsAutomatically = true, onOpen, onEnd } = options;
   const { services, listening } = useRuntime();
   const [controller] = useState(() => createVoiceSession(services, listening));
-  const { startListening, stopListening, setHandlers, enterTool } = controller;
+  const { startListening, stopListening, requestAccess, setHandlers, enterTool } = controller;
   const state = useStore(controller.store);
 
   useLayoutEffect(() => setHandlers({ onOpen, onEnd }), [setHandlers, onOpen, onEnd]);
@@ -36,5 +37,5 @@ export function useVoiceSession(options: VoiceSessionOptions = {}): VoiceSession
     [services, state.isListening],
   );
 
-  return { ...state, startListening, stopListening };
+  return { ...state, startListening, stopListening, requestAccess };
 }
