@@ -3,6 +3,7 @@ import { createListening, type Listening } from './listening/listening';
 import { createPiano, type Piano } from './piano/piano';
 import { createRecorder, type Recorder } from './takes/recorder';
 import { createTakeLibrary, type TakeLibrary } from './takes/take-library';
+import { createTonePlayer, type TonePlayer } from './tones/tone-player';
 import { createTrackLibrary, type TrackLibrary } from './tracks/track-library';
 
 /** The objects that live as long as the app does. */
@@ -11,6 +12,7 @@ export interface Runtime extends Dependencies {
   piano: Piano;
   recorder: Recorder;
   takeLibrary: TakeLibrary;
+  tonePlayer: TonePlayer;
   trackLibrary: TrackLibrary;
 }
 
@@ -23,6 +25,7 @@ export function createRuntime(dependencies: Dependencies): Runtime {
     piano: createPiano(dependencies),
     recorder: createRecorder({ ...dependencies, listening, takeLibrary }),
     takeLibrary,
+    tonePlayer: createTonePlayer(dependencies),
     trackLibrary: createTrackLibrary(dependencies),
   };
 }

@@ -1,3 +1,9 @@
 export function createFakeHaptics() {
-  return {};
+  let successCount = 0;
+  return {
+    signalSuccess() {
+      successCount++;
+    },
+    getSuccessCount: () => successCount,
+  };
 }

@@ -55,5 +55,10 @@ export type RangeResult = v.InferOutput<typeof RangeResultSchema>;
 export type PitchMatchResult = v.InferOutput<typeof PitchMatchResultSchema>;
 export type ScaleResult = v.InferOutput<typeof ScaleResultSchema>;
 
-/** A result as an exercise produces it; the caller adds `id` and `date` when it saves it. */
-export type ResultDraft<Result> = Omit<Result, 'id' | 'date'>;
+export interface ResultIdentity {
+  id: string;
+  date: string;
+}
+
+/** A result as an exercise produces it, before it is saved. */
+export type ResultDraft<Result> = Omit<Result, keyof ResultIdentity>;

@@ -1,0 +1,72 @@
+import { createRest, LOUDSPEAKER_LEAK, runExercise } from '../../../test/support/run-exercise';
+import { longToneExercise } from '../../core/exercises/long-tone';
+import type { Leak } from '../../../test/support/simulated-room';
+
+async function startLongTone(leak?: Leak) {
+  const run = await runExercise(longToneExercise, leak);
+  run.dispatchCommand({ type: 'start', chosenMidi: null });
+  return run;
+}
+
+/** Plays a tone to a silent room and counts the pitched frames before and after masking. */
+async function countLeakedFrames(leak: Leak, outputDelayMs: number) {
+  const run = await startLongTone(leak);
+  const counts = { heard: 0, scored: 0 };
+  run.runtime.storage.settings.update({ outputDelayMs });
+  run.runtime.listening.subscribeToFrames(({ pitch }) => pitch && counts.heard++);
+  run.subscribeToFrames(({ pitch }) => pitch && counts.scored++);
+  run.runtime.tonePlayer.playTone(69);
+  await run.sing(createRest(3));
+  return counts;
+}
+
+test('masks a tone that the tracker hears through the loudspeaker', async () => {
+  const { heard, scored } = await countLeakedFrames(LOUDSPEAKER_LEAK, 0);
+  expect(heard).toBeGreaterThan(120);
+  expect(scored).toBe(0);
+});
+
+test('the output delay setting extends the mask', async () => {
+  const lateLeak = { ...LOUDSPEAKER_LEAK, delaySec: 0.65 };
+  expect((await countLeakedFrames(lateLeak, 0)).scored).toBeGreaterThan(0);
+  expect((await countLeakedFrames(lateLeak, 400)).scored).toBe(0);
+});
+
+test('listens as soon as the tone ends when the microphone did not hear it', async () => {
+  const run = await startLongTone();
+  run.runtime.tonePlayer.playTone(69);
+  await run.sing(createRest(1.1));
+  expect(run.getState()).toMatchObject({ ownSoundPhase: 'silent' });
+});
+
+test('publishes at most 20 states for 100 frames', async () => {
+  const run = await startLongTone();
+  const listener = jest.fn();
+  run.store.subscribe(listener);
+  await run.sing({ midi: 57, durationSec: 1 });
+  expect(listener.mock.calls.length).toBeLessThanOrEqual(20);
+  expect(listener.mock.calls.length).toBeGreaterThan(15);
+});
+
+test('an interruption saves what is under way', async () => {
+  const run = await startLongTone();
+  await run.sing({ midi: 57, durationSec: 2 });
+  run.services.microphone.interruptCapture();
+  expect(run.results).toMatchObject([{ durationSec: expect.closeTo(2, 1) }]);
+});
+
+test('going to the background saves what is under way', async () => {
+  const run = await startLongTone();
+  await run.sing({ midi: 57, durationSec: 2 });
+  run.services.appLifecycle.setState('background');
+  expect(run.results).toHaveLength(1);
+});
+
+test('stopping silences the tone', async () => {
+  const run = await startLongTone();
+  run.runtime.tonePlayer.playTone(69);
+  await run.sing(createRest(0.1));
+  run.stopRun();
+  await run.sing(createRest(0.1));
+  expect(run.services.speaker.getActiveSounds()).toEqual([]);
+});
