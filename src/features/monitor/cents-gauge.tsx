@@ -1,0 +1,81 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { classifyIntonation, IN_TUNE_CENTS } from '../../core/music/tuning';
+import { formatSignedInteger } from '../../core/text/quantities';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { INTONATION_COLORS, RADIUS, SPACING, useColors } from '../../ui/theme';
+import { useLayoutSize } from '../../ui/use-layout-size';
+import { MAX_DISPLAYED_CENTS, useLiveCents } from '../../widgets/live-readout/use-live-pitch';
+
+const TICK_COUNT = 21;
+const MAJOR_TICK_INTERVAL = 5;
+const NEEDLE_ANIMATION_MS = 80;
+
+function Needle({ scaleWidth }: { scaleWidth: number }): ReactNode {
+  const colors = useColors();
+  const cents = useLiveCents();
+  const offsetX = useSharedValue(0);
+  const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+
+  useEffect(() => {
+    const targetX = ((cents ?? 0) / MAX_DISPLAYED_CENTS) * (scaleWidth / 2);
+    offsetX.set(withTiming(targetX, { duration: NEEDLE_ANIMATION_MS }));
+  }, [cents, offsetX, scaleWidth]);
+
+  const color =
+    cents === null ? 'line' : INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)];
+  return (
+    <Animated.View style={[styles.needle, { backgroundColor: colors[color] }, positionStyle]} />
+  );
+}
+
+/** Hidden from screen readers, because the text above it gives the same reading. */
+export function CentsGauge(): ReactNode {
+  const colors = useColors();
+  const [{ width }, handleLayout] = useLayoutSize();
+  return (
+    <Column aria-hidden gap="xs">
+      <View onLayout={handleLayout} style={styles.scale}>
+        <View style={[styles.inTuneBand, { backgroundColor: colors.inTune }]} />
+        <Row gap="none" justify="space-between" style={styles.ticks}>
+          {Array.from({ length: TICK_COUNT }, (_, index) => {
+            const height = index % MAJOR_TICK_INTERVAL === 0 ? 20 : 10;
+            const backgroundColor = colors.textMuted;
+            return <View key={index} style={[styles.tick, { height, backgroundColor }]} />;
+          })}
+        </Row>
+        <Needle scaleWidth={width} />
+      </View>
+      <Row justify="space-between">
+        <Text variant="caption" color="textMuted">
+          {`${formatSignedInteger(-MAX_DISPLAYED_CENTS)} flat`}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {`sharp ${formatSignedInteger(MAX_DISPLAYED_CENTS)}`}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: {
+    height: 40,
+    marginHorizontal: SPACING.lg,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  inTuneBand: {
+    position: 'absolute',
+    width: `${(100 * IN_TUNE_CENTS) / MAX_DISPLAYED_CENTS}%`,
+    height: 28,
+    borderRadius: 8,
+    opacity: 0.2,
+  },
+  ticks: { alignSelf: 'stretch', opacity: 0.6 },
+  tick: { width: 1.5 },
+  needle: { position: 'absolute', width: 6, height: '100%', borderRadius: RADIUS.pill },
+});
