@@ -23,6 +23,7 @@ export interface SummaryRequest {
 export interface TakeLibrary {
   /** The takes that were recovered since launch, until the user dismisses the notice. */
   recoveryStore: StoreApi<{ recoveredTakes: Recording[] }>;
+  dismissRecovery(): void;
   /** Resolves once the rows agree with the files. If it rejects, the next call tries again. */
   loadTable(): Promise<Table<Recording>>;
   /** Resolves at once from the stored summary, or analyzes the take. Cancels any earlier request. */
@@ -86,6 +87,7 @@ export function createTakeLibrary(
 
   return {
     recoveryStore,
+    dismissRecovery: () => recoveryStore.setState({ recoveredTakes: [] }),
     loadTable,
     requestSummary(take, onProgress) {
       const controller = new AbortController();
@@ -108,7 +110,6 @@ export function createTakeLibrary(
       await sharing.deleteCopies();
       await deleteTakeFiles(files, take);
       table.deleteRow(take.id);
-      recoveryStore.setState({ recoveredTakes: [] });
     },
     async shareTake({ fileUri, name }) {
       const { url, release } = await files.openUrl(fileUri);

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { Recording } from '../../core/model/recording';
+
+export function openReview(take: Recording): void {
+  router.navigate(`/recordings/${take.id}`);
+}
