@@ -1,3 +1,4 @@
+import { createEmitter } from '../../core/events/emitter';
 import type {
   BundledSoundName,
   PlayOptions,
@@ -12,6 +13,8 @@ const DEFAULT_FADE_SEC = 0.03;
 /** An exponential fade is 61 dB down after 7 time constants, so the stop is inaudible. */
 const TIME_CONSTANTS_PER_FADE = 7;
 
+const ONSET_AMPLITUDE = 0.002;
+
 /** The parts of audio output that differ between a phone and a browser. */
 export interface AudioOutput {
   context: AudioContextLike;
@@ -23,13 +26,25 @@ interface ActiveSound extends ScheduledSound {
   hasEnded(): boolean;
 }
 
+interface BufferRegion {
+  buffer: AudioBufferLike;
+  offsetSec: number;
+}
+
+/** react-native-audio-api keeps an MP3's encoder delay, which would make every note 50 ms late. */
+function skipLeadingSilence(buffer: AudioBufferLike): BufferRegion {
+  const samples = buffer.getChannelData(0);
+  const onsetIndex = samples.findIndex((sample) => Math.abs(sample) > ONSET_AMPLITUDE);
+  return { buffer, offsetSec: Math.max(0, onsetIndex) / buffer.sampleRate };
+}
+
 function startSound(
   context: AudioContextLike,
-  buffer: AudioBufferLike,
+  { buffer, offsetSec }: BufferRegion,
   { startSec: requestedStartSec = 0, playbackRate = 1, gain = 1 }: PlayOptions = {},
 ): ActiveSound {
   const startSec = Math.max(requestedStartSec, context.currentTime);
-  let endSec = startSec + buffer.duration / playbackRate;
+  let endSec = startSec + (buffer.duration - offsetSec) / playbackRate;
 
   const source = context.createBufferSource();
   const envelope = context.createGain();
@@ -38,7 +53,7 @@ function startSound(
   envelope.gain.value = gain;
   source.connect(envelope);
   envelope.connect(context.destination);
-  source.start(startSec);
+  source.start(startSec, offsetSec);
 
   // Stopped nodes are garbage collected. In react-native-audio-api, disconnect() leaks the buffer.
   return {
@@ -59,7 +74,7 @@ function startSound(
 export function createWebAudioSpeaker(
   openOutput: (handleInterruption: () => void) => AudioOutput,
 ): Speaker {
-  const interruptionListeners = new Set<() => void>();
+  const interruptions = createEmitter<undefined>();
   let output: AudioOutput | undefined;
   let activeSounds: ActiveSound[] = [];
 
@@ -71,16 +86,16 @@ export function createWebAudioSpeaker(
   function getOutput(): AudioOutput {
     output ??= openOutput(() => {
       stopAll();
-      interruptionListeners.forEach((listener) => listener());
+      interruptions.emit(undefined);
     });
     return output;
   }
 
-  function wrapBuffer(buffer: AudioBufferLike): Sound {
+  function wrapRegion(region: BufferRegion): Sound {
     return {
-      durationSec: buffer.duration,
+      durationSec: region.buffer.duration - region.offsetSec,
       play(options) {
-        const sound = startSound(getOutput().context, buffer, options);
+        const sound = startSound(getOutput().context, region, options);
         activeSounds = [...activeSounds.filter((active) => !active.hasEnded()), sound];
         return sound;
       },
@@ -96,13 +111,10 @@ export function createWebAudioSpeaker(
       const buffer = context.createBuffer(1, samples.length, context.sampleRate);
       // react-native-audio-api reads the whole backing ArrayBuffer, so a subarray must be copied.
       buffer.copyToChannel(samples.slice(), 0);
-      return wrapBuffer(buffer);
+      return wrapRegion({ buffer, offsetSec: 0 });
     },
-    loadSound: async (name) => wrapBuffer(await getOutput().decodeSound(name)),
+    loadSound: async (name) => wrapRegion(skipLeadingSilence(await getOutput().decodeSound(name))),
     stopAll,
-    onInterruption(listener) {
-      interruptionListeners.add(listener);
-      return () => interruptionListeners.delete(listener);
-    },
+    onInterruption: interruptions.subscribe,
   };
 }

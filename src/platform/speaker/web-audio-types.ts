@@ -2,6 +2,8 @@
 
 export interface AudioBufferLike {
   readonly duration: number;
+  readonly sampleRate: number;
+  getChannelData(channelIndex: number): Float32Array;
   copyToChannel(samples: Float32Array<ArrayBuffer>, channelIndex: number): void;
 }
 
@@ -12,13 +14,13 @@ interface AudioParamLike {
 }
 
 interface AudioNodeLike {
-  connect(destination: AudioNodeLike): unknown;
+  connect(destination: object): unknown;
 }
 
 interface BufferSourceNodeLike extends AudioNodeLike {
   buffer: AudioBufferLike | null;
   readonly playbackRate: AudioParamLike;
-  start(when: number): void;
+  start(when: number, offset: number): void;
   stop(when: number): void;
 }
 

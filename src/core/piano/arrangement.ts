@@ -1,0 +1,100 @@
+import type { MusicalKey } from '../music/keys';
+import type { ClickEvent, NoteEvent, Sequence } from '../sound/sequence';
+import { getChordPitchClasses, type ChordRef } from './chords';
+import type { Hand } from './fingering';
+import { voiceProgression, type Voicing } from './voicing';
+
+export const PATTERNS = ['held', 'on-beat', 'broken'] as const;
+export type Pattern = (typeof PATTERNS)[number];
+
+const LOWEST_BASS_MIDI = 36;
+const CLICK_DURATION_BEATS = 0.25;
+const BROKEN_STEP_BEATS = 0.5;
+
+export interface ArrangementOptions {
+  pattern: Pattern;
+  hand: Hand;
+  isSmooth: boolean;
+  hasBass: boolean;
+  hasClick: boolean;
+  hasCountIn: boolean;
+}
+
+export interface ChordChart {
+  key: MusicalKey;
+  chords: ChordRef[];
+  beatsPerChord: number;
+}
+
+export interface Arrangement {
+  /** One for each chord. */
+  voicings: Voicing[];
+  sequence: Sequence;
+}
+
+function createNote(midi: number, startBeat: number, durationBeats: number): NoteEvent {
+  return { kind: 'note', midi, startBeat, durationBeats };
+}
+
+/** Returns the notes of one chord, with beats relative to the chord's start. */
+function applyPattern(pattern: Pattern, midis: number[], beatCount: number): NoteEvent[] {
+  switch (pattern) {
+    case 'held':
+      return midis.map((midi) => createNote(midi, 0, beatCount));
+    case 'on-beat':
+      return Array.from({ length: beatCount }).flatMap((_, beat) =>
+        midis.map((midi) => createNote(midi, beat, 1)),
+      );
+    case 'broken': {
+      const arpeggio = [...midis, ...midis.slice(1, -1).reverse()];
+      // A short chord is divided more finely, so that every chord tone sounds.
+      const stepCount = Math.max(beatCount / BROKEN_STEP_BEATS, midis.length);
+      const stepBeats = beatCount / stepCount;
+      return Array.from({ length: stepCount }, (_, index) =>
+        createNote(arpeggio[index % arpeggio.length], index * stepBeats, stepBeats),
+      );
+    }
+  }
+}
+
+function createClicks(startBeat: number, beatCount: number, beatsPerBar: number): ClickEvent[] {
+  return Array.from({ length: beatCount }, (_, index) => ({
+    kind: 'click',
+    isAccented: index % beatsPerBar === 0,
+    startBeat: startBeat + index,
+    durationBeats: CLICK_DURATION_BEATS,
+  }));
+}
+
+/** 1, 2, 4 or 8 beats a chord imply common time. Otherwise one chord is one bar. */
+export function getBeatsPerBar(beatsPerChord: number): number {
+  return [1, 2, 8].includes(beatsPerChord) ? 4 : beatsPerChord;
+}
+
+/** Returns the index of the chord that sounds at `beat`; 0 during the count-in. */
+export function getChordIndexAtBeat({ chords, beatsPerChord }: ChordChart, beat: number): number {
+  return Math.floor(Math.max(0, beat) / beatsPerChord) % chords.length;
+}
+
+export function arrangeChart(
+  { key, chords, beatsPerChord }: ChordChart,
+  { pattern, hand, isSmooth, hasBass, hasClick, hasCountIn }: ArrangementOptions,
+): Arrangement {
+  const voicings = voiceProgression(chords, { key, hand, isSmooth });
+  const notes = chords.flatMap((chord, index) => {
+    const midis = voicings[index].map((note) => note.midi);
+    const chordNotes = applyPattern(pattern, midis, beatsPerChord);
+    const [rootPitchClass] = getChordPitchClasses(chord, key);
+    if (hasBass) chordNotes.push(createNote(LOWEST_BASS_MIDI + rootPitchClass, 0, beatsPerChord));
+    return chordNotes.map((note) => ({
+      ...note,
+      startBeat: index * beatsPerChord + note.startBeat,
+    }));
+  });
+
+  const lengthBeats = chords.length * beatsPerChord;
+  const beatsPerBar = getBeatsPerBar(beatsPerChord);
+  const countIn = hasCountIn ? createClicks(-beatsPerBar, beatsPerBar, beatsPerBar) : [];
+  const clicks = hasClick ? createClicks(0, lengthBeats, beatsPerBar) : [];
+  return { voicings, sequence: { events: [...countIn, ...notes, ...clicks], lengthBeats } };
+}

@@ -1,0 +1,4 @@
+declare module '*.mp3' {
+  const assetModule: number;
+  export default assetModule;
+}
