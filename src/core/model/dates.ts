@@ -1,5 +1,6 @@
 import { formatISO } from 'date-fns/formatISO';
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
@@ -15,6 +16,11 @@ export function formatTimestamp(date: Date): string {
 /** Formats the local day of `date` as `YYYY-MM-DD`. */
 export function formatDayKey(date: Date): string {
   return formatISO(date, { representation: 'date' });
+}
+
+/** Parses a timestamp or a period key, ignoring any offset: 18:20 stays 18:20 in every zone. */
+export function parseWallClockTime(isoDate: string): Date {
+  return parseISO(isoDate.slice(0, 'YYYY-MM-DDThh:mm:ss'.length));
 }
 
 export function getDayKey(isoDate: string): string {

@@ -1,3 +1,4 @@
+import { clamp } from '../../core/math/numbers';
 import {
   mergePracticeDays,
   type PracticeDay,
@@ -33,7 +34,7 @@ export function createPracticeSession(
     if (spanStartMs === null) return;
     clearTimeout(checkpointTimer);
     const elapsedMs = services.clock.getDate().getTime() - spanStartMs;
-    const spanMs = Math.min(Math.max(elapsedMs, 0), MAX_SPAN_MS);
+    const spanMs = clamp(elapsedMs, 0, MAX_SPAN_MS);
     unsavedDays.push(...splitIntoPracticeDays(tool, spanStartMs, spanStartMs + spanMs));
     activeMs += spanMs;
     spanStartMs = null;

@@ -35,12 +35,12 @@ function openConnection(): Promise<IDBPDatabase<Schema>> {
 
 export function createDatabase(): Database {
   const runWithConnection = createConnectionRunner(openConnection);
-  let hasLock = false;
+  let tabLock: Promise<void> | null = null;
   return {
     async acquireLock(onBlocked) {
       if (!('locks' in navigator)) throw new InsecureContextError('navigator.locks');
-      if (!hasLock) await holdTabLock(onBlocked);
-      hasLock = true;
+      tabLock ??= holdTabLock(onBlocked);
+      await tabLock;
     },
     read: (name) =>
       runWithConnection(async (connection) => (await connection.get('stores', name)) ?? null),

@@ -1,0 +1,65 @@
+import {
+  type LongToneResult,
+  type PitchMatchResult,
+  type RangeResult,
+  SCALE_NOTE_COUNT,
+  type ScaleResult,
+} from '../model/exercise-results';
+import { getSpanSemitones, type NoteRange } from '../model/voice-type';
+import { formatKey, formatNote, type NoteNaming } from '../music/note-names';
+import { formatCount, formatSeconds } from '../text/quantities';
+
+export interface ResultDescription {
+  headline: string;
+  detail: string;
+}
+
+export function formatNoteRange({ lowMidi, highMidi }: NoteRange, naming: NoteNaming): string {
+  return `${formatNote(lowMidi, { naming })}–${formatNote(highMidi, { naming })}`;
+}
+
+/** Formats a spread or a tolerance, such as `±6 cents`. */
+export function formatCentsSpread(cents: number): string {
+  return `±${formatCount(Math.round(cents), 'cent')}`;
+}
+
+export function describeLongTone(result: LongToneResult, naming: NoteNaming): ResultDescription {
+  return {
+    headline: `${formatNote(result.targetMidi, { naming })} · ${formatSeconds(result.durationSec)}`,
+    detail: `stability ${formatCentsSpread(result.stdCents)}`,
+  };
+}
+
+export function describeRange(result: RangeResult, naming: NoteNaming): ResultDescription {
+  const notes = formatNoteRange(result, naming);
+  return {
+    headline: result.voiceType === 'unknown' ? notes : `${notes} · ${result.voiceType}`,
+    detail: formatCount(getSpanSemitones(result), 'semitone'),
+  };
+}
+
+export function describePitchMatch(
+  result: PitchMatchResult,
+  naming: NoteNaming,
+): ResultDescription {
+  const outcome = result.success ? 'matched' : 'not matched';
+  return {
+    headline: `${formatNote(result.targetMidi, { naming })} · ${outcome}`,
+    detail: `${formatSeconds(result.bestHoldSec)} within ${formatCentsSpread(result.toleranceCents)}`,
+  };
+}
+
+export function describeScale(result: ScaleResult, naming: NoteNaming): ResultDescription {
+  const key = formatKey({ root: result.keyRoot, mode: result.scaleType }, naming);
+  return {
+    headline: `${key} · ${result.notesHit} of ${SCALE_NOTE_COUNT}`,
+    detail: `within ${formatCentsSpread(result.toleranceCents)}`,
+  };
+}
+
+export function describeRecentAttempts(successes: boolean[]): string {
+  const successCount = successes.filter(Boolean).length;
+  return successes.length === 1
+    ? `${successCount} of 1`
+    : `${successCount} of last ${successes.length}`;
+}

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { MonitorTile } from './monitor-tile';
+import { PracticeWeek } from './practice-week';
+import { ToolTile } from './tool-tile';
+import { useTools } from './use-tools';
+
+export function HomeScreen(): ReactNode {
+  const tools = useTools();
+  return (
+    <Screen
+      title="Voice"
+      actions={
+        <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+      }
+    >
+      <PracticeWeek />
+      <MonitorTile />
+      <Row gap="md" align="stretch" canWrap>
+        {tools.map((tool) => (
+          <ToolTile key={tool.title} {...tool} />
+        ))}
+      </Row>
+    </Screen>
+  );
+}

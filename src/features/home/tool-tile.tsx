@@ -1,0 +1,46 @@
+import { type Href, router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useCardStyle } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { SPACING, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useWindowLayout } from '../../ui/use-window-layout';
+
+const MIN_TILE_WIDTH = 130;
+
+export interface Tool {
+  href: Href;
+  icon: LucideIcon;
+  title: string;
+  /** The last result, or what the tool is for if there is none. */
+  subtitle: string;
+}
+
+export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode {
+  const colors = useColors();
+  const layout = {
+    flexGrow: 1,
+    // Three tiles fit in a row in landscape, two in portrait, and one with large text.
+    flexBasis: useWindowLayout().isLandscape ? '30%' : '40%',
+    minWidth: MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2),
+    gap: SPACING.sm,
+  } as const;
+  return (
+    <Touchable
+      label={`${title}, ${subtitle}`}
+      onPress={() => router.navigate(href)}
+      style={[useCardStyle(), layout]}
+    >
+      <Icon size={22} color={colors.accent} />
+      <View>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
