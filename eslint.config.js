@@ -30,7 +30,7 @@ module.exports = defineConfig([
   },
   {
     files: ['index.ts', '{src,dev,bench,scripts}/**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*'],
+    ignores: ['**/*.test.*', '**/*.d.ts'],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

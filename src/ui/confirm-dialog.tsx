@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './button';
+import { ButtonRow } from './button-row';
+import { Dialog } from './dialog';
+import { Text } from './text';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before a destructive action. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Dialog title={title} onClose={onCancel}>
+      <Text color="textMuted">{message}</Text>
+      <ButtonRow>
+        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

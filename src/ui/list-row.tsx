@@ -1,0 +1,50 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useCardStyle } from './card';
+import { Row } from './layout';
+import { Text } from './text';
+import { SPACING, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle: string;
+  onPress?: () => void;
+  /** Controls here are siblings of the pressable text, so screen readers reach each one. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, subtitle, onPress, leading, trailing }: ListRowProps): ReactNode {
+  const colors = useColors();
+  const text = (
+    <View style={styles.text}>
+      <Text variant="label">{title}</Text>
+      <Text variant="caption" color="textMuted">
+        {subtitle}
+      </Text>
+    </View>
+  );
+  return (
+    <Row gap="none" style={[useCardStyle(), styles.row]}>
+      {leading}
+      {onPress ? (
+        <Touchable label={`${title}, ${subtitle}`} onPress={onPress} style={styles.pressable}>
+          {text}
+          {trailing === undefined && <ChevronRight size={20} color={colors.textMuted} />}
+        </Touchable>
+      ) : (
+        text
+      )}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 0, paddingHorizontal: SPACING.sm },
+  pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
+  text: { flex: 1, paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+import { SPACING, useColors } from './theme';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Fixed under the content: the screen's main action. */
+  footer?: ReactNode;
+  /** Set to false when `children` contain their own list. */
+  isScrollable?: boolean;
+  /** Uses more of a large window, for a graph or a keyboard. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen. Without `onBack` it is a tab, whose bar covers the bottom inset. */
+export function Screen({
+  footer,
+  isScrollable = true,
+  isWide = false,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const frameStyle = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: headerProps.onBack ? insets.bottom : 0,
+  };
+  const columnStyle = [styles.column, { maxWidth: isWide ? 1120 : 720 }];
+  return (
+    <View role="main" style={[styles.fill, frameStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={columnStyle}>
+          <ScreenHeader {...headerProps} />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            // Keyboard users must be able to scroll content that has no focusable element.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={[columnStyle, styles.scrollContent]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[columnStyle, styles.fill]}>{children}</View>
+        )}
+        {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.sm },
+  footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, TYPOGRAPHY, useColors } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Large type and labels inside drawings grow less with the system's text size. */
+const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  hero: 1.2,
+  title: 1.5,
+  axis: 1.3,
+};
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...nativeProps
+}: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
+      {...nativeProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align, fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

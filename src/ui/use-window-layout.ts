@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_LANDSCAPE_WIDTH = 560;
+const MIN_REGULAR_HEIGHT = 700;
+
+interface WindowLayout {
+  /** The window has room for two columns. */
+  isLandscape: boolean;
+  /** The window is low: a small phone, or any phone on its side. */
+  isCompact: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height } = useWindowDimensions();
+  return {
+    isLandscape: width > height && width >= MIN_LANDSCAPE_WIDTH,
+    isCompact: height < MIN_REGULAR_HEIGHT,
+  };
+}
