@@ -1,4 +1,4 @@
-import { Scale } from 'tonal';
+import { Note, Scale } from 'tonal';
 
 export const KEY_MODES = ['major', 'minor'] as const;
 export type KeyMode = (typeof KEY_MODES)[number];
@@ -23,4 +23,8 @@ export function getTonicSpelling(key: MusicalKey): string {
 /** Returns the seven degrees in tonal's notation. Minor is natural minor. */
 export function getScaleSpellings(key: MusicalKey): string[] {
   return Scale.get([getTonicSpelling(key), key.mode]).notes;
+}
+
+export function getScalePitchClasses(key: MusicalKey): number[] {
+  return getScaleSpellings(key).map(Note.chroma);
 }

@@ -1,0 +1,151 @@
+import { scaleLinear } from 'd3-scale';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type { GraphScale } from '../../core/graph/segment-shape';
+import { SEGMENT_DURATION_SEC, type TraceSegment } from '../../core/graph/trace';
+import {
+  fitViewport,
+  type GraphTarget,
+  INITIAL_VIEWPORT,
+  selectVisibleContent,
+} from '../../core/graph/viewport';
+import type { MusicalKey } from '../../core/music/keys';
+import type { NoteNaming } from '../../core/music/note-names';
+import { RADIUS, useColors } from '../theme';
+import { type Size, useLayoutSize } from '../use-layout-size';
+import { HIGHEST_LANE_MIDI, LABEL_WIDTH, Lanes } from './lanes';
+import { InTuneBand, Playhead, VoiceDot } from './markers';
+import { SegmentLine } from './segment-line';
+import { TargetBar } from './target-bar';
+import { useTimeTransform, useViewportTransform } from './use-graph-transforms';
+
+export interface PitchGraphProps {
+  /** Accessible description. */
+  label: string;
+  /** Time at the playhead. */
+  timeSec: number;
+  /** Rate at which `timeSec` advances; the graph scrolls smoothly between renders. 0 holds it still. */
+  playbackRate: number;
+  /** Time shown left of the playhead. */
+  pastSec: number;
+  /** Time shown right of the playhead. */
+  futureSec?: number;
+  segments: readonly TraceSegment[];
+  targets?: readonly GraphTarget[];
+  /** Position of the dot on the playhead. */
+  voiceMidi?: number;
+  /** Note to mark with the ±10 cent band. */
+  bandMidi?: number;
+  naming: NoteNaming;
+  musicalKey?: MusicalKey;
+  hasPlayhead?: boolean;
+}
+
+/** Room for the voice dot when the playhead is at the right edge. */
+const RIGHT_MARGIN = 20;
+
+function Plot({
+  width,
+  height,
+  timeSec,
+  playbackRate,
+  pastSec,
+  futureSec = 0,
+  segments,
+  targets = [],
+  voiceMidi,
+  bandMidi,
+  naming,
+  musicalKey,
+  hasPlayhead = true,
+}: PitchGraphProps & Size): ReactNode {
+  const timeScale = useMemo(
+    () => scaleLinear([-pastSec, futureSec], [0, width - LABEL_WIDTH - RIGHT_MARGIN]),
+    [pastSec, futureSec, width],
+  );
+  const lastVisibleSec = timeSec + timeScale.invert(width - LABEL_WIDTH);
+  const content = selectVisibleContent(
+    { timeSec, segments, targets },
+    timeSec - pastSec,
+    lastVisibleSec + SEGMENT_DURATION_SEC,
+  );
+
+  const [previousViewport, setViewport] = useState(INITIAL_VIEWPORT);
+  const viewport = fitViewport(previousViewport, content);
+  if (viewport !== previousViewport) setViewport(viewport);
+
+  const semitoneCount = Math.round(viewport.highMidi - viewport.lowMidi);
+  const scale = useMemo<GraphScale>(
+    () => ({
+      pixelsPerSec: timeScale(1) - timeScale(0),
+      pixelsPerSemitone: scaleLinear([0, semitoneCount], [0, height])(1),
+    }),
+    [timeScale, semitoneCount, height],
+  );
+  const playheadX = timeScale(0);
+  const viewportTransform = useViewportTransform(viewport, scale);
+  const timeTransform = useTimeTransform(timeSec, playbackRate, scale);
+
+  function renderTarget(target: GraphTarget): ReactNode {
+    return <TargetBar key={`${target.startSec}:${target.midi}`} {...target} scale={scale} />;
+  }
+
+  return (
+    <Animated.View style={[styles.origin, { top: height / 2, width }, viewportTransform]}>
+      <Lanes
+        pixelsPerSemitone={scale.pixelsPerSemitone}
+        naming={naming}
+        keyRoot={musicalKey?.root}
+        keyMode={musicalKey?.mode}
+      />
+      {bandMidi !== undefined && <InTuneBand midi={bandMidi} scale={scale} />}
+      {content.targets.filter((target) => target.startSec === undefined).map(renderTarget)}
+      <View style={[styles.clip, { height: HIGHEST_LANE_MIDI * scale.pixelsPerSemitone }]}>
+        <Animated.View
+          style={[styles.origin, { left: playheadX, top: '100%', width }, timeTransform]}
+        >
+          {content.targets.filter((target) => target.startSec !== undefined).map(renderTarget)}
+          {content.segments.map((segment) => (
+            <SegmentLine key={segment.startSec} segment={segment} scale={scale} />
+          ))}
+        </Animated.View>
+        {hasPlayhead && <Playhead x={playheadX} />}
+      </View>
+      {voiceMidi !== undefined && (
+        <VoiceDot x={LABEL_WIDTH + playheadX} midi={voiceMidi} scale={scale} />
+      )}
+    </Animated.View>
+  );
+}
+
+/** Pitch over time on note lanes. It grows to fill its parent's spare height. */
+export function PitchGraph(props: PitchGraphProps): ReactNode {
+  const colors = useColors();
+  const [size, handleLayout] = useLayoutSize();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={props.label}
+      onLayout={handleLayout}
+      style={[styles.frame, { backgroundColor: colors.card }]}
+    >
+      {size.width > 0 && <Plot {...props} {...size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    minHeight: 150,
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  // Children are positioned in plot coordinates around this view's top left corner.
+  origin: { position: 'absolute', height: 1 },
+  clip: { position: 'absolute', left: LABEL_WIDTH, right: 0, bottom: '100%', overflow: 'hidden' },
+});
