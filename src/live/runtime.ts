@@ -1,6 +1,7 @@
 import type { Dependencies } from './dependencies';
 import { createListening, type Listening } from './listening/listening';
 import { createPiano, type Piano } from './piano/piano';
+import { createPremium, type Premium } from './premium/premium';
 import { createRecorder, type Recorder } from './takes/recorder';
 import { createTakeLibrary, type TakeLibrary } from './takes/take-library';
 import { createTonePlayer, type TonePlayer } from './tones/tone-player';
@@ -10,6 +11,7 @@ import { createTrackLibrary, type TrackLibrary } from './tracks/track-library';
 export interface Runtime extends Dependencies {
   listening: Listening;
   piano: Piano;
+  premium: Premium;
   recorder: Recorder;
   takeLibrary: TakeLibrary;
   tonePlayer: TonePlayer;
@@ -18,11 +20,12 @@ export interface Runtime extends Dependencies {
 
 export function createRuntime(dependencies: Dependencies): Runtime {
   const listening = createListening(dependencies);
-  const takeLibrary = createTakeLibrary(dependencies);
+  const takeLibrary = createTakeLibrary({ ...dependencies, listening });
   return {
     ...dependencies,
     listening,
     piano: createPiano(dependencies),
+    premium: createPremium(dependencies),
     recorder: createRecorder({ ...dependencies, listening, takeLibrary }),
     takeLibrary,
     tonePlayer: createTonePlayer(dependencies),

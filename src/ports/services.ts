@@ -1,3 +1,4 @@
+import type { AdSlot } from './ad-slot';
 import type { AppLifecycle } from './app-lifecycle';
 import type { AudioDecoder } from './audio-decoder';
 import type { AudioRoute } from './audio-route';
@@ -8,6 +9,7 @@ import type { Files } from './files';
 import type { Haptics } from './haptics';
 import type { Microphone } from './microphone';
 import type { PlayerFactory } from './player-factory';
+import type { PremiumGate, SettingsStore } from './premium-gate';
 import type { Sharing } from './sharing';
 import type { Speaker } from './speaker';
 import type { WakeLock } from './wake-lock';
@@ -29,4 +31,8 @@ export interface Services {
   wakeLock: WakeLock;
   /** Returns a unique id that is safe to use as a file name. */
   generateId: () => string;
+  /** Without it, purchases are unavailable. */
+  createPremiumGate?: (settings: SettingsStore) => PremiumGate;
+  /** Without it, there is no banner. */
+  adSlot?: AdSlot;
 }
