@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions } from './test/browser/chromium';
+
+const port = Number(process.env.TEST_PORT ?? 8090);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '**/*.spec.ts',
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    launchOptions: getLaunchOptions(),
+    screenshot: 'only-on-failure',
+  },
+  webServer: { command: `sirv test/app/dist --single --quiet --port ${port}`, port },
+});

@@ -1,0 +1,80 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Piano from 'lucide-react-native/icons/piano';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { FONTS, MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useWindowLayout } from '../../ui/use-window-layout';
+
+const TABS = [
+  { routeName: 'index', label: 'Voice', Icon: MicVocal },
+  { routeName: 'piano', label: 'Piano', Icon: Piano },
+  { routeName: 'history', label: 'History', Icon: CalendarDays },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const colors = useColors();
+  const { isLandscape } = useWindowLayout();
+
+  function renderTab({ routeName, label, Icon }: (typeof TABS)[number]): ReactNode {
+    const isCurrent = state.routes[state.index].name === routeName;
+    const color = isCurrent ? 'accent' : 'textMuted';
+    return (
+      <Touchable
+        key={routeName}
+        role="tab"
+        label={label}
+        aria-selected={isCurrent}
+        onPress={() => navigation.navigate(routeName)}
+        style={[styles.tab, isLandscape && styles.landscapeTab]}
+      >
+        <Icon size={22} color={colors[color]} />
+        <Text
+          variant="caption"
+          color={color}
+          maxFontSizeMultiplier={1.4}
+          style={isCurrent && styles.currentLabel}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.background,
+          borderColor: colors.line,
+        },
+      ]}
+    >
+      <Row role="tablist" gap="none" justify="center">
+        {TABS.map(renderTab)}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tab: {
+    flex: 1,
+    maxWidth: 200,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  landscapeTab: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', gap: SPACING.sm },
+  currentLabel: { fontFamily: FONTS.semibold },
+});

@@ -1,0 +1,18 @@
+import { hasUrlParameter } from '../../dev/has-url-parameter';
+import { createHouseAdSlot } from '../../dev/house-ad-slot';
+import { createLocalPremiumGate } from '../../dev/local-premium-gate';
+import { createDeviceServices } from '../../src/platform/device-services';
+import { startApp } from '../../src/start-app';
+import { createFakePremiumGate } from '../stand-ins/fake-premium-gate';
+import { createScriptedMicrophone } from './scripted-microphone';
+
+const deviceServices = createDeviceServices();
+
+startApp({
+  ...deviceServices,
+  microphone: hasUrlParameter('scripted') ? createScriptedMicrophone() : deviceServices.microphone,
+  createPremiumGate: hasUrlParameter('premium')
+    ? () => createFakePremiumGate({ owned: true })
+    : createLocalPremiumGate,
+  adSlot: createHouseAdSlot(),
+});

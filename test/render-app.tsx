@@ -1,0 +1,35 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import { useEffect } from 'react';
+
+import { AppProviders } from '../src/features/shell/app-providers';
+import { useRuntime } from '../src/live/runtime-context';
+import { createFakeServices } from './stand-ins/fake-services';
+
+/** Runs pending promises, and the fake timers that are due within `durationMs`. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function RuntimeObserver({ onRuntime }) {
+  const runtime = useRuntime();
+  useEffect(() => void onRuntime(runtime), [onRuntime, runtime]);
+  return null;
+}
+
+/** Renders the whole app at `url` over fake services, and turns on Jest's fake timers. */
+export async function renderApp(url: string, services = createFakeServices()) {
+  const onRuntime = jest.fn();
+  renderRouter('src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => (
+      <AppProviders services={services}>
+        <RuntimeObserver onRuntime={onRuntime} />
+        {children}
+      </AppProviders>
+    ),
+  });
+  // The fonts load first, then storage opens, then the screen loads its own data.
+  for (let stage = 0; stage < 3; stage++) await advanceTime();
+  const [runtime] = onRuntime.mock.lastCall ?? [];
+  return { services, runtime, storage: runtime?.storage };
+}
