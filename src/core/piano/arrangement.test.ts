@@ -1,14 +1,10 @@
 import { Note } from 'tonal';
 
-import {
-  arrangeChart,
-  getChordIndexAtBeat,
-  type ArrangementOptions,
-  type ChordChart,
-} from './arrangement';
+import { createProgressionDraft, type ProgressionDraft } from '../model/progression';
+import { arrangeProgression, getChordIndexAtBeat, type ArrangementOptions } from './arrangement';
 
-const CHART: ChordChart = {
-  key: { root: 0, mode: 'major' },
+const PROGRESSION: ProgressionDraft = {
+  ...createProgressionDraft({ root: 0, mode: 'major' }),
   chords: [{ degree: 1, quality: 'maj' }],
   beatsPerChord: 2,
 };
@@ -22,8 +18,12 @@ const PLAIN_OPTIONS: ArrangementOptions = {
   hasCountIn: false,
 };
 
-function formatEvents(kind: 'note' | 'click', options: Partial<ArrangementOptions>, chart = CHART) {
-  return arrangeChart(chart, { ...PLAIN_OPTIONS, ...options })
+function formatEvents(
+  kind: 'note' | 'click',
+  options: Partial<ArrangementOptions>,
+  progression = PROGRESSION,
+) {
+  return arrangeProgression(progression, { ...PLAIN_OPTIONS, ...options })
     .sequence.events.filter((event) => event.kind === kind)
     .map((event) =>
       event.kind === 'note'
@@ -42,12 +42,14 @@ test.each([
 });
 
 test('a broken chord of one beat still plays every tone', () => {
-  const chart: ChordChart = {
-    ...CHART,
+  const progression: ProgressionDraft = {
+    ...PROGRESSION,
     chords: [{ degree: 1, quality: 'maj7' }],
     beatsPerChord: 1,
   };
-  expect(formatEvents('note', { pattern: 'broken' }, chart)).toBe('C4@0 E4@0.25 G4@0.5 B4@0.75');
+  expect(formatEvents('note', { pattern: 'broken' }, progression)).toBe(
+    'C4@0 E4@0.25 G4@0.5 B4@0.75',
+  );
 });
 
 test('the bass plays the root in the second octave', () => {
@@ -59,11 +61,17 @@ test('the count-in is one bar before beat 0', () => {
 });
 
 test('the click accents the first beat of a bar', () => {
-  const chart = { ...CHART, chords: [...CHART.chords, ...CHART.chords], beatsPerChord: 3 };
-  expect(formatEvents('click', { hasClick: true }, chart)).toBe('0! 1 2 3! 4 5');
+  const progression = {
+    ...PROGRESSION,
+    chords: [...PROGRESSION.chords, ...PROGRESSION.chords],
+    beatsPerChord: 3,
+  };
+  expect(formatEvents('click', { hasClick: true }, progression)).toBe('0! 1 2 3! 4 5');
 });
 
 test('the chord index is 0 in the count-in and wraps at the loop', () => {
-  const chart = { ...CHART, chords: [...CHART.chords, ...CHART.chords] };
-  expect([-1, 1.99, 2, 4].map((beat) => getChordIndexAtBeat(chart, beat))).toEqual([0, 0, 1, 0]);
+  const progression = { ...PROGRESSION, chords: [...PROGRESSION.chords, ...PROGRESSION.chords] };
+  expect([-1, 1.99, 2, 4].map((beat) => getChordIndexAtBeat(progression, beat))).toEqual([
+    0, 0, 1, 0,
+  ]);
 });

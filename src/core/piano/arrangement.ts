@@ -1,6 +1,6 @@
-import type { MusicalKey } from '../music/keys';
+import { getProgressionKey, type ProgressionDraft } from '../model/progression';
 import type { ClickEvent, NoteEvent, Sequence } from '../sound/sequence';
-import { getChordPitchClasses, type ChordRef } from './chords';
+import { getChordPitchClasses } from './chords';
 import type { Hand } from './fingering';
 import { voiceProgression, type Voicing } from './voicing';
 
@@ -18,12 +18,6 @@ export interface ArrangementOptions {
   hasBass: boolean;
   hasClick: boolean;
   hasCountIn: boolean;
-}
-
-export interface ChordChart {
-  key: MusicalKey;
-  chords: ChordRef[];
-  beatsPerChord: number;
 }
 
 export interface Arrangement {
@@ -72,14 +66,19 @@ export function getBeatsPerBar(beatsPerChord: number): number {
 }
 
 /** Returns the index of the chord that sounds at `beat`; 0 during the count-in. */
-export function getChordIndexAtBeat({ chords, beatsPerChord }: ChordChart, beat: number): number {
+export function getChordIndexAtBeat(
+  { chords, beatsPerChord }: ProgressionDraft,
+  beat: number,
+): number {
   return Math.floor(Math.max(0, beat) / beatsPerChord) % chords.length;
 }
 
-export function arrangeChart(
-  { key, chords, beatsPerChord }: ChordChart,
+export function arrangeProgression(
+  progression: ProgressionDraft,
   { pattern, hand, isSmooth, hasBass, hasClick, hasCountIn }: ArrangementOptions,
 ): Arrangement {
+  const { chords, beatsPerChord } = progression;
+  const key = getProgressionKey(progression);
   const voicings = voiceProgression(chords, { key, hand, isSmooth });
   const notes = chords.flatMap((chord, index) => {
     const midis = voicings[index].map((note) => note.midi);

@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { expandAccidentals } from '../../core/music/note-names';
+import { getPitchClass, isBlackKey } from '../../core/music/tuning';
+import type { KeyLayout } from '../../core/piano/keyboard-layout';
+import { Text } from '../text';
+import { COLORS_BY_SCHEME, SPACING } from '../theme';
+
+export interface KeyMark {
+  midi: number;
+  /** One or two characters, such as a finger number. */
+  label?: string;
+  /** Spoken after the note name, such as `finger 1`. */
+  description?: string;
+  color?: 'accent' | 'inTune' | 'flat' | 'sharp';
+}
+
+interface PianoKeyProps {
+  layout: KeyLayout;
+  name: string;
+  mark: KeyMark | undefined;
+  isPressed: boolean;
+  isUpcoming: boolean;
+  /** Called by a screen reader, Enter or Space. The keyboard's gesture handles touch and mouse. */
+  onActivate: () => void;
+}
+
+const { dark: DARK, light: LIGHT } = COLORS_BY_SCHEME;
+
+// Keys are white and black in both themes, so each takes its marks from the palette that suits it.
+const WHITE_KEY = { fill: LIGHT.card, pressedFill: LIGHT.line, text: LIGHT.text, marks: DARK };
+const BLACK_KEY = { fill: DARK.card, pressedFill: LIGHT.textMuted, text: LIGHT.card, marks: LIGHT };
+
+function getActivationProps(onActivate: () => void): object {
+  if (Platform.OS === 'web') {
+    // `detail` counts pointer clicks; it is 0 for a keyboard or a screen reader.
+    return { onClick: ({ detail }: { detail: number }) => detail === 0 && onActivate() };
+  }
+  return {
+    accessible: true,
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: onActivate,
+  } satisfies ViewProps;
+}
+
+export function PianoKey({
+  layout,
+  name,
+  mark,
+  isPressed,
+  isUpcoming,
+  onActivate,
+}: PianoKeyProps): ReactNode {
+  const isBlack = isBlackKey(layout.midi);
+  const palette = isBlack ? BLACK_KEY : WHITE_KEY;
+  const restingFill = mark ? palette.marks[mark.color ?? 'accent'] : palette.fill;
+  const accessibleName = mark ? `${name}, ${mark.description ?? 'selected'}` : name;
+
+  return (
+    <View
+      role="button"
+      aria-label={expandAccidentals(accessibleName)}
+      {...getActivationProps(onActivate)}
+      style={[
+        styles.key,
+        isBlack && styles.blackKey,
+        {
+          left: `${100 * layout.left}%`,
+          width: `${100 * layout.width}%`,
+          height: `${100 * layout.height}%`,
+          backgroundColor: isPressed ? palette.pressedFill : restingFill,
+        },
+      ]}
+    >
+      <View style={styles.face}>
+        {isUpcoming && <View style={[styles.upcomingRing, { borderColor: palette.text }]} />}
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.markLabel, { color: palette.text }]}
+        >
+          {mark?.label}
+        </Text>
+        {!isBlack && (
+          <Text variant="axis" allowFontScaling={false} style={styles.noteName}>
+            {getPitchClass(layout.midi) === 0 && name}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    position: 'absolute',
+    justifyContent: 'flex-end',
+    borderWidth: 0.5,
+    borderColor: DARK.textMuted,
+    borderBottomLeftRadius: 5,
+    borderBottomRightRadius: 5,
+  },
+  blackKey: { zIndex: 1, borderColor: DARK.background },
+  // A browser cancels a touch whose target element is removed, as a mark can be.
+  face: { alignItems: 'center', paddingBottom: SPACING.xs, pointerEvents: 'none' },
+  upcomingRing: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
+  markLabel: { minHeight: 21 },
+  noteName: { minHeight: 14, width: 30, fontSize: 10, textAlign: 'center', color: LIGHT.text },
+});
