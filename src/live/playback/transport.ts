@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand';
 
+import { clamp } from '../../core/math/numbers';
 import {
   correctEstimate,
   extrapolatePosition,
@@ -68,7 +69,7 @@ export function createTransport(
     if (!isPlaying() || pendingSeekCount > 0) return;
     const { loop, rate } = store.getState();
     const untilWrapMs = loop ? (1000 * (getEndSec() - getPositionSec())) / rate : Infinity;
-    pollTimer = setTimeout(poll, Math.max(0, Math.min(untilWrapMs, POLL_INTERVAL_MS)));
+    pollTimer = setTimeout(poll, clamp(untilWrapMs, 0, POLL_INTERVAL_MS));
   }
 
   function poll(): void {
@@ -80,7 +81,7 @@ export function createTransport(
   }
 
   function seek(positionSec: number): void {
-    const targetSec = Math.max(0, Math.min(positionSec, player.durationSec));
+    const targetSec = clamp(positionSec, 0, player.durationSec);
     pendingSeekCount += 1;
     jumpTo(targetSec);
     player.seek(targetSec).then(finishSeek, finishSeek);

@@ -1,7 +1,77 @@
-import type { Dependencies } from '../dependencies';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type TrackLibrary = object;
+import { parseTrackId, TRACKS_DIRECTORY } from '../../core/tracks/track-paths';
+import { unlinkTrack } from '../../storage/recordings';
+import { tracksTable } from '../../storage/tracks';
+import type { Dependencies } from '../dependencies';
+import { importTrack, type ImportResult } from './import-track';
+import { createTrackAnalyzer, type TrackAnalyzer } from './track-analyzer';
+
+export interface TrackLibrary {
+  analyzer: TrackAnalyzer;
+  /** `progress` is null while no file is being imported. */
+  importStore: StoreApi<{ progress: number | null }>;
+  /** Opens the picker, and cancels any import that is under way. Never rejects. */
+  importTrack(): Promise<ImportResult>;
+  cancelImport(): void;
+  /** Keeps the takes that were sung with the track. */
+  deleteTrack(trackId: string): Promise<void>;
+}
+
+/** Deletes the files of `paths` that belong to no track. */
+async function deleteOrphans({ services, storage }: Dependencies, paths: string[]): Promise<void> {
+  if (paths.length === 0) return;
+  const trackIds = new Set((await storage.loadTable(tracksTable)).getStoredIds());
+  const orphans = paths.filter((path) => !trackIds.has(parseTrackId(path)));
+  await Promise.allSettled(orphans.map((path) => services.files.delete(path)));
+}
+
+/** Removes what an interrupted import or deletion left. */
+async function cleanUpAtLaunch(dependencies: Dependencies): Promise<void> {
+  const { filePicker, files } = dependencies.services;
+  filePicker.clearCache();
+  await deleteOrphans(dependencies, await files.list(TRACKS_DIRECTORY));
+}
 
 export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
-  return dependencies;
+  const { services, storage } = dependencies;
+  const analyzer = createTrackAnalyzer(dependencies);
+  const importStore = createStore<{ progress: number | null }>(() => ({ progress: null }));
+  let importController = new AbortController();
+
+  // If this fails, the next launch repeats it.
+  void Promise.allSettled([cleanUpAtLaunch(dependencies)]);
+
+  function cancelImport(): void {
+    importController.abort();
+    importStore.setState({ progress: null });
+  }
+
+  return {
+    analyzer,
+    importStore,
+    cancelImport,
+    async importTrack() {
+      cancelImport();
+      importController = new AbortController();
+      const { signal } = importController;
+      const setProgress = (progress: number | null): void => {
+        if (!signal.aborted) importStore.setState({ progress });
+      };
+      const result = await importTrack(dependencies, { signal, onProgress: setProgress });
+      setProgress(null);
+      return result;
+    },
+    async deleteTrack(trackId) {
+      const table = await storage.loadTable(tracksTable);
+      await unlinkTrack(storage, trackId);
+      table.deleteRow(trackId);
+      await Promise.all([storage.flush(), analyzer.cancelAnalysis(trackId)]);
+      const paths = await services.files.list(TRACKS_DIRECTORY);
+      await deleteOrphans(
+        dependencies,
+        paths.filter((path) => parseTrackId(path) === trackId),
+      );
+    },
+  };
 }

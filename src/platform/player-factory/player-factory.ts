@@ -1,45 +1,37 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import type { PlayerFactory } from '../../ports/player-factory';
-import { adaptPlayer } from './adapt-player';
-
-const LOAD_TIMEOUT_MS = 15_000;
-
-/** expo-audio reports a load error in one event only, so this subscribes before it loads. */
-function loadSource(player: AudioPlayer, uri: string): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => settle(`timeout after ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
-    const subscription = player.addListener('playbackStatusUpdate', ({ error, isLoaded }) => {
-      if (error) settle(error);
-      else if (isLoaded && player.duration > 0) settle(null);
-    });
-
-    function settle(error: string | null): void {
-      clearTimeout(timer);
-      subscription.remove();
-      if (error === null) resolve();
-      else reject(new Error(`Cannot load ${uri}: ${error}`));
-    }
-
-    player.replace({ uri });
-  });
-}
+import { activatePlaybackSession, subscribeToInterruptions } from '../audio-session/audio-session';
+import { openExpoPlayer } from './open-expo-player';
 
 export function createPlayerFactory(): PlayerFactory {
   return {
     async openPlayer(uri, onStop) {
       // A player that takes Android's audio focus interrupts the app's own microphone.
       if (Platform.OS === 'android') await setAudioModeAsync({ interruptionMode: 'mixWithOthers' });
-      // By default, a pause deactivates the iOS audio session that the microphone shares.
-      const player = createAudioPlayer(null, { keepAudioSessionActive: true });
-      try {
-        await loadSource(player, uri);
-      } catch (error) {
-        player.release();
-        throw error;
+      const player = await openExpoPlayer(uri, onStop);
+      let isReleased = false;
+
+      function interruptPlayback(): void {
+        if (isReleased) return;
+        player.pause();
+        onStop('interrupted');
       }
-      return adaptPlayer(player, onStop);
+
+      const unsubscribe = subscribeToInterruptions(interruptPlayback);
+      return {
+        ...player,
+        play() {
+          activatePlaybackSession().catch(interruptPlayback);
+          player.play();
+        },
+        release() {
+          isReleased = true;
+          unsubscribe();
+          player.release();
+        },
+      };
     },
   };
 }

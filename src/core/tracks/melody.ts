@@ -1,0 +1,64 @@
+import { getSum } from '../math/statistics';
+import type { GuideNote } from './guide-note';
+
+export interface DetectedNote extends GuideNote {
+  /** 1 if nothing else sounds during the note. */
+  periodicity: number;
+}
+
+/** At these values a note is about 8 dB and 13 dB above all other sound. */
+const CLEAR_PERIODICITY = 0.86;
+const SOLO_PERIODICITY = 0.95;
+
+const MIN_NOTE_COUNT = 3;
+const MIN_SOLO_SHARE = 0.35;
+
+/** On chords and mixes the tracker alternates between the parts and their common subharmonic. */
+const LEAP_SEMITONES = 9.5;
+const MAX_LEAP_SHARE = 0.3;
+
+/** Above this solo share, leaps are the tune's own, as in an exercise in octaves. */
+const CERTAIN_SOLO_SHARE = 0.7;
+
+/** A note extends this far into an adjacent slide or consonant. */
+const NOTE_PADDING_SEC = 0.03;
+
+function getTotalSec(notes: readonly GuideNote[]): number {
+  return getSum(notes.map(({ startSec, endSec }) => endSec - startSec));
+}
+
+function isSingleLine(notes: readonly DetectedNote[], audibleSec: number): boolean {
+  const soloNotes = notes.filter(({ periodicity }) => periodicity >= SOLO_PERIODICITY);
+  const soloShare = getTotalSec(soloNotes) / audibleSec;
+  if (soloNotes.length < MIN_NOTE_COUNT || soloShare < MIN_SOLO_SHARE) return false;
+  const leaps = notes
+    .slice(1)
+    .filter((note, index) => Math.abs(note.midi - notes[index].midi) > LEAP_SEMITONES);
+  return soloShare >= CERTAIN_SOLO_SHARE || leaps.length <= MAX_LEAP_SHARE * notes.length;
+}
+
+/** The track's offset from concert pitch, in semitones: a circular mean, weighted by duration. */
+function estimateTuning(notes: readonly GuideNote[]): number {
+  const sumComponent = (project: (angle: number) => number): number =>
+    getSum(notes.map((note) => (note.endSec - note.startSec) * project(2 * Math.PI * note.midi)));
+  return Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) / (2 * Math.PI);
+}
+
+/**
+ * Returns the clear notes, rounded to semitones of the track's own tuning, or no notes if they do
+ * not form one line. `audibleSec` is the time for which the track makes any sound.
+ */
+export function extractMelody(notes: readonly DetectedNote[], audibleSec: number): GuideNote[] {
+  if (!isSingleLine(notes, audibleSec)) return [];
+  const clearNotes = notes.filter(({ periodicity }) => periodicity >= CLEAR_PERIODICITY);
+  const tuning = estimateTuning(clearNotes);
+  return clearNotes.map(({ startSec, endSec, midi }, index) => {
+    const gapBeforeSec = startSec - (clearNotes[index - 1]?.endSec ?? 0);
+    const gapAfterSec = (clearNotes[index + 1]?.startSec ?? Infinity) - endSec;
+    return {
+      startSec: startSec - Math.min(NOTE_PADDING_SEC, gapBeforeSec / 2),
+      endSec: endSec + Math.min(NOTE_PADDING_SEC, gapAfterSec / 2),
+      midi: Math.round(midi - tuning) + tuning,
+    };
+  });
+}

@@ -1,0 +1,62 @@
+import { mixToMono } from '../../core/sound/mix-to-mono';
+import { BYTES_PER_SAMPLE, decodePcm16, encodePcm16 } from '../../core/sound/wav';
+import { computePeak } from '../../core/sound/waveform-peaks';
+import { decodeRows, encodeNumbers } from '../../core/tracks/number-file';
+import { TRACK_COPY_RATE_HZ, type Track } from '../../core/tracks/track';
+import { getPeaksPath, getSampleCopyPath } from '../../core/tracks/track-paths';
+import type { Files } from '../../ports/files';
+import type { Services } from '../../ports/services';
+import { runSlicedJob, type SlicedJob } from '../jobs/sliced-job';
+
+export type JobOptions = Omit<SlicedJob, 'stepCount' | 'runStep'>;
+
+/** One block is one step of the job and one peak: 0.9 s of the longest analyzed track. */
+const MAX_BLOCK_COUNT = 1000;
+const MIN_BLOCK_SAMPLE_COUNT = 400;
+
+/** Decodes the track, and stores its mono copy and its waveform peaks. */
+export async function writeSampleCopy(
+  { audioDecoder, files }: Pick<Services, 'audioDecoder' | 'files'>,
+  track: Track,
+  options: JobOptions,
+): Promise<void> {
+  const { url, release } = await files.openUrl(track.fileUri);
+  const channels = await audioDecoder.decodeFile(url, TRACK_COPY_RATE_HZ).finally(release);
+  const sampleCount = channels[0].length;
+  const blockLength = Math.max(MIN_BLOCK_SAMPLE_COUNT, Math.ceil(sampleCount / MAX_BLOCK_COUNT));
+  const peaks: number[] = [];
+  const writer = await files.openWriter(getSampleCopyPath(track.id));
+  await runSlicedJob({
+    ...options,
+    stepCount: Math.ceil(sampleCount / blockLength),
+    runStep(blockIndex) {
+      const startIndex = blockIndex * blockLength;
+      const samples = mixToMono(channels, startIndex, startIndex + blockLength);
+      peaks.push(computePeak(samples));
+      return writer.write(startIndex * BYTES_PER_SAMPLE, encodePcm16(samples));
+    },
+  }).finally(() => writer.close());
+  await files.write(getPeaksPath(track.id), encodeNumbers(peaks));
+}
+
+export async function readPeaks(files: Files, trackId: string): Promise<number[]> {
+  return decodeRows(await files.read(getPeaksPath(trackId)), 1).flat();
+}
+
+/** Returns exactly `sampleCount` samples; those outside the track are 0. */
+export async function readSampleCopy(
+  files: Files,
+  trackId: string,
+  startIndex: number,
+  sampleCount: number,
+): Promise<Float32Array> {
+  const samples = new Float32Array(sampleCount);
+  const paddingCount = Math.max(0, -startIndex);
+  if (paddingCount >= sampleCount) return samples;
+  const bytes = await files.read(getSampleCopyPath(trackId), {
+    offset: (startIndex + paddingCount) * BYTES_PER_SAMPLE,
+    byteCount: (sampleCount - paddingCount) * BYTES_PER_SAMPLE,
+  });
+  samples.set(decodePcm16(bytes), paddingCount);
+  return samples;
+}

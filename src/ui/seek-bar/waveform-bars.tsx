@@ -1,0 +1,50 @@
+import { memo, type ReactNode } from 'react';
+import Svg, { Path } from 'react-native-svg';
+
+import { fitPeaks } from '../../core/sound/waveform-peaks';
+import type { Size } from '../use-layout-size';
+
+const BAR_WIDTH = 3;
+const BAR_SPACING = 5;
+const PLAIN_BAR_THICKNESS = 6;
+
+/** The loop region shows above and below the tallest bar. */
+const MAX_HEIGHT_SHARE = 0.64;
+
+interface WaveformBarsProps extends Size {
+  peaks: ArrayLike<number> | undefined;
+  color: string;
+}
+
+function buildBarsPath(peaks: ArrayLike<number>, { width, height }: Size): string {
+  const barCount = Math.floor(width / BAR_SPACING);
+  return fitPeaks(peaks, barCount)
+    .map((level, index) => {
+      const x = ((index + 0.5) * width) / barCount;
+      // A line of no length is not drawn on every platform.
+      const length = Math.max(0.1, level * MAX_HEIGHT_SHARE * height);
+      return `M${x.toFixed(1)} ${((height - length) / 2).toFixed(1)}v${length.toFixed(1)}`;
+    })
+    .join('');
+}
+
+/** Without `peaks`, this draws a plain horizontal bar. */
+export const WaveformBars = memo(function WaveformBars({
+  peaks,
+  color,
+  ...size
+}: WaveformBarsProps): ReactNode {
+  const inset = PLAIN_BAR_THICKNESS / 2;
+  return (
+    <Svg {...size}>
+      <Path
+        d={
+          peaks ? buildBarsPath(peaks, size) : `M${inset} ${size.height / 2}H${size.width - inset}`
+        }
+        stroke={color}
+        strokeWidth={peaks ? BAR_WIDTH : PLAIN_BAR_THICKNESS}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+});
