@@ -30,3 +30,6 @@ export const RecordingSchema = v.object({
 
 export type SourceTool = v.InferOutput<typeof SourceToolSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
+
+/** Identifies the files of a take. */
+export type TakeReference = Pick<Recording, 'id' | 'fileUri'>;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { classifyIntonation, getCentsOffset, IN_TUNE_CENTS } from '../music/tuning';
+import { classifyByNearestNote } from '../graph/trace';
+import { getCentsOffset } from '../music/tuning';
 import type { PitchFrame } from '../pitch/pitch-frame';
 import { createSungNoteDetector } from '../pitch/sung-notes';
 import { createLevelOverview } from './level-overview';
@@ -67,9 +68,8 @@ export function createTakeSummarizer(): TakeSummarizer {
       levelOverview.pushLevel(frame.rms);
       noteDetector.pushFrame(frame);
       if (frame.pitch === null) return;
-      const cents = getCentsOffset(frame.pitch.centerMidi, frame.pitch.noteMidi);
       frames.pitchedCount += 1;
-      if (classifyIntonation(cents, IN_TUNE_CENTS) === 'in-tune') frames.inTuneCount += 1;
+      if (classifyByNearestNote(frame.pitch) === 'in-tune') frames.inTuneCount += 1;
     },
     finishSummary() {
       noteDetector.flushNotes();

@@ -1,4 +1,4 @@
-import type { Recording } from '../../core/model/recording';
+import type { TakeReference } from '../../core/model/recording';
 import type { Settings } from '../../core/model/settings';
 import { FRAME_INTERVAL_SEC } from '../../core/pitch/pitch-frame';
 import { createPitchTracker } from '../../core/pitch/pitch-tracker';
@@ -21,7 +21,10 @@ interface AnalysisOptions extends Pick<SlicedJob, 'isSinging' | 'onProgress' | '
  * Completes the pitch line of `take` and writes its summary. Stored frames are kept, so an aborted
  * analysis resumes, and a line recorded with the track's leak removed is not replaced by a worse one.
  */
-export async function analyzeTake(take: Recording, options: AnalysisOptions): Promise<TakeSummary> {
+export async function analyzeTake(
+  take: TakeReference,
+  options: AnalysisOptions,
+): Promise<TakeSummary> {
   const { files, settings, ...job } = options;
   const format = await readWavFormat(files, take.fileUri);
   if (format === null) throw new Error(`No samples in ${take.fileUri}`);

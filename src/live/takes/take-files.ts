@@ -1,4 +1,4 @@
-import type { Recording } from '../../core/model/recording';
+import type { Recording, TakeReference } from '../../core/model/recording';
 import {
   createRecording,
   formatAudioPath,
@@ -13,10 +13,7 @@ import type { Table } from '../../storage/table';
 import { readWavFormat, writeWavHeader } from './wav-file';
 
 /** The sound goes last, so an interrupted deletion leaves either a playable take or no file. */
-export async function deleteTakeFiles(
-  files: Files,
-  { id, fileUri }: Pick<Recording, 'id' | 'fileUri'>,
-): Promise<void> {
+export async function deleteTakeFiles(files: Files, { id, fileUri }: TakeReference): Promise<void> {
   await files.delete(getSummaryPath(id));
   await files.delete(getPitchLinePath(id));
   await files.delete(getAlignmentPath(id));

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Recording } from '../../core/model/recording';
+import type { Recording, TakeReference } from '../../core/model/recording';
 import { getExportFileName } from '../../core/takes/export-file-name';
 import { TAKES_DIRECTORY } from '../../core/takes/take-paths';
 import type { TakeSummary } from '../../core/takes/take-summary';
@@ -27,7 +27,7 @@ export interface TakeLibrary {
   /** Resolves once the rows agree with the files. If it rejects, the next call tries again. */
   loadTable(): Promise<Table<Recording>>;
   /** Resolves at once from the stored summary, or analyzes the take. Cancels any earlier request. */
-  requestSummary(take: Recording, onProgress: SlicedJob['onProgress']): SummaryRequest;
+  requestSummary(take: TakeReference, onProgress: SlicedJob['onProgress']): SummaryRequest;
   /** If it rejects, the take is still listed and still plays. */
   deleteTake(take: Recording): Promise<void>;
   shareTake(take: Recording): Promise<void>;

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import type { ReactNode } from 'react';
+
+import { usePlayback } from '../../live/playback/use-playback';
+import { Button } from '../../ui/button';
+import { TakeNotices } from '../../widgets/recorder/take-notices';
+import { TakePlaybackError } from '../../widgets/recorder/take-play-button';
+import { StackScreen } from '../../widgets/stack-screen';
+import { TakeList } from './take-list';
+import { TakesPlaceholder } from './takes-placeholder';
+import { useTakeActions } from './use-take-actions';
+import { useTakes } from './use-takes';
+
+export function RecordingsScreen(): ReactNode {
+  const takes = useTakes();
+  const playback = usePlayback();
+  const { openDialog, feedback } = useTakeActions(playback);
+  return (
+    <StackScreen
+      title="Recordings"
+      isScrollable={false}
+      footer={
+        <Button
+          label="Record"
+          icon={CircleDot}
+          variant="danger"
+          onPress={() => router.navigate('/record')}
+        />
+      }
+    >
+      <TakeNotices onPlay={playback.pause} />
+      <TakePlaybackError playback={playback} />
+      {feedback}
+      {takes.status === 'ready' ? (
+        <TakeList takes={takes.value} playback={playback} openDialog={openDialog} />
+      ) : (
+        <TakesPlaceholder state={takes} />
+      )}
+    </StackScreen>
+  );
+}

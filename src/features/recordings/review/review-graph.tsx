@@ -1,0 +1,56 @@
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { formatNote } from '../../../core/music/note-names';
+import type { Playback } from '../../../live/playback/playback';
+import { subscribeToPosition } from '../../../live/playback/subscribe-to-position';
+import { useSettings } from '../../../live/storage/use-settings';
+import { PitchGraph } from '../../../ui/pitch-graph/pitch-graph';
+import { usePitchWindow } from './use-pitch-window';
+
+const PAST_SEC = 3;
+const FUTURE_SEC = 5;
+
+/** The graph scrolls by itself between renders. */
+const RENDER_INTERVAL_SEC = 0.1;
+
+interface ReviewGraphProps {
+  takeId: string;
+  playback: Playback;
+}
+
+export function ReviewGraph({ takeId, playback }: ReviewGraphProps): ReactNode {
+  const { naming } = useSettings();
+  const rate = useStore(playback.store, (state) => (state.status === 'playing' ? state.rate : 0));
+  const [timeSec, setTimeSec] = useState(0);
+  useEffect(
+    () =>
+      subscribeToPosition(playback, (positionSec) =>
+        setTimeSec(Math.floor(positionSec / RENDER_INTERVAL_SEC) * RENDER_INTERVAL_SEC),
+      ),
+    [playback],
+  );
+
+  const pitchWindow = usePitchWindow(takeId, timeSec, PAST_SEC + FUTURE_SEC);
+  const targets = useMemo(
+    () =>
+      pitchWindow.notes.map(({ startSec, endSec, centerMidi }) => {
+        const midi = Math.round(centerMidi);
+        return { startSec, endSec, midi, label: formatNote(midi, { naming }) };
+      }),
+    [pitchWindow, naming],
+  );
+
+  return (
+    <PitchGraph
+      label="Graph of the take’s pitch around the playhead"
+      timeSec={timeSec}
+      playbackRate={rate}
+      pastSec={PAST_SEC}
+      futureSec={FUTURE_SEC}
+      segments={pitchWindow.segments}
+      targets={targets}
+      naming={naming}
+    />
+  );
+}

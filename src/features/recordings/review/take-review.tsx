@@ -1,0 +1,79 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactNode, useEffect } from 'react';
+
+import type { Recording } from '../../../core/model/recording';
+import { usePlayback } from '../../../live/playback/use-playback';
+import { useRuntime } from '../../../live/runtime-context';
+import { IconButton } from '../../../ui/icon-button';
+import { SplitLayout } from '../../../ui/split-layout';
+import { Text } from '../../../ui/text';
+import { useWindowLayout } from '../../../ui/use-window-layout';
+import { PlaybackSeekBar } from '../../../widgets/playback/playback-seek-bar';
+import { TakePlaybackError } from '../../../widgets/recorder/take-play-button';
+import { navigateBack, StackScreen } from '../../../widgets/stack-screen';
+import { formatTakeDetails } from '../take-details';
+import { useTakeActions } from '../use-take-actions';
+import { PitchPanel } from './pitch-panel';
+import { ReviewTransport } from './review-transport';
+import { SingingStats } from './singing-stats';
+import { TendencyList } from './tendency-list';
+import { useTakeSummary } from './use-take-summary';
+
+export function TakeReview({ take }: { take: Recording }): ReactNode {
+  const { clock } = useRuntime().services;
+  const { isLandscape } = useWindowLayout();
+  const playback = usePlayback();
+  const summaryState = useTakeSummary(take);
+  const { openDialog, exportTake, feedback } = useTakeActions(playback, () =>
+    navigateBack('/recordings'),
+  );
+  useEffect(() => void playback.load(take.fileUri), [playback, take.fileUri]);
+
+  const summary = summaryState.status === 'ready' ? summaryState.summary : undefined;
+  const singing = summary?.singing;
+  const tendencyList = singing && (
+    <TendencyList tendencies={singing.tendencies} playback={playback} />
+  );
+
+  return (
+    <StackScreen
+      title={take.name}
+      parentHref="/recordings"
+      isWide
+      actions={
+        <>
+          <IconButton label="Export" icon={Share} onPress={() => exportTake(take)} />
+          <IconButton
+            label="More"
+            icon={Ellipsis}
+            onPress={() => openDialog({ kind: 'menu', take })}
+          />
+        </>
+      }
+      footer={<ReviewTransport playback={playback} />}
+    >
+      <TakePlaybackError playback={playback} />
+      {feedback}
+      <SplitLayout
+        summary={
+          <>
+            <Text variant="caption" color="textMuted">
+              {formatTakeDetails(take, clock.getDate())}
+            </Text>
+            {singing && <SingingStats singing={singing} />}
+            {isLandscape && tendencyList}
+          </>
+        }
+      >
+        <PitchPanel takeId={take.id} state={summaryState} playback={playback} />
+        <PlaybackSeekBar
+          playback={playback}
+          peaks={summary?.peaks}
+          onLoopChange={playback.setLoop}
+        />
+        {!isLandscape && tendencyList}
+      </SplitLayout>
+    </StackScreen>
+  );
+}
