@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { PracticeTool } from '../../core/model/practice-day';
+import type { SourceTool } from '../../core/model/recording';
 import { usePracticeMinutes } from '../../live/practice/use-practice-minutes';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { RecordButton } from '../recorder/record-button';
+import { RecorderStatus } from '../recorder/recorder-status';
 import { StackScreen, type StackScreenProps } from '../stack-screen';
 import { InputHintNotice } from './input-hint-notice';
 import { MicrophoneGate } from './microphone-gate';
@@ -12,27 +14,38 @@ import type { VoiceSession } from './use-voice-session';
 
 interface VoiceToolScreenProps extends StackScreenProps {
   session: VoiceSession;
-  tool: Exclude<PracticeTool, 'piano' | 'progressions'>;
+  tool: SourceTool;
 }
+
+const TOOLS_WITH_OWN_RECORD_BUTTON: SourceTool[] = ['track', 'recorder'];
 
 /** The frame of every tool that listens. */
 export function VoiceToolScreen(props: VoiceToolScreenProps): ReactNode {
-  const { session, tool, footer, children, ...screenProps } = props;
+  const { session, tool, actions, footer, children, ...screenProps } = props;
   const { problem } = session;
   usePracticeMinutes(tool, session.isListening);
 
+  const recorderStatus = tool !== 'recorder' && <RecorderStatus onPlay={session.stopListening} />;
   if (isAccessProblem(problem)) {
     return (
       <StackScreen title={props.title} parentHref={props.parentHref}>
+        {recorderStatus}
         <MicrophoneGate problem={problem} onRequestAccess={session.requestAccess} />
       </StackScreen>
     );
   }
 
+  const hasRecordButton = !TOOLS_WITH_OWN_RECORD_BUTTON.includes(tool);
   return (
     <StackScreen
       isWide
       {...screenProps}
+      actions={
+        <>
+          {actions}
+          {hasRecordButton && <RecordButton source={{ sourceTool: tool }} />}
+        </>
+      }
       footer={
         <Column>
           <InputHintNotice />
@@ -40,6 +53,7 @@ export function VoiceToolScreen(props: VoiceToolScreenProps): ReactNode {
         </Column>
       }
     >
+      {recorderStatus}
       {problem !== null && (
         <Notice
           message={INTERRUPTION_MESSAGES[problem]}
