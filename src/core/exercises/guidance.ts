@@ -1,4 +1,5 @@
 import { CENTS_PER_SEMITONE, classifyIntonation, SEMITONES_PER_OCTAVE } from '../music/tuning';
+import { formatCents, formatCount } from '../text/quantities';
 
 const CENTS_PER_OCTAVE = CENTS_PER_SEMITONE * SEMITONES_PER_OCTAVE;
 const OCTAVE_NAMES = ['an octave', 'two octaves', 'three octaves', 'four octaves'];
@@ -11,14 +12,32 @@ export function getOctaveOffset(cents: number): number {
   return isSamePitchClass && octaveCount !== 0 ? octaveCount : 0;
 }
 
+export function formatOctaveOffset(octaveOffset: number): string {
+  return `${OCTAVE_NAMES[Math.abs(octaveOffset) - 1]} ${octaveOffset < 0 ? 'lower' : 'higher'}`;
+}
+
 /** Tells a singer who is `cents` from the target what to do. */
 export function getGuidance(cents: number, toleranceCents: number): string {
   if (classifyIntonation(cents, toleranceCents) === 'in-tune') return 'Hold it';
   const octaveOffset = getOctaveOffset(cents);
-  if (octaveOffset !== 0) {
-    const distance = OCTAVE_NAMES[Math.abs(octaveOffset) - 1];
-    return `Right note, ${distance} ${octaveOffset < 0 ? 'lower' : 'higher'}`;
-  }
+  if (octaveOffset !== 0) return `Right note, ${formatOctaveOffset(octaveOffset)}`;
   if (Math.abs(cents) > CENTS_PER_SEMITONE) return cents < 0 ? 'Go higher' : 'Go lower';
   return cents < 0 ? 'A little higher' : 'A little lower';
+}
+
+/** The figure shown beside the guidance; null when the guidance already names the octave. */
+export function formatDistance(cents: number): string | null {
+  if (getOctaveOffset(cents) !== 0) return null;
+  const semitoneCount = Math.round(Math.abs(cents) / CENTS_PER_SEMITONE);
+  return semitoneCount < 2 ? formatCents(cents) : formatCount(semitoneCount, 'semitone');
+}
+
+/** Says where the voice first settled, such as `started 32 cents flat`. */
+export function describeSettling(settledCents: number | null, toleranceCents: number): string {
+  if (settledCents === null) return 'no steady note';
+  const octaveOffset = getOctaveOffset(settledCents);
+  if (octaveOffset !== 0) return `started ${formatOctaveOffset(octaveOffset)}`;
+  const intonation = classifyIntonation(settledCents, toleranceCents);
+  if (intonation === 'in-tune') return `started in tune, ${formatCents(settledCents)}`;
+  return `started ${Math.abs(settledCents)} cents ${intonation}`;
 }

@@ -99,6 +99,12 @@ export function getDurationSec(run: LongToneRun): number {
   return convertFramesToSec(run.breath.heldFrames);
 }
 
+/** Returns the latest offset from `targetMidi`, or null in silence. */
+export function getCurrentCents({ noteWindow }: LongToneRun, targetMidi: number): number | null {
+  const centerMidi = noteWindow.centerMidis.at(-1);
+  return centerMidi === undefined ? null : getCentsOffset(centerMidi, targetMidi);
+}
+
 export function getStdCents({ sums: { count, sum, squaredSum } }: TargetLock): number {
   return Math.sqrt(Math.max(0, squaredSum / count - (sum / count) ** 2));
 }

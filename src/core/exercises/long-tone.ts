@@ -45,6 +45,11 @@ type Step = ExerciseStep<LongToneState, LongToneDraft>;
 
 const INITIAL_STATE: LongToneState = { phase: 'idle' };
 
+/** Null while auto-lock is still waiting for a steady note. */
+export function getTargetMidi({ run, chosenMidi }: ActiveLongTone): number | null {
+  return run.lock?.targetMidi ?? chosenMidi;
+}
+
 function startWaiting(chosenMidi: number | null): Step {
   const ownSoundPhase = chosenMidi === null ? 'silent' : 'playing';
   return {

@@ -1,5 +1,6 @@
 import type { NoteResult } from '../model/note-result';
-import { classifyIntonation, getCentsOffset } from '../music/tuning';
+import { classifyIntonation, getCentsOffset, type Intonation } from '../music/tuning';
+import type { Pitch } from '../pitch/pitch-frame';
 import type { FrameEvent } from './exercise';
 import { getOctaveOffset } from './guidance';
 import {
@@ -11,10 +12,13 @@ import {
 import { advanceHold, type Hold, NO_HOLD } from './hold';
 import type { OwnSoundPhase } from './own-sound';
 
-/** The singer's attempt at one target note. */
-export interface NoteAttempt {
+export interface Target {
   targetMidi: number;
   toleranceCents: number;
+}
+
+/** The singer's attempt at one target note. */
+export interface NoteAttempt extends Target {
   ownSoundPhase: OwnSoundPhase;
   /** Frames in which the app's own sound did not mask the singer. */
   listenedFrames: number;
@@ -30,6 +34,10 @@ export interface NoteAttempt {
 
 /** A slide faster than about 1.4 semitones a second has not settled. */
 const SETTLING_RULE = { durationSec: 0.3, maxStdCents: 12 };
+
+export function classifyAgainstTarget({ centerMidi }: Pitch, target: Target): Intonation {
+  return classifyIntonation(getCentsOffset(centerMidi, target.targetMidi), target.toleranceCents);
+}
 
 export function createNoteAttempt(targetMidi: number, toleranceCents: number): NoteAttempt {
   return {
@@ -52,7 +60,7 @@ export function advanceNoteAttempt(
 ): NoteAttempt {
   const { targetMidi, toleranceCents } = attempt;
   const cents = pitch === null ? null : getCentsOffset(pitch.centerMidi, targetMidi);
-  const isInTune = cents !== null && classifyIntonation(cents, toleranceCents) === 'in-tune';
+  const isInTune = pitch !== null && classifyAgainstTarget(pitch, attempt) === 'in-tune';
   const inTuneHold = advanceHold(attempt.inTuneHold, isInTune);
   const noteWindow = advanceNoteWindow(attempt.noteWindow, pitch);
   const steadyMidi = getSteadyMidi(noteWindow, SETTLING_RULE);

@@ -110,10 +110,11 @@ test('the octave offset remains after the singer stops', async () => {
   expect(match.getAttempt().octaveOffset).toBe(-1);
 });
 
-test('moving the target is not a failure', async () => {
+test('a reset attempt is not a failure', async () => {
   const match = await startMatch();
   await match.sing(WAIT_FOR_TONE, { midi: A4 - 12, durationSec: 1 });
-  match.dispatchCommand({ type: 'move-target', targetMidi: A4 - 12, toleranceCents: 20 });
+  match.dispatchCommand({ type: 'reset' });
+  match.dispatchCommand({ type: 'start', targetMidi: A4 - 12, toleranceCents: 20 });
   await match.sing(WAIT_FOR_TONE, { midi: A4 - 12, durationSec: 2.5 });
   expect(match.results).toMatchObject([{ targetMidi: A4 - 12, success: true }]);
 });

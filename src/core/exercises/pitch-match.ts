@@ -28,10 +28,10 @@ export type PitchMatchState =
 
 export type PitchMatchCommand =
   | { type: 'start'; targetMidi: number; toleranceCents: number }
-  /** Like `start`, but the attempt in progress is not counted as a failure. */
-  | { type: 'move-target'; targetMidi: number; toleranceCents: number }
   | { type: 'replay-tone' }
-  | { type: 'set-tolerance'; toleranceCents: number };
+  | { type: 'set-tolerance'; toleranceCents: number }
+  /** Drops the attempt in progress without counting it as a failure. */
+  | { type: 'reset' };
 
 type Step = ExerciseStep<PitchMatchState, PitchMatchDraft>;
 
@@ -73,11 +73,11 @@ function judgeAttempt(attempt: NoteAttempt): Step {
 }
 
 function stepPitchMatch(state: PitchMatchState, event: ExerciseEvent | PitchMatchCommand): Step {
-  if (event.type === 'start' || event.type === 'move-target') {
+  if (event.type === 'start') {
     const step = playTarget(createNoteAttempt(event.targetMidi, event.toleranceCents));
-    if (event.type === 'move-target') return step;
     return { state: step.state, effects: [...saveAbandonedAttempt(state), ...step.effects] };
   }
+  if (event.type === 'reset') return { state: INITIAL_STATE };
   if (state.phase !== 'active') return { state };
   switch (event.type) {
     case 'frame':

@@ -1,6 +1,6 @@
 import type { RangeResult, ResultDraft } from '../model/exercise-results';
 import type { NoteResult } from '../model/note-result';
-import { estimateVoiceType, type NoteRange } from '../model/voice-type';
+import { estimateVoiceType } from '../model/voice-type';
 import { getCentsOffset } from '../music/tuning';
 import type { Pitch } from '../pitch/pitch-frame';
 import {
@@ -33,9 +33,7 @@ export type RangeSearchState =
   (Search & { phase: 'low' }) | (Search & { phase: 'high'; lowNote: NoteResult });
 
 export type RangeCheckState =
-  | RangeSearchState
-  | { phase: 'rejected'; range: NoteRange }
-  | { phase: 'finished'; result: RangeDraft };
+  RangeSearchState | { phase: 'rejected' } | { phase: 'finished'; result: RangeDraft };
 
 export type RangeCheckCommand = { type: 'next-step' } | { type: 'retry' };
 
@@ -73,7 +71,7 @@ function finishCheck(lowNote: NoteResult, highNote: NoteResult): Step {
   const range = { lowMidi: lowNote.targetMidi, highMidi: highNote.targetMidi };
   const voiceType = estimateVoiceType(range);
   if (voiceType === null) {
-    return { state: { phase: 'rejected', range }, effects: [{ type: 'stop-listening' }] };
+    return { state: { phase: 'rejected' }, effects: [{ type: 'stop-listening' }] };
   }
   const result = { ...range, voiceType, notes: [lowNote, highNote] };
   return { state: { phase: 'finished', result }, effects: createFinishEffects(result) };

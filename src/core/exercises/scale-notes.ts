@@ -1,5 +1,5 @@
+import { getRangeCenter, type MidiRange } from '../graph/midi-range';
 import type { ScaleDirection } from '../model/exercise-setups';
-import { getMidpointMidi, type NoteRange } from '../model/voice-type';
 import type { KeyMode, MusicalKey } from '../music/keys';
 import { convertMidiToHz, SEMITONES_PER_OCTAVE } from '../music/tuning';
 import { MAX_PITCH_HZ, MIN_PITCH_HZ } from '../pitch/analysis-constants';
@@ -36,8 +36,8 @@ export function getAvailableOctaves(keyRoot: number, a4Hz: number): number[] {
 }
 
 /** Returns the one of `octaves` whose scale is best centered in `range`. A tie takes the lower. */
-export function findFittingOctave(keyRoot: number, octaves: number[], range: NoteRange): number {
-  const idealTonicMidi = getMidpointMidi(range) - SEMITONES_PER_OCTAVE / 2;
+export function findFittingOctave(keyRoot: number, octaves: number[], range: MidiRange): number {
+  const idealTonicMidi = getRangeCenter(range) - SEMITONES_PER_OCTAVE / 2;
   const getDistance = (octave: number): number =>
     Math.abs(getTonicMidi(keyRoot, octave) - idealTonicMidi);
   return octaves.reduce((best, octave) =>

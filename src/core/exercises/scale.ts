@@ -35,7 +35,7 @@ export interface ScaleRun {
 export type ScaleState =
   | { phase: 'idle' }
   | { phase: 'active'; run: ScaleRun }
-  | { phase: 'finished'; run: ScaleRun; result: ScaleDraft };
+  | { phase: 'finished'; result: ScaleDraft };
 
 export type ScaleCommand =
   | { type: 'start'; key: MusicalKey; targetMidis: readonly number[]; toleranceCents: number }
@@ -72,7 +72,7 @@ function finishScale(run: ScaleRun): Required<Step> {
     toleranceCents: run.attempt.toleranceCents,
     notes: run.notes,
   };
-  return { state: { phase: 'finished', run, result }, effects: createFinishEffects(result) };
+  return { state: { phase: 'finished', result }, effects: createFinishEffects(result) };
 }
 
 function appendNoteResult(run: ScaleRun, isHit: boolean): ScaleRun {

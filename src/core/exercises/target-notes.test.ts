@@ -1,4 +1,4 @@
-import { DEFAULT_RANGE, pickRandomTarget } from './target-notes';
+import { DEFAULT_RANGE, parseTarget, pickRandomTarget } from './target-notes';
 
 const RANDOM_VALUES = Array.from({ length: 200 }, (_, index) => index / 200);
 
@@ -17,4 +17,8 @@ test('stays within C2 to C6 when the range is wider', () => {
 
 test('repeats the note of a one-note range', () => {
   expect(listPossibleTargets({ lowMidi: 60, highMidi: 60 }, 60)).toEqual([60]);
+});
+
+test.each([undefined, '', 'A4', '60.5', '35', '85'])('%j is not a valid linked target', (text) => {
+  expect(parseTarget(text)).toBeNull();
 });

@@ -28,3 +28,5 @@ export const ScaleSetupSchema = v.object({
   octave: v.nullable(v.pipe(v.number(), v.integer())),
   toleranceCents: v.picklist(TOLERANCES_CENTS),
 });
+
+export type ScaleSetup = v.InferOutput<typeof ScaleSetupSchema>;

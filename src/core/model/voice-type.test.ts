@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import { estimateVoiceType, getSpanSemitones, VOICE_TYPES } from './voice-type';
+import { getRangeSpan } from '../graph/midi-range';
+import { estimateVoiceType, VOICE_TYPES } from './voice-type';
 
 test('A2 to E4 spans 19 semitones and is a baritone', () => {
   const range = { lowMidi: 45, highMidi: 64 };
-  expect([getSpanSemitones(range), estimateVoiceType(range)]).toEqual([19, 'baritone']);
+  expect([getRangeSpan(range), estimateVoiceType(range)]).toEqual([19, 'baritone']);
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { createRest, LOUDSPEAKER_LEAK, runExercise } from '../../../test/support/run-exercise';
+import type { Exercise } from '../../core/exercises/exercise';
 import { longToneExercise } from '../../core/exercises/long-tone';
 import type { Leak } from '../../../test/support/simulated-room';
 
@@ -8,16 +9,22 @@ async function startLongTone(leak?: Leak) {
   return run;
 }
 
+const pitchedFrameCounter: Exercise<number, never, never> = {
+  initialState: 0,
+  step: (count, event) => ({
+    state: event.type === 'frame' && event.frame.pitch ? count + 1 : count,
+  }),
+};
+
 /** Plays a tone to a silent room and counts the pitched frames before and after masking. */
 async function countLeakedFrames(leak: Leak, outputDelayMs: number) {
-  const run = await startLongTone(leak);
-  const counts = { heard: 0, scored: 0 };
+  const run = await runExercise(pitchedFrameCounter, leak);
+  let heard = 0;
   run.runtime.storage.settings.update({ outputDelayMs });
-  run.runtime.listening.subscribeToFrames(({ pitch }) => pitch && counts.heard++);
-  run.subscribeToFrames(({ pitch }) => pitch && counts.scored++);
+  run.runtime.listening.subscribeToFrames(({ pitch }) => pitch && heard++);
   run.runtime.tonePlayer.playTone(69);
   await run.sing(createRest(3));
-  return counts;
+  return { heard, scored: run.getState() };
 }
 
 test('masks a tone that the tracker hears through the loudspeaker', async () => {

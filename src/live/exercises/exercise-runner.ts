@@ -17,8 +17,8 @@ export interface ExerciseRunner<State, Command, Result> {
   startRun: () => void;
   /** Stops the frames and the tone, and lets the exercise save what is under way. */
   stopRun: () => void;
-  /** The frames that the exercise receives, in which the app's own sound has no pitch. */
-  subscribeToFrames: (listener: (frame: PitchFrame) => void) => () => void;
+  /** True while the microphone may be hearing the app's own sound. */
+  isOwnSoundAudible: () => boolean;
   subscribeToResults: (listener: (result: Result) => void) => () => void;
   /** `listener` runs when the exercise no longer needs the microphone. */
   subscribeToFinish: (listener: () => void) => () => void;
@@ -29,7 +29,6 @@ export function createExerciseRunner<State, Command, Result>(
   exercise: Exercise<State, Command, Result>,
 ): ExerciseRunner<State, Command, Result> {
   const store = createStore<State>(() => exercise.initialState);
-  const frames = createEmitter<PitchFrame>();
   const results = createEmitter<Result>();
   const finishes = createEmitter<undefined>();
   let state = exercise.initialState;
@@ -64,7 +63,6 @@ export function createExerciseRunner<State, Command, Result>(
       outputDelaySec: storage.settings.get().outputDelayMs / 1000,
     });
     const frame = ownSound.phase === 'silent' ? heardFrame : { ...heardFrame, pitch: null };
-    frames.emit(frame);
     const shouldPublish = ++frameCount % PUBLISH_INTERVAL_FRAMES === 0;
     dispatchEvent({ type: 'frame', frame, ownSoundPhase: ownSound.phase }, shouldPublish);
   }
@@ -83,7 +81,7 @@ export function createExerciseRunner<State, Command, Result>(
       tonePlayer.stopTone();
       dispatchEvent({ type: 'stop' }, true);
     },
-    subscribeToFrames: frames.subscribe,
+    isOwnSoundAudible: () => ownSound.phase !== 'silent',
     subscribeToResults: results.subscribe,
     subscribeToFinish: finishes.subscribe,
   };

@@ -1,0 +1,1 @@
+export { LongToneScreen as default } from '../features/long-tone/long-tone-screen';

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { type StoreApi, useStore } from 'zustand';
+
+import { getTargetMidi, type LongToneState } from '../../core/exercises/long-tone';
+import { getCurrentCents, getDurationSec, getStdCents } from '../../core/exercises/long-tone-run';
+import { DEFAULT_TOLERANCE_CENTS } from '../../core/model/exercise-setups';
+import { SplitLayout } from '../../ui/split-layout';
+import { GuidanceLine } from '../../widgets/exercise/guidance-line';
+import { TargetGraph } from '../../widgets/exercise/target-graph';
+import { LiveWaveform } from './live-waveform';
+import { NoteAndTimer } from './note-and-timer';
+
+interface LongToneLiveProps {
+  store: StoreApi<LongToneState>;
+  isOwnSoundAudible: () => boolean;
+}
+
+function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
+  const state = useStore(store);
+  if (state.phase !== 'active') return null;
+  const { run, ownSoundPhase, hasDroppedRun } = state;
+  const targetMidi = getTargetMidi(state);
+  return (
+    <>
+      <NoteAndTimer
+        midi={targetMidi}
+        durationSec={getDurationSec(run)}
+        stdCents={run.lock ? getStdCents(run.lock) : undefined}
+      />
+      <GuidanceLine
+        cents={targetMidi === null ? null : getCurrentCents(run, targetMidi)}
+        toleranceCents={DEFAULT_TOLERANCE_CENTS}
+        ownSoundPhase={ownSoundPhase}
+        silenceText={hasDroppedRun ? 'Again, a little longer' : 'Breathe in, then hold a note'}
+      />
+    </>
+  );
+}
+
+export function LongToneLive({ store, isOwnSoundAudible }: LongToneLiveProps): ReactNode {
+  const targetMidi = useStore(store, (state) =>
+    state.phase === 'active' ? getTargetMidi(state) : null,
+  );
+  return (
+    <SplitLayout
+      summary={
+        <>
+          <Readout store={store} />
+          <LiveWaveform />
+        </>
+      }
+    >
+      <TargetGraph
+        target={
+          targetMidi === null ? null : { targetMidi, toleranceCents: DEFAULT_TOLERANCE_CENTS }
+        }
+        isOwnSoundAudible={isOwnSoundAudible}
+      />
+    </SplitLayout>
+  );
+}

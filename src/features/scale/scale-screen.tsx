@@ -1,0 +1,69 @@
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Square from 'lucide-react-native/icons/square';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { type ScaleCommand, scaleExercise } from '../../core/exercises/scale';
+import { SCALE_NOTE_COUNT } from '../../core/model/exercise-results';
+import { scaleResultsTable } from '../../storage/results';
+import { Announcement } from '../../ui/announcement';
+import { ActionPair, type ActionPairProps } from '../../widgets/exercise/action-pair';
+import { ToneFailureNotice } from '../../widgets/exercise/tone-failure-notice';
+import { useExercise } from '../../widgets/exercise/use-exercise';
+import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
+import { ScaleLive } from './scale-live';
+import { ScaleSetupForm } from './scale-setup-form';
+import { ScaleSummary } from './scale-summary';
+import { useScaleSetup } from './use-scale-setup';
+
+export function ScaleScreen(): ReactNode {
+  const { key, targetMidis, toleranceCents } = useScaleSetup();
+  const { session, runner, startExercise } = useExercise({
+    exercise: scaleExercise,
+    table: scaleResultsTable,
+    createStartCommand: (): ScaleCommand => ({ type: 'start', key, targetMidis, toleranceCents }),
+  });
+  const { store, dispatchCommand } = runner;
+  const phase = useStore(store, (state) => state.phase);
+  const result = useStore(store, (state) => (state.phase === 'finished' ? state.result : null));
+
+  const actionsByPhase: Record<typeof phase, ActionPairProps> = {
+    idle: { primary: { label: 'Start', icon: Play, onPress: startExercise } },
+    active: {
+      secondary: {
+        label: 'Hear again',
+        icon: Volume2,
+        onPress: () => dispatchCommand({ type: 'replay-tone' }),
+      },
+      primary: {
+        label: 'Stop',
+        icon: Square,
+        variant: 'secondary',
+        onPress: session.stopListening,
+      },
+    },
+    finished: {
+      secondary: { label: 'New scale', onPress: () => dispatchCommand({ type: 'reset' }) },
+      primary: { label: 'Sing again', icon: RotateCcw, onPress: startExercise },
+    },
+  };
+
+  return (
+    <VoiceToolScreen
+      session={session}
+      tool="scale"
+      title="Scale"
+      footer={<ActionPair {...actionsByPhase[phase]} />}
+    >
+      <Announcement
+        message={result ? `${result.notesHit} of ${SCALE_NOTE_COUNT} notes in tune` : ''}
+      />
+      <ToneFailureNotice />
+      {phase === 'idle' && <ScaleSetupForm />}
+      {phase === 'active' && <ScaleLive runner={runner} />}
+      {result && <ScaleSummary result={result} />}
+    </VoiceToolScreen>
+  );
+}

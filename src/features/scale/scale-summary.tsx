@@ -1,0 +1,85 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeSettling } from '../../core/exercises/guidance';
+import type { ScaleDraft } from '../../core/exercises/scale';
+import { SCALE_NOTE_COUNT } from '../../core/model/exercise-results';
+import type { NoteResult } from '../../core/model/note-result';
+import { formatKey } from '../../core/music/note-names';
+import { useSettings } from '../../live/storage/use-settings';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { SplitLayout } from '../../ui/split-layout';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { PromptText } from '../../widgets/exercise/prompt-text';
+import { useNoteNames } from '../../widgets/use-note-names';
+
+function describeOutcome({ notesHit, notes }: ScaleDraft): string {
+  if (notesHit === SCALE_NOTE_COUNT) return 'Every note in tune. Well done!';
+  if (notes.length < SCALE_NOTE_COUNT) return 'Saved as far as you sang';
+  return notesHit >= SCALE_NOTE_COUNT / 2
+    ? 'Good work. Once more?'
+    : 'Try another octave, or Relaxed';
+}
+
+interface NoteRowProps {
+  name: string;
+  note: NoteResult;
+  toleranceCents: number;
+}
+
+function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRowProps): ReactNode {
+  const colors = useColors();
+  const Icon = isHit ? Check : X;
+  const color = isHit ? 'inTune' : 'textMuted';
+  return (
+    <Row accessible role="listitem" canWrap>
+      <Text variant="subheading" style={styles.name}>
+        {name}
+      </Text>
+      <Icon size={18} color={colors[color]} />
+      <Text variant="label" color={color} style={styles.growing}>
+        {isHit ? 'Held' : 'Missed'}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {describeSettling(settledCents, toleranceCents)}
+      </Text>
+    </Row>
+  );
+}
+
+export function ScaleSummary({ result }: { result: ScaleDraft }): ReactNode {
+  const { naming } = useSettings();
+  const key = { root: result.keyRoot, mode: result.scaleType };
+  const { formatName } = useNoteNames(key);
+  const summary = (
+    <Column gap="none" align="center">
+      <Text color="textMuted">{`${formatKey(key, naming)} · ±${result.toleranceCents} cents`}</Text>
+      <Text variant="hero">{`${result.notesHit} of ${SCALE_NOTE_COUNT}`}</Text>
+      <PromptText color={result.notesHit === SCALE_NOTE_COUNT ? 'inTune' : 'text'}>
+        {describeOutcome(result)}
+      </PromptText>
+    </Column>
+  );
+  return (
+    <SplitLayout summary={summary}>
+      <Card title="Note by note">
+        <Column role="list" gap="lg">
+          {result.notes.map((note, index) => (
+            <NoteRow
+              key={index}
+              name={formatName(note.targetMidi)}
+              note={note}
+              toleranceCents={result.toleranceCents}
+            />
+          ))}
+        </Column>
+      </Card>
+    </SplitLayout>
+  );
+}
+
+const styles = StyleSheet.create({ name: { minWidth: 48 }, growing: { flexGrow: 1 } });

@@ -1,0 +1,147 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+
+import type { VoiceSegment } from '../../../dev/synthetic-voice';
+import { advanceTime, renderApp } from '../../../test/render-app';
+import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { createRest } from '../../../test/support/run-exercise';
+import { singInRoom } from '../../../test/support/simulated-room';
+import { formatDayKey, getMonthKey } from '../../core/model/dates';
+import { longToneResultsTable, pitchMatchResultsTable } from '../../storage/results';
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+async function openTool(url: string) {
+  const services = createFakeServices();
+  services.microphone.sampleRate = 16_000;
+  const { storage } = await renderApp(url, services);
+  const monthKey = getMonthKey(formatDayKey(services.clock.getDate()));
+  return {
+    services,
+    sing: (...segments: VoiceSegment[]) => act(() => singInRoom(services, segments)),
+    async loadResults(table: typeof longToneResultsTable | typeof pitchMatchResultsTable) {
+      const rows = storage.getMonthlyTable(table).loadRows(monthKey);
+      await advanceTime();
+      return rows;
+    },
+  };
+}
+
+async function startTool(url: string) {
+  const tool = await openTool(url);
+  await pressButton('Start');
+  return tool;
+}
+
+describe('Long Tone', () => {
+  const NOTE = { midi: 57, durationSec: 1.5 };
+
+  test('frees the microphone when the run ends', async () => {
+    const { sing, services } = await startTool('/long-tone');
+    await sing(NOTE, createRest(0.4));
+    expect(screen.getByText('Your long tone on A3')).toBeOnTheScreen();
+    expect(services.microphone.isOpen()).toBe(false);
+  });
+
+  test.each([
+    ['Save', 1],
+    ['Discard', 0],
+  ])('%s leaves %d stored results', async (label, expectedCount) => {
+    const { sing, loadResults } = await startTool('/long-tone');
+    await sing(NOTE, createRest(0.4));
+    await pressButton(label);
+    expect(await loadResults(longToneResultsTable)).toHaveLength(expectedCount);
+  });
+
+  test('leaving in the middle of a note saves the run', async () => {
+    const { sing, loadResults } = await startTool('/long-tone');
+    await sing(NOTE);
+    await pressButton('Back');
+    expect(await loadResults(longToneResultsTable)).toMatchObject([{ targetMidi: 57 }]);
+  });
+});
+
+describe('Range Check', () => {
+  async function singRange(lowMidi: number, highMidi: number) {
+    const { sing } = await startTool('/range');
+    for (const midi of [lowMidi, highMidi]) {
+      await sing({ midi, durationSec: 1.2 }, createRest(0.2));
+      await pressButton('Next');
+    }
+  }
+
+  test('asks for a retry when the low note is above the high note', async () => {
+    await singRange(64, 45);
+    expect(screen.getByText('Your low note was above your high note')).toBeOnTheScreen();
+  });
+
+  test('calls a span under 5 semitones a rough estimate', async () => {
+    await singRange(57, 61);
+    expect(screen.getByText(/This estimate is rough/)).toBeOnTheScreen();
+  });
+});
+
+describe('Pitch Match', () => {
+  test('opens on the linked note', async () => {
+    await openTool('/match?note=62');
+    expect(screen.getByText('D4')).toBeOnTheScreen();
+  });
+
+  test('choosing a note sounds it', async () => {
+    const { services } = await openTool('/match');
+    await pressButton('C5–C6');
+    expect(services.speaker.getActiveSounds()).toHaveLength(1);
+  });
+
+  test('remembers the set-up', async () => {
+    await openTool('/match');
+    await pressButton('Strict ±10');
+    await pressButton('Back');
+    act(() => router.push('/match'));
+    await advanceTime();
+    expect(screen.getByRole('button', { name: 'Strict ±10' })).toBeSelected();
+  });
+
+  test('Next note saves the sung attempt and moves to another note', async () => {
+    const { sing, loadResults } = await startTool('/match?note=69');
+    await sing(createRest(2.2), { midi: 68, durationSec: 0.6 });
+    await pressButton('Next note');
+    expect(await loadResults(pitchMatchResultsTable)).toMatchObject([
+      { targetMidi: 69, success: false },
+    ]);
+    expect(screen.queryByText('A4')).not.toBeOnTheScreen();
+  });
+
+  test('a screen reader hears lasting guidance once, and then the success', async () => {
+    const { sing } = await startTool('/match');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await sing(createRest(2.2), { midi: 54, durationSec: 0.2 });
+    await advanceTime(200);
+    await sing({ midi: 56.6, durationSec: 1 });
+    await advanceTime(1000);
+    await sing({ midi: 57, durationSec: 2.5 });
+    expect(announce.mock.calls).toEqual([['A little higher'], ['Matched. Well done!']]);
+  });
+});
+
+describe('Scale', () => {
+  test('Skip appears after 10 s and moves to the next note', async () => {
+    const { sing } = await startTool('/scale');
+    await sing(createRest(10.5));
+    expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen();
+    await sing(createRest(1));
+    await pressButton('Skip');
+    expect(screen.getByText('Note 2 of 8')).toBeOnTheScreen();
+  });
+
+  test('one tap moves the scale to the octave that is being sung', async () => {
+    const { sing } = await startTool('/scale');
+    await sing(createRest(1.2), { midi: 48, durationSec: 0.6 });
+    await pressButton('Move to C3');
+    expect(screen.getByLabelText('C3, now')).toBeOnTheScreen();
+  });
+});
