@@ -1,10 +1,16 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { createBufferedTrack } from '../dev/buffered-track';
+import { createLeakCancellingTracker } from '../src/core/leak/leak-cancelling-tracker';
 import { convertMidiToHz, STANDARD_A4_HZ } from '../src/core/music/tuning';
 import type { PitchFrame } from '../src/core/pitch/pitch-frame';
-import { createPitchTracker } from '../src/core/pitch/pitch-tracker';
+import {
+  createPitchTracker,
+  type PitchTracker,
+  type PitchTrackerOptions,
+} from '../src/core/pitch/pitch-tracker';
 import { DEFAULT_SILENCE_RMS } from '../src/core/pitch/sensitivity';
 import { readWavFile } from './read-wav-file';
 
@@ -18,10 +24,22 @@ function formatRow({ timeSec, pitch }: PitchFrame): string {
   return `${timeSec.toFixed(3)},${hz.toFixed(3)}\n`;
 }
 
+/** `x.track.wav` beside `x.wav` is what the app was playing, from the first sample on. */
+function createTracker(wavPath: string, options: PitchTrackerOptions): PitchTracker {
+  const { dir, name } = parse(wavPath);
+  const trackPath = join(dir, `${name}.track.wav`);
+  if (!existsSync(trackPath)) return createPitchTracker(options);
+  const { samples, sampleRate } = readWavFile(trackPath);
+  return createLeakCancellingTracker({
+    ...options,
+    track: createBufferedTrack(samples, sampleRate),
+  });
+}
+
 function convertWavToCsv(wavPath: string): string {
   const { samples, sampleRate } = readWavFile(wavPath);
   const rows = ['time_sec,hz\n'];
-  const tracker = createPitchTracker({
+  const tracker = createTracker(wavPath, {
     sampleRate,
     a4Hz: STANDARD_A4_HZ,
     silenceRms: DEFAULT_SILENCE_RMS,

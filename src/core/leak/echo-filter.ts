@@ -1,0 +1,138 @@
+import { createRealFft } from '../dsp/real-fft';
+import { getRms } from '../dsp/level';
+import {
+  addPartitionOutput,
+  BIN_COUNT,
+  createFilterPartition,
+  updatePartition,
+} from './filter-partition';
+import { BLOCK_FFT_SIZE, BLOCK_LENGTH, POWER_FLOOR } from './leak-constants';
+import { clearSpectrum, createSpectrum, type Spectrum } from './spectrum';
+
+/** One microphone block, split in two. The next block overwrites it. */
+export interface FilteredBlock {
+  /** The microphone's samples minus the predicted echo: the singer. */
+  residualSamples: Float32Array;
+  residual: Spectrum;
+  echo: Spectrum;
+  echoRms: number;
+}
+
+interface EchoFilter {
+  /** Appends the next block of the track to the filter's input. */
+  pushReference: (samples: Float32Array) => void;
+  subtractEcho: (microphone: Float32Array) => FilteredBlock;
+  /** Learns from the block that `subtractEcho` last returned. */
+  adaptWeights: () => void;
+  resetWeights: () => void;
+  /** The next call overwrites the result. */
+  getImpulseResponse: () => Float32Array;
+}
+
+/** The filter spans 128 ms; what a room reflects later is below the loudspeaker's distortion. */
+export const PARTITION_COUNT = 4;
+
+/** Expected power of each partition relative to the one before: reverberation decays. */
+const PARTITION_DECAY = 0.15;
+
+/** Weight of the past, per block, in the estimate of the singer's spectrum. */
+const NOISE_SMOOTHING = 0.5;
+
+/**
+ * Models the path from loudspeaker to microphone with a partitioned frequency-domain Kalman filter.
+ * The singer is its observation noise, so bins that the voice occupies adapt slowly.
+ */
+export function createEchoFilter(): EchoFilter {
+  const fft = createRealFft(BLOCK_FFT_SIZE);
+  const partitions = Array.from({ length: PARTITION_COUNT }, (_, index) =>
+    createFilterPartition(PARTITION_DECAY ** index),
+  );
+  // Newest first: element n is the input of partition n.
+  const references = partitions.map(() => createSpectrum(BLOCK_FFT_SIZE));
+  const referenceWindow = new Float32Array(BLOCK_FFT_SIZE);
+  const window = new Float32Array(BLOCK_FFT_SIZE);
+  const firstHalf = window.subarray(0, BLOCK_LENGTH);
+  const secondHalf = window.subarray(BLOCK_LENGTH);
+  const impulseResponse = new Float32Array(PARTITION_COUNT * BLOCK_LENGTH);
+  const echoVariances = new Float64Array(BIN_COUNT);
+  const noisePowers = new Float64Array(BIN_COUNT);
+  const precisions = new Float64Array(BIN_COUNT);
+  const block: FilteredBlock = {
+    residualSamples: new Float32Array(BLOCK_LENGTH),
+    residual: createSpectrum(BLOCK_FFT_SIZE),
+    echo: createSpectrum(BLOCK_FFT_SIZE),
+    echoRms: 0,
+  };
+  let updateCount = 0;
+
+  function pushReference(samples: Float32Array): void {
+    referenceWindow.copyWithin(0, BLOCK_LENGTH).set(samples, BLOCK_LENGTH);
+    const recycled = references[PARTITION_COUNT - 1];
+    references.copyWithin(1, 0)[0] = recycled;
+    fft.transformForward(referenceWindow, recycled.real, recycled.imaginary);
+  }
+
+  function subtractEcho(microphone: Float32Array): FilteredBlock {
+    const { echo, residual, residualSamples } = block;
+    clearSpectrum(echo);
+    echoVariances.fill(0);
+    for (let index = 0; index < PARTITION_COUNT; index++) {
+      addPartitionOutput(partitions[index], references[index], echo, echoVariances);
+    }
+    fft.transformInverse(echo.real, echo.imaginary, window);
+    // Overlap-save: only the second half is free of circular wrap-around.
+    firstHalf.fill(0);
+    block.echoRms = getRms(secondHalf);
+    fft.transformForward(window, echo.real, echo.imaginary);
+    for (let index = 0; index < BLOCK_LENGTH; index++) {
+      residualSamples[index] = microphone[index] - secondHalf[index];
+    }
+    secondHalf.set(residualSamples);
+    fft.transformForward(window, residual.real, residual.imaginary);
+    return block;
+  }
+
+  function updatePrecisions({ real, imaginary }: Spectrum): void {
+    for (let bin = 0; bin < BIN_COUNT; bin++) {
+      const re = real[bin];
+      const im = imaginary[bin];
+      const power =
+        NOISE_SMOOTHING * noisePowers[bin] + (1 - NOISE_SMOOTHING) * (re * re + im * im);
+      noisePowers[bin] = power;
+      precisions[bin] = 1 / (echoVariances[bin] + power + POWER_FLOOR);
+    }
+  }
+
+  /** Removes the taps beyond one block, which would wrap around. */
+  function constrainWeights({ real, imaginary }: Spectrum): void {
+    fft.transformInverse(real, imaginary, window);
+    secondHalf.fill(0);
+    fft.transformForward(window, real, imaginary);
+  }
+
+  function adaptWeights(): void {
+    updatePrecisions(block.residual);
+    for (let index = 0; index < PARTITION_COUNT; index++) {
+      updatePartition(partitions[index], references[index], block.residual, precisions);
+    }
+    // One partition per block is as accurate as all of them, with a quarter of the transforms.
+    constrainWeights(partitions[updateCount++ % PARTITION_COUNT].weights);
+  }
+
+  function resetWeights(): void {
+    for (const { weights, variances, priorVariance } of partitions) {
+      clearSpectrum(weights);
+      variances.fill(priorVariance);
+    }
+  }
+
+  function getImpulseResponse(): Float32Array {
+    partitions.forEach(({ weights }, index) => {
+      fft.transformInverse(weights.real, weights.imaginary, window);
+      impulseResponse.set(firstHalf, index * BLOCK_LENGTH);
+    });
+    return impulseResponse;
+  }
+
+  return { pushReference, subtractEcho, adaptWeights, resetWeights, getImpulseResponse };
+}

@@ -1,0 +1,68 @@
+import { getRms, hasClippedSample } from '../dsp/level';
+import { createResampler } from '../dsp/resampler';
+import { ANALYSIS_RATE_HZ } from '../pitch/analysis-constants';
+import type { PitchFrame } from '../pitch/pitch-frame';
+import {
+  createPitchTracker,
+  type PitchTracker,
+  type PitchTrackerOptions,
+} from '../pitch/pitch-tracker';
+import { createBlockStream } from './block-stream';
+import { createLeakCanceller, type LeakStatus } from './leak-canceller';
+import { BLOCK_SEC } from './leak-constants';
+import type { TrackReference } from './track-reference';
+
+interface LeakCancellingOptions extends PitchTrackerOptions {
+  track: TrackReference;
+  /** The status starts as `detecting`. */
+  onStatusChange?: (status: LeakStatus) => void;
+}
+
+/** Covers the tracker's latency, so a frame still finds the block that it describes. */
+const BLOCK_HISTORY_COUNT = 8;
+
+/** A pitch tracker that hears the singer and not `track`. Frames keep the microphone's time. */
+export function createLeakCancellingTracker(options: LeakCancellingOptions): PitchTracker {
+  const { sampleRate, track, onFrame, onStatusChange } = options;
+  const resampler = createResampler({ inputRateHz: sampleRate, outputRateHz: ANALYSIS_RATE_HZ });
+  const cancelLeak = createLeakCanceller(track);
+  const tracker = createPitchTracker({
+    ...options,
+    sampleRate: ANALYSIS_RATE_HZ,
+    onFrame: emitFrame,
+  });
+  const stream = createBlockStream({ processBlock, onSamples: tracker.pushSamples });
+  const history = Array.from({ length: BLOCK_HISTORY_COUNT }, () => ({
+    leakRms: 0,
+    isClipping: false,
+  }));
+  let blockCount = 0;
+  let lastStatus: LeakStatus = 'detecting';
+
+  function processBlock(block: Float32Array, original: Float32Array): Float32Array | null {
+    // One NaN or infinite sample would stay in the filter's weights.
+    if (!Number.isFinite(getRms(block))) block.fill(0);
+    const entry = history[blockCount++ % BLOCK_HISTORY_COUNT];
+    const { status, samples, leakRms } = cancelLeak(block, blockCount * BLOCK_SEC);
+    entry.leakRms = leakRms;
+    entry.isClipping = hasClippedSample(original);
+    if (status !== lastStatus) onStatusChange?.(status);
+    lastStatus = status;
+    return samples;
+  }
+
+  function emitFrame(frame: PitchFrame): void {
+    const blockIndex = Math.min(Math.floor(frame.timeSec / BLOCK_SEC), Math.max(0, blockCount - 1));
+    const { leakRms, isClipping } = history[blockIndex % BLOCK_HISTORY_COUNT];
+    const isLeak = frame.rms < leakRms;
+    onFrame(isLeak ? { ...frame, pitch: null, rms: 0, isClipping } : { ...frame, isClipping });
+  }
+
+  return {
+    pushSamples: (samples) => stream.pushSamples(resampler.resampleChunk(samples)),
+    flushFrames() {
+      stream.flushSamples();
+      tracker.flushFrames();
+    },
+  };
+}
