@@ -49,6 +49,9 @@ export function createPartitions<Row extends DatedRow, Summary>(
   total: WritableTotalSummary<Summary>,
   { name, schema, summarizer }: Required<TableOptions<Row, Summary>>,
 ): Partitions<Row, Summary> {
+  // A collection parses each row only once.
+  const rowsByMonth = new Map<string, Collection<Row>>();
+
   function summarizeMonth(rows: Collection<Row>): Summary | null {
     return summarizeRows(listRowsByDate(rows), summarizer);
   }
@@ -59,7 +62,10 @@ export function createPartitions<Row extends DatedRow, Summary>(
   }
 
   async function loadRows(monthKey: string): Promise<Collection<Row>> {
-    return createCollection(await loadStore(`${name}/${monthKey}`), name, schema);
+    const store = await loadStore(`${name}/${monthKey}`);
+    const rows = rowsByMonth.get(monthKey) ?? createCollection(store, name, schema);
+    rowsByMonth.set(monthKey, rows);
+    return rows;
   }
 
   async function loadMonthSummaries(yearKey: string): Promise<Collection<Summary>> {

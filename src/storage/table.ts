@@ -55,29 +55,35 @@ export function createTable<Row, Summary>(
   { name, schema, getId }: TableOptions<Row, Summary>,
 ): Table<Row> {
   const collection = createCollection(store, name, schema);
+  const rowsById = new Map(collection.getValues().map((row) => [getId(row), row]));
   const changedIds = createEmitter<string>();
-  let cachedRows: Row[] | null = null;
-  changedIds.subscribe(() => {
-    cachedRows = null;
-  });
+  let rows = [...rowsById.values()];
+
+  function publishChange(id: string): void {
+    const row = collection.get(id);
+    if (row === undefined) rowsById.delete(id);
+    else rowsById.set(id, row);
+    rows = [...rowsById.values()];
+    changedIds.emit(id);
+  }
 
   function putRow(row: Row): void {
     collection.set(getId(row), row);
-    changedIds.emit(getId(row));
+    publishChange(getId(row));
   }
 
   return {
-    getRow: collection.get,
-    getRows: () => (cachedRows ??= collection.getValues()),
+    getRow: (id) => rowsById.get(id),
+    getRows: () => rows,
     putRow,
     updateRow(id, changes) {
-      const row = collection.get(id);
+      const row = rowsById.get(id);
       if (row !== undefined) putRow({ ...row, ...changes });
     },
     deleteRow(id) {
       if (!store.hasRow(name, id)) return;
       collection.delete(id);
-      changedIds.emit(id);
+      publishChange(id);
     },
     getStoredIds: collection.getIds,
     subscribe: changedIds.subscribe,

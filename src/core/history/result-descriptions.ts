@@ -1,3 +1,4 @@
+import { getRangeSpan, type MidiRange } from '../graph/midi-range';
 import {
   type LongToneResult,
   type PitchMatchResult,
@@ -5,7 +6,6 @@ import {
   SCALE_NOTE_COUNT,
   type ScaleResult,
 } from '../model/exercise-results';
-import { getSpanSemitones, type NoteRange } from '../model/voice-type';
 import { formatKey, formatNote, type NoteNaming } from '../music/note-names';
 import { formatCount, formatSeconds } from '../text/quantities';
 
@@ -14,7 +14,7 @@ export interface ResultDescription {
   detail: string;
 }
 
-export function formatNoteRange({ lowMidi, highMidi }: NoteRange, naming: NoteNaming): string {
+export function formatNoteRange({ lowMidi, highMidi }: MidiRange, naming: NoteNaming): string {
   return `${formatNote(lowMidi, { naming })}–${formatNote(highMidi, { naming })}`;
 }
 
@@ -34,7 +34,7 @@ export function describeRange(result: RangeResult, naming: NoteNaming): ResultDe
   const notes = formatNoteRange(result, naming);
   return {
     headline: result.voiceType === 'unknown' ? notes : `${notes} · ${result.voiceType}`,
-    detail: formatCount(getSpanSemitones(result), 'semitone'),
+    detail: formatCount(getRangeSpan(result), 'semitone'),
   };
 }
 

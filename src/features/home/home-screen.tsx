@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { Banner } from '../../widgets/banner';
+import { TakeNotices } from '../../widgets/recorder/take-notices';
 import { MonitorTile } from './monitor-tile';
 import { PracticeWeek } from './practice-week';
 import { ToolTile } from './tool-tile';
@@ -13,19 +15,27 @@ import { useTools } from './use-tools';
 export function HomeScreen(): ReactNode {
   const tools = useTools();
   return (
-    <Screen
-      title="Voice"
-      actions={
-        <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
-      }
-    >
-      <PracticeWeek />
-      <MonitorTile />
-      <Row gap="md" align="stretch" canWrap>
-        {tools.map((tool) => (
-          <ToolTile key={tool.title} {...tool} />
-        ))}
-      </Row>
-    </Screen>
+    <>
+      <Screen
+        title="Voice"
+        actions={
+          <IconButton
+            label="Settings"
+            icon={Settings}
+            onPress={() => router.navigate('/settings')}
+          />
+        }
+      >
+        <TakeNotices />
+        <PracticeWeek />
+        <MonitorTile />
+        <Row gap="md" align="stretch" canWrap>
+          {tools.map((tool) => (
+            <ToolTile key={tool.title} {...tool} />
+          ))}
+        </Row>
+      </Screen>
+      <Banner />
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import Headphones from 'lucide-react-native/icons/headphones';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Timer from 'lucide-react-native/icons/timer';
 
@@ -21,7 +20,6 @@ import {
   rangeResultsTable,
   scaleResultsTable,
 } from '../../storage/results';
-import { tracksTable } from '../../storage/tracks';
 import type { Tool } from './tool-tile';
 
 export function useTools(): Tool[] {
@@ -30,7 +28,6 @@ export function useTools(): Tool[] {
   const range = useSummary(rangeResultsTable)?.latest;
   const attempts = useSummary(pitchMatchResultsTable);
   const scale = useSummary(scaleResultsTable)?.latest;
-  const track = useSummary(tracksTable);
   const takeCount = useSummary(recordingsTable);
 
   return [
@@ -59,12 +56,6 @@ export function useTools(): Tool[] {
       icon: ChartNoAxesColumnIncreasing,
       title: PRACTICE_TOOL_LABELS.scale,
       subtitle: scale ? describeScale(scale, naming).headline : 'One note at a time',
-    },
-    {
-      href: '/tracks',
-      icon: Headphones,
-      title: PRACTICE_TOOL_LABELS.track,
-      subtitle: track?.displayName ?? 'Use your own music',
     },
     {
       href: '/recordings',
