@@ -2,6 +2,7 @@ import { getMedian } from '../math/statistics';
 import { getCentsOffset } from '../music/tuning';
 import type { PitchFrame, Vibrato } from '../pitch/pitch-frame';
 import { convertSecToFrames } from './frame-count';
+import { RELEASE_FRAMES } from './offset-statistics';
 
 const MAX_ENDING_FRAMES = convertSecToFrames(1.5);
 const MAX_ENDING_SHARE = 0.25;
@@ -11,7 +12,9 @@ const MIN_VIBRATO_SHARE = 0.3;
 
 /** Returns how far the ending of a run lies from the part before it; negative is a sag. */
 export function getEndDriftCents(frames: readonly PitchFrame[]): number {
-  const centerMidis = frames.flatMap(({ pitch }) => pitch?.centerMidi ?? []);
+  const centerMidis = frames
+    .slice(0, -RELEASE_FRAMES)
+    .flatMap(({ pitch }) => pitch?.centerMidi ?? []);
   const endingLength = Math.min(
     MAX_ENDING_FRAMES,
     Math.ceil(MAX_ENDING_SHARE * centerMidis.length),

@@ -1,12 +1,13 @@
 import { getCentsOffset } from '../music/tuning';
 import type { PitchFrame } from '../pitch/pitch-frame';
-import { convertFramesToSec, convertSecToFrames } from './frame-count';
+import { convertFramesToSec } from './frame-count';
 import {
   advanceNoteWindow,
   getSteadyMidi,
   type NoteWindow,
   EMPTY_NOTE_WINDOW,
 } from './note-window';
+import { addOffset, createOffsetStatistics, type OffsetStatistics } from './offset-statistics';
 import { advanceHold, type Hold, NO_HOLD } from './hold';
 
 /** A linked list, newest first, so that appending a frame copies nothing. */
@@ -15,20 +16,11 @@ interface FrameList {
   previous: FrameList | null;
 }
 
-/** Running sums of the center's offset from the target, in cents. */
-interface OffsetSums {
-  count: number;
-  sum: number;
-  absoluteSum: number;
-  squaredSum: number;
-}
-
-export interface TargetLock {
+interface TargetLock {
   targetMidi: number;
   settledCents: number;
-  sums: OffsetSums;
-  /** Frames still to be left out of `sums` after a gap. */
-  recoveryFrames: number;
+  /** Starts at the lock, so the slide into the note does not count against its stability. */
+  statistics: OffsetStatistics;
 }
 
 /** One breath. */
@@ -42,12 +34,6 @@ export interface LongToneRun {
 
 const LOCK_RULE = { durationSec: 0.5, maxStdCents: 20 };
 
-/** A longer gap removes part of a vibrato cycle, which biases the center for one cycle after it. */
-const MAX_UNBIASED_GAP_FRAMES = 2;
-const RECOVERY_FRAMES = convertSecToFrames(0.25);
-
-const NO_SUMS: OffsetSums = { count: 0, sum: 0, absoluteSum: 0, squaredSum: 0 };
-
 export const EMPTY_RUN: LongToneRun = {
   breath: NO_HOLD,
   noteWindow: EMPTY_NOTE_WINDOW,
@@ -55,29 +41,24 @@ export const EMPTY_RUN: LongToneRun = {
   lock: null,
 };
 
-function addOffset(sums: OffsetSums, cents: number): OffsetSums {
-  return {
-    count: sums.count + 1,
-    sum: sums.sum + cents,
-    absoluteSum: sums.absoluteSum + Math.abs(cents),
-    squaredSum: sums.squaredSum + cents ** 2,
-  };
-}
-
 function findLock(noteWindow: NoteWindow, chosenMidi: number | null): TargetLock | null {
   const steadyMidi = getSteadyMidi(noteWindow, LOCK_RULE);
   if (steadyMidi === null) return null;
   const targetMidi = chosenMidi ?? Math.round(steadyMidi);
   const settledCents = getCentsOffset(steadyMidi, targetMidi);
-  // The sums start here, so the slide into the note does not count against its stability.
-  return { targetMidi, settledCents, sums: addOffset(NO_SUMS, settledCents), recoveryFrames: 0 };
+  return { targetMidi, settledCents, statistics: createOffsetStatistics(settledCents) };
 }
 
-function advanceLock(lock: TargetLock, { hold, centerMidis }: NoteWindow): TargetLock {
-  if (hold.gapFrames > MAX_UNBIASED_GAP_FRAMES) return { ...lock, recoveryFrames: RECOVERY_FRAMES };
-  if (lock.recoveryFrames > 0) return { ...lock, recoveryFrames: lock.recoveryFrames - 1 };
-  const cents = getCentsOffset(centerMidis[centerMidis.length - 1], lock.targetMidi);
-  return { ...lock, sums: addOffset(lock.sums, cents) };
+/** Returns the latest offset from `targetMidi`, or null in silence. */
+export function getCurrentCents({ centerMidis }: NoteWindow, targetMidi: number): number | null {
+  if (centerMidis.length === 0) return null;
+  return getCentsOffset(centerMidis[centerMidis.length - 1], targetMidi);
+}
+
+function advanceLock(lock: TargetLock, noteWindow: NoteWindow): TargetLock {
+  const cents = getCurrentCents(noteWindow, lock.targetMidi);
+  if (cents === null) return lock;
+  return { ...lock, statistics: addOffset(lock.statistics, cents, noteWindow.hold.gapFrames) };
 }
 
 /** Advances by one frame. A null `chosenMidi` locks to the first steady note. */
@@ -97,20 +78,6 @@ export function advanceRun(
 
 export function getDurationSec(run: LongToneRun): number {
   return convertFramesToSec(run.breath.heldFrames);
-}
-
-/** Returns the latest offset from `targetMidi`, or null in silence. */
-export function getCurrentCents({ noteWindow }: LongToneRun, targetMidi: number): number | null {
-  const centerMidi = noteWindow.centerMidis.at(-1);
-  return centerMidi === undefined ? null : getCentsOffset(centerMidi, targetMidi);
-}
-
-export function getStdCents({ sums: { count, sum, squaredSum } }: TargetLock): number {
-  return Math.sqrt(Math.max(0, squaredSum / count - (sum / count) ** 2));
-}
-
-export function getMeanAbsCents({ sums }: TargetLock): number {
-  return sums.absoluteSum / sums.count;
 }
 
 /** Returns the run's frames, oldest first, without the trailing silence. */

@@ -76,6 +76,15 @@ test.each([
   expect(Math.abs(result.stdCents - cleanResult.stdCents)).toBeLessThan(1);
 });
 
+test('the slide into the note and its release do not count against stability', async () => {
+  const [result] = await singLongTone(
+    { midi: 54, endMidi: 57, durationSec: 0.2 },
+    { midi: 57, durationSec: 3 },
+    { midi: 57, endMidi: 53, durationSec: 0.5 },
+  );
+  expect(result.stdCents).toBeLessThan(2);
+});
+
 test('the run ends at the first silence over 150 ms', async () => {
   const note = { midi: 57, durationSec: 2 };
   expect(await singLongTone(note, createRest(0.25), note)).toMatchObject([

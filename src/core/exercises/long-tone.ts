@@ -12,11 +12,10 @@ import {
   advanceRun,
   EMPTY_RUN,
   getDurationSec,
-  getMeanAbsCents,
-  getStdCents,
   listFrames,
   type LongToneRun,
 } from './long-tone-run';
+import { getMeanAbsCents, getStdCents } from './offset-statistics';
 import type { OwnSoundPhase } from './own-sound';
 
 const TONE_SEC = 1;
@@ -63,15 +62,15 @@ function startWaiting(chosenMidi: number | null): Step {
 function finishRun({ run, chosenMidi }: ActiveLongTone): Step | null {
   const durationSec = getDurationSec(run);
   if (run.lock === null || durationSec < MIN_DURATION_SEC) return null;
-  const { targetMidi, settledCents } = run.lock;
-  const meanAbsCents = getMeanAbsCents(run.lock);
+  const { targetMidi, settledCents, statistics } = run.lock;
+  const meanAbsCents = getMeanAbsCents(statistics);
   const isHit = meanAbsCents <= DEFAULT_TOLERANCE_CENTS;
   const result = {
     targetMidi,
     isAutoLocked: chosenMidi === null,
     durationSec,
     meanAbsCents,
-    stdCents: getStdCents(run.lock),
+    stdCents: getStdCents(statistics),
     notes: [{ targetMidi, settledCents: Math.round(settledCents), isHit }],
   };
   return {

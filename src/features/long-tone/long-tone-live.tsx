@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import { getTargetMidi, type LongToneState } from '../../core/exercises/long-tone';
-import { getCurrentCents, getDurationSec, getStdCents } from '../../core/exercises/long-tone-run';
+import { getCurrentCents, getDurationSec } from '../../core/exercises/long-tone-run';
+import { getStdCents } from '../../core/exercises/offset-statistics';
 import { DEFAULT_TOLERANCE_CENTS } from '../../core/model/exercise-setups';
 import { SplitLayout } from '../../ui/split-layout';
 import { GuidanceLine } from '../../widgets/exercise/guidance-line';
@@ -25,10 +26,10 @@ function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
       <NoteAndTimer
         midi={targetMidi}
         durationSec={getDurationSec(run)}
-        stdCents={run.lock ? getStdCents(run.lock) : undefined}
+        stdCents={run.lock ? getStdCents(run.lock.statistics) : undefined}
       />
       <GuidanceLine
-        cents={targetMidi === null ? null : getCurrentCents(run, targetMidi)}
+        cents={targetMidi === null ? null : getCurrentCents(run.noteWindow, targetMidi)}
         toleranceCents={DEFAULT_TOLERANCE_CENTS}
         ownSoundPhase={ownSoundPhase}
         silenceText={hasDroppedRun ? 'Again, a little longer' : 'Breathe in, then hold a note'}

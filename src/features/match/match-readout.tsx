@@ -24,24 +24,27 @@ function describeOutcome({ success, bestHoldSec, notes }: PitchMatchDraft): stri
 export function MatchReadout({ match: { runner, setup } }: { match: PitchMatch }): ReactNode {
   const state = useStore(runner.store);
   const targetProps = { caption: 'Target', goalSec: MATCH_HOLD_SEC };
-  const result = state.phase === 'finished' ? state.result : null;
+  const outcome = state.phase === 'finished' ? describeOutcome(state.result) : '';
   return (
     <>
-      {state.phase === 'active' ? (
-        <AttemptReadout {...targetProps} attempt={state.attempt} />
-      ) : (
+      {state.phase === 'idle' && (
+        <>
+          <NoteAndRing {...targetProps} midi={setup.targetMidi} heldFrames={0} />
+          <PromptText>Pick a note to sing back</PromptText>
+        </>
+      )}
+      {state.phase === 'active' && <AttemptReadout {...targetProps} attempt={state.attempt} />}
+      {state.phase === 'finished' && (
         <>
           <NoteAndRing
             {...targetProps}
-            midi={setup.targetMidi}
-            heldFrames={state.phase === 'finished' ? state.attempt.bestHeldFrames : 0}
+            midi={state.attempt.targetMidi}
+            heldFrames={state.attempt.bestHeldFrames}
           />
-          <PromptText color={result?.success ? 'inTune' : 'text'}>
-            {result ? describeOutcome(result) : 'Pick a note to sing back'}
-          </PromptText>
+          <PromptText color={state.result.success ? 'inTune' : 'text'}>{outcome}</PromptText>
         </>
       )}
-      <Announcement message={result ? describeOutcome(result) : ''} />
+      <Announcement message={outcome} />
     </>
   );
 }

@@ -69,7 +69,7 @@ export function usePitchMatch(): PitchMatch {
     },
     moveTarget(targetMidi) {
       updateSetup({ targetMidi });
-      runner.dispatchCommand({ type: 'reset' });
+      if (session.isListening) runner.dispatchCommand({ type: 'reset' });
       startExercise();
     },
     returnToSetup() {

@@ -1,0 +1,62 @@
+import { convertSecToFrames } from './frame-count';
+
+/** Running statistics of a held note's offset from its target, in cents. */
+export interface OffsetStatistics {
+  count: number;
+  sum: number;
+  absoluteSum: number;
+  squaredSum: number;
+  /** The newest offsets. They are not in the sums yet, because they may be the note's release. */
+  pendingCents: readonly number[];
+  /** Frames still to be ignored after a gap. */
+  recoveryFrames: number;
+}
+
+/** Even trained singers leave the pitch as they release a note. */
+export const RELEASE_FRAMES = convertSecToFrames(0.3);
+
+/** A longer gap removes part of a vibrato cycle, which biases the center for one cycle after it. */
+const MAX_UNBIASED_GAP_FRAMES = 2;
+const RECOVERY_FRAMES = convertSecToFrames(0.25);
+
+export function createOffsetStatistics(firstCents: number): OffsetStatistics {
+  return {
+    count: 1,
+    sum: firstCents,
+    absoluteSum: Math.abs(firstCents),
+    squaredSum: firstCents ** 2,
+    pendingCents: [],
+    recoveryFrames: 0,
+  };
+}
+
+/** Advances by one frame. `gapFrames` is the length of the gap or slip in progress, if any. */
+export function addOffset(
+  statistics: OffsetStatistics,
+  cents: number,
+  gapFrames: number,
+): OffsetStatistics {
+  const { recoveryFrames } = statistics;
+  if (gapFrames > MAX_UNBIASED_GAP_FRAMES)
+    return { ...statistics, recoveryFrames: RECOVERY_FRAMES };
+  if (recoveryFrames > 0) return { ...statistics, recoveryFrames: recoveryFrames - 1 };
+  const pendingCents = statistics.pendingCents.concat(cents);
+  if (pendingCents.length <= RELEASE_FRAMES) return { ...statistics, pendingCents };
+  const oldestCents = pendingCents[0];
+  return {
+    count: statistics.count + 1,
+    sum: statistics.sum + oldestCents,
+    absoluteSum: statistics.absoluteSum + Math.abs(oldestCents),
+    squaredSum: statistics.squaredSum + oldestCents ** 2,
+    pendingCents: pendingCents.slice(1),
+    recoveryFrames: 0,
+  };
+}
+
+export function getStdCents({ count, sum, squaredSum }: OffsetStatistics): number {
+  return Math.sqrt(Math.max(0, squaredSum / count - (sum / count) ** 2));
+}
+
+export function getMeanAbsCents({ count, absoluteSum }: OffsetStatistics): number {
+  return absoluteSum / count;
+}
