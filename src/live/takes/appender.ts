@@ -1,10 +1,8 @@
-import type { FileWriter } from '../../ports/files';
-
 interface AppenderOptions {
   startOffset: number;
   blockBytes: number;
-  /** Receives each write as it starts, with the file size that it will reach. */
-  onWrite: (write: Promise<void>, endOffset: number) => void;
+  /** `bytes` is reused once this returns. */
+  writeBlock: (offset: number, bytes: Uint8Array) => void;
 }
 
 export interface Appender {
@@ -13,17 +11,16 @@ export interface Appender {
 }
 
 /** Collects small pieces into blocks, so that a file is written a few times a second. */
-export function createAppender(writer: FileWriter, options: AppenderOptions): Appender {
+export function createAppender(options: AppenderOptions): Appender {
   const block = new Uint8Array(options.blockBytes);
   let blockLength = 0;
   let fileOffset = options.startOffset;
 
   function flushBytes(): void {
     if (blockLength === 0) return;
-    const write = writer.write(fileOffset, block.subarray(0, blockLength));
+    options.writeBlock(fileOffset, block.subarray(0, blockLength));
     fileOffset += blockLength;
     blockLength = 0;
-    options.onWrite(write, fileOffset);
   }
 
   function appendBytes(bytes: Uint8Array): void {

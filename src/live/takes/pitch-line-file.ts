@@ -44,11 +44,11 @@ export async function openPitchLineWriter(files: Files, takeId: string): Promise
   }
 
   function appendFrame(frame: PitchFrame): void {
-    appender ??= createAppender(writer, {
+    appender ??= createAppender({
       startOffset: frameCount * BYTES_PER_FRAME,
       blockBytes: FRAMES_PER_BLOCK * BYTES_PER_FRAME,
-      onWrite(write) {
-        lastWrite = write.catch((error: unknown) => errors.push(error));
+      writeBlock(offset, bytes) {
+        lastWrite = writer.write(offset, bytes).catch((error: unknown) => errors.push(error));
       },
     });
     appender.appendBytes(encodeFrame(frame));

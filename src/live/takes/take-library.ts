@@ -12,7 +12,8 @@ import type { Listening } from '../listening/listening';
 import { readSummary } from './pitch-line-file';
 import { releaseSpace } from './space-reserve';
 import { analyzeTake } from './take-analysis';
-import { deleteTakeFiles, reconcileTakes } from './take-files';
+import { deleteTakeFiles } from './take-files';
+import { reconcileTakes } from './take-recovery';
 
 export interface SummaryRequest {
   /** Rejects if the analysis fails or is canceled. */
@@ -51,7 +52,7 @@ export function createTakeLibrary(
   async function loadReconciledTable(): Promise<Table<Recording>> {
     await launchCleanup;
     const table = await storage.loadTable(recordingsTable);
-    const recoveredTakes = await reconcileTakes(files, table, await listLaunchPaths());
+    const recoveredTakes = await reconcileTakes(dependencies, table, await listLaunchPaths());
     if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
     return table;
   }

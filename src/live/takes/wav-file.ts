@@ -27,19 +27,24 @@ function getSampleCount(fileBytes: number): number {
   return Math.floor((fileBytes - WAV_HEADER_BYTES) / BYTES_PER_SAMPLE);
 }
 
-/** Rewrites the header after each block, so the file is playable at every moment. */
+/**
+ * Rewrites the header before each block, so every written sample is playable at every moment:
+ * a player stops at the end of a file that is shorter than its header says, but ignores any excess.
+ */
 export function createWavStream(
   writer: FileWriter,
   rateHz: number,
   onError: (error: unknown) => void,
 ): WavStream {
   let lastWrite: Promise<unknown> = writer.write(0, encodeWavHeader(0, rateHz)).catch(onError);
-  const appender = createAppender(writer, {
+  const appender = createAppender({
     startOffset: WAV_HEADER_BYTES,
     blockBytes: Math.round(BLOCK_SEC * rateHz) * BYTES_PER_SAMPLE,
-    onWrite(write, endOffset) {
-      const headerWrite = writer.write(0, encodeWavHeader(getSampleCount(endOffset), rateHz));
-      lastWrite = Promise.all([write, headerWrite]).catch(onError);
+    writeBlock(offset, bytes) {
+      const header = encodeWavHeader(getSampleCount(offset + bytes.length), rateHz);
+      lastWrite = Promise.all([writer.write(0, header), writer.write(offset, bytes)]).catch(
+        onError,
+      );
     },
   });
   return {

@@ -9,10 +9,11 @@ import { Text } from '../../ui/text';
 
 /** The time left in the take under way, which turns into a warning near the limit. */
 export function RemainingTime(): ReactNode {
-  const remainingSec = useStore(
-    useRuntime().recorder.store,
-    ({ limitSec, elapsedSec }) => limitSec - elapsedSec,
-  );
+  const { status, limitSec, elapsedSec } = useStore(useRuntime().recorder.store);
+  if (status !== 'recording') {
+    return <Text color="textMuted">{status === 'starting' ? 'Starting…' : 'Saving…'}</Text>;
+  }
+  const remainingSec = limitSec - elapsedSec;
   const isNearLimit = remainingSec <= TAKE_LIMIT_WARNING_SEC;
   return (
     <>

@@ -67,11 +67,7 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
         }
       >
         <PitchPanel takeId={take.id} state={summaryState} playback={playback} />
-        <PlaybackSeekBar
-          playback={playback}
-          peaks={summary?.peaks}
-          onLoopChange={playback.setLoop}
-        />
+        <PlaybackSeekBar playback={playback} peaks={summary?.peaks} />
         {!isLandscape && tendencyList}
       </SplitLayout>
     </StackScreen>

@@ -1,0 +1,46 @@
+import type { Recording } from '../../core/model/recording';
+import { parseAudioPath, type TakeMetadata } from '../../core/takes/take-paths';
+import type { Table } from '../../storage/table';
+import { tracksTable } from '../../storage/tracks';
+import type { Dependencies } from '../dependencies';
+import { repairTake } from './take-files';
+
+async function recoverTake(
+  { services, storage }: Dependencies,
+  metadata: TakeMetadata,
+): Promise<Recording | null> {
+  const take = await repairTake(services.files, metadata);
+  if (take === null || take.trackId === null) return take;
+  const { trackId } = take;
+  const isTrackMissing = await storage.loadTable(tracksTable).then(
+    (tracks) => !tracks.getStoredIds().includes(trackId),
+    () => false,
+  );
+  return isTrackMissing ? { ...take, trackId: null } : take;
+}
+
+/**
+ * Makes the rows agree with `audioPaths`, the files that exist, and returns the recovered takes.
+ * A file without a row is an unfinished take; a row without a file is an unfinished deletion.
+ */
+export async function reconcileTakes(
+  dependencies: Dependencies,
+  table: Table<Recording>,
+  audioPaths: string[],
+): Promise<Recording[]> {
+  const unlistedPaths = new Set(audioPaths);
+  for (const { id, fileUri } of table.getRows()) {
+    if (!unlistedPaths.delete(fileUri)) table.deleteRow(id);
+  }
+
+  const results = await Promise.all(
+    [...unlistedPaths]
+      .map(parseAudioPath)
+      .filter((metadata) => metadata !== null)
+      // A file that cannot be read now stays where it is, for the next launch to try again.
+      .map((metadata) => recoverTake(dependencies, metadata).catch(() => null)),
+  );
+  const recoveredTakes = results.filter((take) => take !== null);
+  for (const take of recoveredTakes) table.putRow(take);
+  return recoveredTakes;
+}
