@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { KEY_MODES, type MusicalKey } from '../music/keys';
-import { CHORD_QUALITIES } from '../piano/chords';
+import { CHORD_QUALITIES, convertChordMode } from '../piano/chords';
 
 export const MAX_PROGRESSION_NAME_LENGTH = 40;
 export const MAX_CHORD_COUNT = 64;
@@ -53,4 +53,12 @@ export function createProgressionDraft(key: MusicalKey): ProgressionDraft {
 
 export function getProgressionKey({ keyRoot, mode }: ProgressionDraft): MusicalKey {
   return { root: keyRoot, mode };
+}
+
+export function transposeProgression<Draft extends ProgressionDraft>(
+  draft: Draft,
+  key: MusicalKey,
+): Draft {
+  const chords = draft.chords.map((chord) => convertChordMode(chord, draft.mode, key.mode));
+  return { ...draft, keyRoot: key.root, mode: key.mode, chords };
 }

@@ -24,7 +24,7 @@ function formatEvents(
   progression = PROGRESSION,
 ) {
   return arrangeProgression(progression, { ...PLAIN_OPTIONS, ...options })
-    .sequence.events.filter((event) => event.kind === kind)
+    .events.filter((event) => event.kind === kind)
     .map((event) =>
       event.kind === 'note'
         ? `${Note.fromMidi(event.midi)}@${event.startBeat}`

@@ -2,7 +2,7 @@ import { getProgressionKey, type ProgressionDraft } from '../model/progression';
 import type { ClickEvent, NoteEvent, Sequence } from '../sound/sequence';
 import { getChordPitchClasses } from './chords';
 import type { Hand } from './fingering';
-import { voiceProgression, type Voicing } from './voicing';
+import { voiceProgression } from './voicing';
 
 export const PATTERNS = ['held', 'on-beat', 'broken'] as const;
 export type Pattern = (typeof PATTERNS)[number];
@@ -18,12 +18,6 @@ export interface ArrangementOptions {
   hasBass: boolean;
   hasClick: boolean;
   hasCountIn: boolean;
-}
-
-export interface Arrangement {
-  /** One for each chord. */
-  voicings: Voicing[];
-  sequence: Sequence;
 }
 
 function createNote(midi: number, startBeat: number, durationBeats: number): NoteEvent {
@@ -61,7 +55,7 @@ function createClicks(startBeat: number, beatCount: number, beatsPerBar: number)
 }
 
 /** 1, 2, 4 or 8 beats a chord imply common time. Otherwise one chord is one bar. */
-export function getBeatsPerBar(beatsPerChord: number): number {
+function getBeatsPerBar(beatsPerChord: number): number {
   return [1, 2, 8].includes(beatsPerChord) ? 4 : beatsPerChord;
 }
 
@@ -76,7 +70,7 @@ export function getChordIndexAtBeat(
 export function arrangeProgression(
   progression: ProgressionDraft,
   { pattern, hand, isSmooth, hasBass, hasClick, hasCountIn }: ArrangementOptions,
-): Arrangement {
+): Sequence {
   const { chords, beatsPerChord } = progression;
   const key = getProgressionKey(progression);
   const voicings = voiceProgression(chords, { key, hand, isSmooth });
@@ -95,5 +89,5 @@ export function arrangeProgression(
   const beatsPerBar = getBeatsPerBar(beatsPerChord);
   const countIn = hasCountIn ? createClicks(-beatsPerBar, beatsPerBar, beatsPerBar) : [];
   const clicks = hasClick ? createClicks(0, lengthBeats, beatsPerBar) : [];
-  return { voicings, sequence: { events: [...countIn, ...notes, ...clicks], lengthBeats } };
+  return { events: [...countIn, ...notes, ...clicks], lengthBeats };
 }

@@ -1,3 +1,4 @@
+import type { MidiRange } from '../graph/midi-range';
 import { getSum } from '../math/statistics';
 import type { MusicalKey } from '../music/keys';
 import { getPitchClass, SEMITONES_PER_OCTAVE } from '../music/tuning';
@@ -5,7 +6,7 @@ import { getChordPitchClasses, getChordSpellings, type ChordRef } from './chords
 import { getFingering, type Hand } from './fingering';
 
 /** The two octaves that the keyboard shows: C4 to B5, or C3 to B4 for the left hand. */
-export const KEYBOARD_RANGES: Record<Hand, { lowMidi: number; highMidi: number }> = {
+export const KEYBOARD_RANGES: Record<Hand, MidiRange> = {
   right: { lowMidi: 60, highMidi: 83 },
   left: { lowMidi: 48, highMidi: 71 },
 };

@@ -1,0 +1,1 @@
+export { PianoScreen as default } from '../../features/piano/piano-screen';

@@ -1,0 +1,1 @@
+export { EditProgressionScreen as default } from '../../../features/piano/editor/edit-progression-screen';

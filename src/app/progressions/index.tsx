@@ -1,0 +1,1 @@
+export { ProgressionsScreen as default } from '../../features/piano/progressions-screen';

@@ -1,0 +1,1 @@
+export { NewProgressionScreen as default } from '../../features/piano/editor/new-progression-screen';

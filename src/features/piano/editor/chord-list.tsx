@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  formatChordName,
+  formatQuality,
+  type ChordNamingOptions,
+} from '../../../core/piano/chord-names';
+import { CHORD_QUALITIES, type ChordRef } from '../../../core/piano/chords';
+import { ChipGroup } from '../../../ui/chip-group';
+import { Sheet } from '../../../ui/sheet';
+import { Text } from '../../../ui/text';
+import { ChordRow } from './chord-row';
+import type { DraftChord } from './use-progression-draft';
+
+const QUALITY_OPTIONS = CHORD_QUALITIES.map((value) => ({ value, label: formatQuality(value) }));
+
+interface ChordListProps {
+  chords: DraftChord[];
+  namingOptions: ChordNamingOptions;
+  onChange: (chords: DraftChord[]) => void;
+  onPlayChord: (chord: ChordRef) => void;
+}
+
+export function ChordList({
+  chords,
+  namingOptions,
+  onChange,
+  onPlayChord,
+}: ChordListProps): ReactNode {
+  const [openRowId, setOpenRowId] = useState<number | null>(null);
+  const openChord = chords.find((chord) => chord.rowId === openRowId);
+
+  function moveChord(index: number, rowOffset: number): void {
+    const reordered = chords.filter((chord) => chord !== chords[index]);
+    reordered.splice(Math.max(0, index + rowOffset), 0, chords[index]);
+    onChange(reordered);
+  }
+
+  function replaceChord(replacement: DraftChord): void {
+    onPlayChord(replacement);
+    onChange(chords.map((chord) => (chord.rowId === replacement.rowId ? replacement : chord)));
+  }
+
+  if (chords.length === 0) {
+    return <Text color="textMuted">Tap the chords above, in the order you want to play them.</Text>;
+  }
+  return (
+    <View>
+      {chords.map((chord, index) => (
+        <ChordRow
+          key={chord.rowId}
+          chord={chord}
+          index={index}
+          isLast={index === chords.length - 1}
+          namingOptions={namingOptions}
+          onOpen={() => {
+            onPlayChord(chord);
+            setOpenRowId(chord.rowId);
+          }}
+          onMove={(rowOffset) => moveChord(index, rowOffset)}
+          onRemove={() => onChange(chords.filter((other) => other !== chord))}
+        />
+      ))}
+      {openChord && (
+        <Sheet title={formatChordName(openChord, namingOptions)} onClose={() => setOpenRowId(null)}>
+          <ChipGroup
+            label="Kind of chord"
+            options={QUALITY_OPTIONS}
+            value={openChord.quality}
+            onChange={(quality) => replaceChord({ ...openChord, quality })}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+}

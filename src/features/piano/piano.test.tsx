@@ -1,0 +1,204 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { advanceTime, renderApp } from '../../../test/render-app';
+import { getPianoMidis } from '../../../test/support/piano';
+import { practiceDaysTable } from '../../storage/practice-days';
+import { progressionsTable } from '../../storage/progressions';
+
+async function pressButtons(...labels: (string | RegExp)[]) {
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label));
+    await advanceTime();
+  }
+}
+
+function activateKeys(...noteNames: string[]) {
+  for (const name of noteNames) {
+    fireEvent(screen.getByLabelText(new RegExp(`^${name}(,|$)`)), 'accessibilityAction');
+  }
+}
+
+const getFingering = () =>
+  screen.getAllByLabelText(/, finger/).map((key) => key.props['aria-label']);
+
+async function renderSavedCopyOfPop() {
+  const app = await renderApp('/progressions');
+  await pressButtons(/^Pop,/, 'Duplicate', 'Save', /^Pop copy,/);
+  return { ...app, table: await app.storage.loadTable(progressionsTable) };
+}
+
+describe('Piano tab', () => {
+  test('shows and plays the left hand’s second inversion', async () => {
+    const { services } = await renderApp('/piano');
+    await pressButtons('2nd inversion', 'Left hand');
+    await advanceTime(400);
+    expect(getFingering()).toEqual(['G3, finger 5', 'C4, finger 2', 'E4, finger 1']);
+    expect(getPianoMidis(services.speaker.getActiveSounds())).toEqual([55, 60, 64]);
+  });
+
+  test('returns from the third inversion to root position when sevenths are turned off', async () => {
+    await renderApp('/piano');
+    await pressButtons('Sevenths', '3rd inversion', 'Sevenths');
+    expect(screen.getByText('C · E · G')).toBeVisible();
+  });
+
+  test('follows the naming setting', async () => {
+    const { storage } = await renderApp('/piano');
+    act(() => storage.settings.update({ naming: 'fixed-do' }));
+    expect(screen.getByText('Do · Mi · Sol')).toBeVisible();
+  });
+
+  test('releases every touched key when the system cancels the gesture', async () => {
+    const { speaker } = (await renderApp('/piano')).services;
+    const layout = { width: 140, height: 100 };
+    fireEvent(screen.getByLabelText('Piano keyboard'), 'layout', { nativeEvent: { layout } });
+    await advanceTime();
+    const { handlers } = getByGestureTestId('keyboard');
+    const changedTouches = [5, 25, 45].map((x, id) => ({ id, x, y: 90 }));
+
+    act(() => handlers.onTouchesDown({ changedTouches }));
+    expect(getPianoMidis(speaker.getActiveSounds())).toEqual([60, 64, 67]);
+    act(() => handlers.onFinalize());
+    await advanceTime(400);
+    expect(speaker.getActiveSounds()).toEqual([]);
+  });
+
+  test('counts playing, but not idle time, as practice', async () => {
+    const { storage } = await renderApp('/piano');
+    await advanceTime(60_000);
+    await pressButtons('Play Pop');
+    await advanceTime(30_000);
+    await pressButtons('Stop Pop');
+    await advanceTime(60_000);
+    const days = await storage.getMonthlyTable(practiceDaysTable).loadRows('2027-01');
+    expect(days).toMatchObject([{ minutes: 0.5, tools: ['piano'] }]);
+  });
+});
+
+describe('player', () => {
+  test('shows the sounding chord and the next one', async () => {
+    await renderApp('/progressions/pop');
+    await pressButtons('Play');
+    await advanceTime(3200);
+    expect(getFingering()).toEqual(['G4, finger 1', 'B4, finger 3', 'D5, finger 5']);
+    expect(screen.getByText('Next: Am')).toBeVisible();
+  });
+
+  test('plays in another key', async () => {
+    const { services } = await renderApp('/progressions/pop');
+    await pressButtons('Key: C major', 'E flat major', 'Play');
+    expect(getPianoMidis(services.speaker.getActiveSounds())).toEqual([63, 67, 70, 39]);
+  });
+
+  test('does not restart on a change of tempo', async () => {
+    const { services } = await renderApp('/progressions/pop');
+    await pressButtons('Play');
+    await advanceTime(1000);
+    await pressButtons('Increase Tempo');
+    expect(services.speaker.getPlayedSounds()).toHaveLength(4);
+  });
+
+  test('stops after one pass when Loop is off', async () => {
+    const { services } = await renderApp('/progressions/pop');
+    await pressButtons('Loop', 'Play');
+    await advanceTime(12_200);
+    expect(screen.getByLabelText('Play')).toBeVisible();
+    expect(services.wakeLock.isHeld()).toBe(false);
+  });
+
+  test.each(['Stop', 'Back', 'Duplicate'])('%s silences playback', async (label) => {
+    const { speaker } = (await renderApp('/progressions/pop')).services;
+    await pressButtons('Play');
+    await advanceTime(1000);
+    expect(speaker.getActiveSounds()).toHaveLength(4);
+    await pressButtons(label);
+    await advanceTime(400);
+    expect(speaker.getActiveSounds()).toEqual([]);
+  });
+
+  test('offers Play again after an interruption', async () => {
+    const { services } = await renderApp('/progressions/pop');
+    await pressButtons('Play');
+    act(() => services.speaker.emitInterruption());
+    expect(screen.getByLabelText('Play')).toBeVisible();
+  });
+
+  test('explains output that cannot start', async () => {
+    const { services } = await renderApp('/progressions/pop');
+    services.speaker.setResumeError(new Error('Session activation failed'));
+    await pressButtons('Play');
+    expect(screen.getByText(/The piano can’t sound/)).toBeVisible();
+  });
+
+  test('names a wrong key in practice mode', async () => {
+    await renderApp('/progressions/pop');
+    await pressButtons('Practise');
+    activateKeys('C4', 'F4');
+    expect(screen.getByText('That was F4. Try the numbered keys.')).toBeVisible();
+  });
+
+  test('explains an unknown id', async () => {
+    await renderApp('/progressions/unknown');
+    expect(screen.getByText('This progression isn’t here')).toBeVisible();
+  });
+});
+
+describe('editor', () => {
+  test.each([
+    ['an empty progression', 'Mine', 'Add at least one chord first.'],
+    ['a blank name', '  ', 'Type a name first.'],
+    ['a name of 41 characters', 'x'.repeat(41), /up to 40 characters/],
+  ])('rejects %s', async (_description, name, message) => {
+    await renderApp('/progressions/new');
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    await pressButtons('Save');
+    expect(screen.getByText(message)).toBeVisible();
+  });
+
+  test('plays a chord as it is added', async () => {
+    const { services } = await renderApp('/progressions/new');
+    await pressButtons('ii, D minor');
+    expect(getPianoMidis(services.speaker.getActiveSounds())).toEqual([62, 65, 69]);
+  });
+
+  test('saves a move, a removal and a change of quality in place', async () => {
+    const { table } = await renderSavedCopyOfPop();
+    await pressButtons(
+      'Edit, duplicate or delete',
+      'Edit',
+      /^Move down chord 1/,
+      /^Remove chord 3/,
+    );
+    await pressButtons(/^Change chord 1/, 'sus4', 'Close', 'Save');
+    const chords = [
+      { degree: 5, quality: 'sus4' },
+      { degree: 1, quality: 'maj' },
+      { degree: 4, quality: 'maj' },
+    ];
+    expect(table.getRows()).toEqual([expect.objectContaining({ builtIn: false, chords })]);
+  });
+
+  test('stays open when the save fails', async () => {
+    const { services } = await renderApp('/progressions/new?sourceId=pop');
+    services.database.faults.failWrites = true;
+    await pressButtons('Save');
+    expect(screen.getByText(/isn’t saved yet/)).toBeVisible();
+  });
+
+  test('asks before discarding changes', async () => {
+    await renderApp('/progressions');
+    await pressButtons('New progression', 'I, C major', 'Back');
+    expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+    await pressButtons('Discard');
+    expect(screen.getByText('Build your first progression')).toBeVisible();
+  });
+
+  test('deletes only after confirmation', async () => {
+    const { table } = await renderSavedCopyOfPop();
+    await pressButtons('Edit, duplicate or delete', 'Delete');
+    expect(table.getRows()).toHaveLength(1);
+    await pressButtons('Delete');
+    expect(table.getRows()).toEqual([]);
+  });
+});

@@ -1,0 +1,111 @@
+// Runs inside Chromium: renders the app's speaker, sampler and scheduler offline.
+import { createRealFft } from '../../../src/core/dsp/real-fft';
+import { listIntegers } from '../../../src/core/math/numbers';
+import { createProgressionDraft } from '../../../src/core/model/progression';
+import { convertMidiToHz } from '../../../src/core/music/tuning';
+import { arrangeProgression } from '../../../src/core/piano/arrangement';
+import { getKeyChords } from '../../../src/core/piano/chords';
+import { HANDS } from '../../../src/core/piano/fingering';
+import { loadSampler, type Sampler } from '../../../src/live/piano/sampler';
+import { createScheduler } from '../../../src/live/piano/scheduler';
+import {
+  CONTRACT_DURATION_SEC,
+  createConstantSound,
+  measureOutput,
+  SPEAKER_CONTRACT,
+} from '../../contracts/speaker-contract';
+import { createOfflineSpeaker } from './offline-speaker';
+
+const FFT_SIZE = 65_536;
+const fft = createRealFft(FFT_SIZE);
+
+async function renderPiano(durationSec: number, rateHz: number, play: (sampler: Sampler) => void) {
+  const { speaker, renderOutput } = createOfflineSpeaker(durationSec, rateHz);
+  play(await loadSampler(speaker));
+  return renderOutput();
+}
+
+const getPeak = (samples: Float32Array) =>
+  samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+
+/** Returns the power-weighted deviation of the spectrum within a semitone of partials 1 to 3. */
+function measureCents(samples: Float32Array, rateHz: number, expectedHz: number) {
+  const windowed = new Float32Array(FFT_SIZE);
+  windowed.set(
+    samples.map((sample, index) => sample * Math.sin((Math.PI * index) / samples.length)),
+  );
+  const real = new Float32Array(FFT_SIZE / 2 + 1);
+  const imaginary = new Float32Array(FFT_SIZE / 2 + 1);
+  fft.transformForward(windowed, real, imaginary);
+
+  let totalPower = 0;
+  let weightedCents = 0;
+  for (const partial of [1, 2, 3]) {
+    const centerBin = (partial * expectedHz * FFT_SIZE) / rateHz;
+    for (const bin of listIntegers(Math.round(0.94 * centerBin), Math.round(1.06 * centerBin))) {
+      const power = real[bin] ** 2 + imaginary[bin] ** 2;
+      totalPower += power;
+      weightedCents += power * 1200 * Math.log2(bin / centerBin);
+    }
+  }
+  return weightedCents / totalPower;
+}
+
+export async function runContractCase(caseIndex: number) {
+  const harness = createOfflineSpeaker(CONTRACT_DURATION_SEC, 48_000);
+  await SPEAKER_CONTRACT[caseIndex].play(createConstantSound(harness.speaker), harness);
+  return measureOutput([...(await harness.renderOutput())], 48_000);
+}
+
+/** Returns the error in cents of the first second of every key from B1 to G6. */
+export async function measureTuning({ a4Hz, rateHz }: { a4Hz: number; rateHz: number }) {
+  const errors = [];
+  for (const midi of listIntegers(35, 91)) {
+    const samples = await renderPiano(1, rateHz, (sampler) => sampler.playNote(midi, { a4Hz }));
+    errors.push({ midi, cents: measureCents(samples, rateHz, convertMidiToHz(midi, a4Hz)) });
+  }
+  return errors;
+}
+
+export async function measureChordPeak(midis: number[]) {
+  const playChord = (sampler: Sampler) =>
+    midis.map((midi) => sampler.playNote(midi, { a4Hz: 440 }));
+  return getPeak(await renderPiano(1, 48_000, playChord));
+}
+
+/** Plays the sevenths of every major key on the beat at 200 BPM, with bass and click. */
+export async function measureArrangementPeak() {
+  const peaks = [];
+  for (const root of listIntegers(0, 11)) {
+    for (const hand of HANDS) {
+      const sequence = arrangeProgression(
+        {
+          ...createProgressionDraft({ root, mode: 'major' }),
+          chords: getKeyChords('major', 'seventh'),
+          beatsPerChord: 2,
+        },
+        {
+          pattern: 'on-beat',
+          hand,
+          isSmooth: true,
+          hasBass: true,
+          hasClick: true,
+          hasCountIn: false,
+        },
+      );
+      const samples = await renderPiano(5, 48_000, (sampler) => {
+        const scheduler = createScheduler(
+          { sequence, tempoBpm: 200, isLooping: false },
+          0,
+          (event, startSec) =>
+            event.kind === 'click'
+              ? sampler.playClick(event.isAccented, startSec)
+              : sampler.playNote(event.midi, { a4Hz: 440, startSec }),
+        );
+        listIntegers(0, 50).forEach((tickIndex) => scheduler.scheduleAhead(tickIndex / 10));
+      });
+      peaks.push(getPeak(samples));
+    }
+  }
+  return Math.max(...peaks);
+}
