@@ -1,11 +1,3 @@
-/** Returns the RMS level, because the sample maxima of a mastered song are all at full scale. */
-export function computePeak(samples: Float32Array): number {
-  const sampleCount = samples.length;
-  let sumOfSquares = 0;
-  for (let index = 0; index < sampleCount; index++) sumOfSquares += samples[index] * samples[index];
-  return Math.sqrt(sumOfSquares / sampleCount);
-}
-
 /** Resamples peaks of any scale to `barCount` values from 0 to 1; the loudest is 1. */
 export function fitPeaks(peaks: ArrayLike<number>, barCount: number): number[] {
   const bars = Array.from({ length: barCount }, (_, barIndex) => {

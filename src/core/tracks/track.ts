@@ -6,8 +6,6 @@ export const MAX_TRACK_MEGABYTES = 500;
 export const MAX_TRACK_BYTE_COUNT = MAX_TRACK_MEGABYTES * 2 ** 20;
 export const MAX_ANALYZED_MINUTES = 15;
 export const MAX_TRACK_NAME_LENGTH = 60;
-export const MIN_TRACK_RATE = 0.5;
-export const MAX_TRACK_RATE = 1.25;
 
 /** Sample rate of the mono copy that the waveform, the guide and the leak canceller read. */
 export const TRACK_COPY_RATE_HZ = 8000;

@@ -18,7 +18,9 @@ import { findDuplicate } from './find-duplicate';
 export type ImportFailure = 'too-large' | 'unplayable' | 'storage-full';
 
 export type ImportResult =
-  { status: 'imported' | 'duplicate'; trackId: string } | { status: 'canceled' | ImportFailure };
+  | { status: 'imported' | 'duplicate'; trackId: string }
+  | { status: 'failed'; failure: ImportFailure }
+  | { status: 'canceled' };
 
 async function readExtension(file: PickedFile): Promise<string> {
   const byteCount = FORMAT_HEADER_BYTE_COUNT;
@@ -70,8 +72,8 @@ export async function importTrack(
   try {
     file = await services.filePicker.pickAudioFile();
     if (file === null) return { status: 'canceled' };
-    if (file.byteCount > MAX_TRACK_BYTE_COUNT) return { status: 'too-large' };
-    if (file.byteCount === 0) return { status: 'unplayable' };
+    if (file.byteCount > MAX_TRACK_BYTE_COUNT) return { status: 'failed', failure: 'too-large' };
+    if (file.byteCount === 0) return { status: 'failed', failure: 'unplayable' };
     options.onProgress(0);
     const tracks = (await storage.loadTable(tracksTable)).getRows();
     const duplicate = await findDuplicate(services.files, tracks, file, options);
@@ -79,7 +81,8 @@ export async function importTrack(
     return { status: 'imported', trackId: await storeTrack(dependencies, file, options) };
   } catch (error) {
     if (options.signal.aborted) return { status: 'canceled' };
-    return { status: error instanceof StorageFullError ? 'storage-full' : 'unplayable' };
+    const failure = error instanceof StorageFullError ? 'storage-full' : 'unplayable';
+    return { status: 'failed', failure };
   } finally {
     file?.release();
   }

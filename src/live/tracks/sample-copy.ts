@@ -1,6 +1,6 @@
+import { getRms } from '../../core/dsp/level';
 import { mixToMono } from '../../core/sound/mix-to-mono';
 import { BYTES_PER_SAMPLE, decodePcm16, encodePcm16 } from '../../core/sound/wav';
-import { computePeak } from '../../core/sound/waveform-peaks';
 import { decodeRows, encodeNumbers } from '../../core/tracks/number-file';
 import { TRACK_COPY_RATE_HZ, type Track } from '../../core/tracks/track';
 import { getPeaksPath, getSampleCopyPath } from '../../core/tracks/track-paths';
@@ -32,7 +32,8 @@ export async function writeSampleCopy(
     runStep(blockIndex) {
       const startIndex = blockIndex * blockLength;
       const samples = mixToMono(channels, startIndex, startIndex + blockLength);
-      peaks.push(computePeak(samples));
+      // RMS, because the sample maxima of a mastered song are all at full scale.
+      peaks.push(getRms(samples));
       return writer.write(startIndex * BYTES_PER_SAMPLE, encodePcm16(samples));
     },
   }).finally(() => writer.close());

@@ -1,0 +1,94 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { formatTimestamp } from '../../../core/model/dates';
+import { useRuntime } from '../../../live/runtime-context';
+import { Chip } from '../../../ui/chip';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/layout';
+import { SplitLayout } from '../../../ui/split-layout';
+import { useWindowLayout } from '../../../ui/use-window-layout';
+import { PlaybackSeekBar } from '../../../widgets/playback/playback-seek-bar';
+import { PlaybackTransport } from '../../../widgets/playback/playback-transport';
+import { RecordButton } from '../../../widgets/recorder/record-button';
+import { VoiceToolScreen } from '../../../widgets/voice-tool/voice-tool-screen';
+import { HeadphoneNotice } from '../headphone-notice';
+import { GuideStatus } from './guide-status';
+import { LoopChip } from './loop-chip';
+import { SpeedChip } from './speed-chip';
+import { TrackGraph } from './track-graph';
+import type { TrackProps } from './track-props';
+import { TrackReadout } from './track-readout';
+import { showTrackList, UnavailableTrack } from './unavailable-track';
+import { useGuide } from './use-guide';
+import { useTrackAnalysis } from './use-track-analysis';
+import { useTrackPlayback } from './use-track-playback';
+import { useTrackSession } from './use-track-session';
+
+export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
+  const { clock } = useRuntime().services;
+  const { isLandscape } = useWindowLayout();
+  const playback = useTrackPlayback(track);
+  const hasFailed = useStore(playback.store, ({ status }) => status === 'failed');
+  const { session, follower, output } = useTrackSession(playback);
+  const { peaks, notes } = useTrackAnalysis(track);
+  const guide = useGuide(track.isGuideOn ? notes : undefined, follower);
+
+  useEffect(
+    () => onUpdateTrack({ openedAt: formatTimestamp(clock.getDate()) }),
+    [onUpdateTrack, clock],
+  );
+
+  const practiceControls = (
+    <>
+      <PlaybackSeekBar playback={playback} peaks={peaks} />
+      <Row canWrap>
+        <LoopChip track={track} onUpdateTrack={onUpdateTrack} playback={playback} />
+        <SpeedChip playback={playback} />
+        <Chip
+          label="Guide line"
+          isSelected={track.isGuideOn}
+          onPress={() => onUpdateTrack({ isGuideOn: !track.isGuideOn })}
+        />
+      </Row>
+      <GuideStatus track={track} notes={notes} />
+    </>
+  );
+
+  return (
+    <VoiceToolScreen
+      session={session}
+      tool="track"
+      title={track.displayName}
+      parentHref="/tracks"
+      actions={<IconButton label="All tracks" icon={ListMusic} onPress={showTrackList} />}
+      footer={
+        <PlaybackTransport
+          playback={playback}
+          trailing={<RecordButton source={{ sourceTool: 'track', trackId: track.id }} />}
+        />
+      }
+    >
+      {hasFailed ? (
+        <UnavailableTrack
+          title="This file can't be played"
+          message="Delete this track, then add the file again."
+        />
+      ) : (
+        <SplitLayout
+          summary={
+            <>
+              <TrackReadout guide={guide} />
+              {isLandscape && practiceControls}
+            </>
+          }
+        >
+          <TrackGraph guide={guide} playback={playback} />
+          {output && <HeadphoneNotice track={track} playback={playback} output={output} />}
+          {!isLandscape && practiceControls}
+        </SplitLayout>
+      )}
+    </VoiceToolScreen>
+  );
+}

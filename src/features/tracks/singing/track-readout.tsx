@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { getGuidance } from '../../../core/exercises/guidance';
+import { DEFAULT_TOLERANCE_CENTS } from '../../../core/model/exercise-setups';
+import { CENTS_PER_SEMITONE, classifyIntonation } from '../../../core/music/tuning';
+import { formatCents, formatCount } from '../../../core/text/quantities';
+import { useRuntime } from '../../../live/runtime-context';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { INTONATION_COLORS, type ColorName } from '../../../ui/theme';
+import { useWindowLayout } from '../../../ui/use-window-layout';
+import { LevelMeter } from '../../../widgets/live-readout/level-meter';
+import { INTONATION_LABELS, LiveIntonation } from '../../../widgets/live-readout/live-intonation';
+import { LiveNote } from '../../../widgets/live-readout/live-note';
+import type { Guide } from './use-guide';
+
+function describeOffset(cents: number | null): { text: string; color: ColorName } {
+  if (cents === null) return { text: 'Follow the guide', color: 'textMuted' };
+  const intonation = classifyIntonation(cents, DEFAULT_TOLERANCE_CENTS);
+  const semitoneCount = Math.abs(cents) / CENTS_PER_SEMITONE;
+  const text =
+    semitoneCount > 1
+      ? `${getGuidance(cents, DEFAULT_TOLERANCE_CENTS)} · ${formatCount(Math.round(semitoneCount), 'semitone')}`
+      : `${INTONATION_LABELS[intonation]} · ${formatCents(cents)}`;
+  return { text, color: INTONATION_COLORS[intonation] };
+}
+
+function GuideIntonation({ guide }: { guide: Guide }): ReactNode {
+  const cents = useStore(useRuntime().listening.readoutStore, ({ frame }) => {
+    const offset = frame?.pitch && guide.comparePitch(frame.pitch, frame.timeSec);
+    return offset ? Math.round(offset.cents) : null;
+  });
+  const { text, color } = describeOffset(cents);
+  return (
+    <Text variant="subheading" color={color} align="right">
+      {text}
+    </Text>
+  );
+}
+
+/** The sung note, its distance from the guide or else from the nearest note, and the volume. */
+export function TrackReadout({ guide }: { guide: Guide | null }): ReactNode {
+  const { isCompact } = useWindowLayout();
+  return (
+    <Row>
+      <LiveNote variant={isCompact ? 'title' : 'hero'} />
+      <Column flex={1} gap="xs" align="flex-end">
+        {guide ? <GuideIntonation guide={guide} /> : <LiveIntonation silenceText="Sing along" />}
+        <View style={styles.meter}>
+          <LevelMeter />
+        </View>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ meter: { width: 130 } });
