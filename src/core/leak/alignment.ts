@@ -12,33 +12,39 @@ export interface Alignment {
   gain: number;
 }
 
-/** Expected change of the gain per block, relative. Follows a volume step in about 10 blocks. */
-const GAIN_DEVIATION = 0.04;
+/** Expected change of the gain per block, relative: a loudspeaker compresses loud passages. */
+const GAIN_DEVIATION = 0.025;
+
+/** Largest factor by which the gain changes per block: 60 dB per second. */
+const MAX_GAIN_STEP = 1.25;
 
 /** Expected error of `offsetSec` per block; 100 ppm of drift is 3.2 µs. */
 const OFFSET_DEVIATION_SEC = 6e-6;
 
-/** Share of each offset correction that is attributed to drift: a time constant of 50 blocks. */
-const DRIFT_STEP = 0.02;
+/** Clocks stay within these limits. Without them the loop could follow a singer in unison. */
+const MAX_OFFSET_STEP_SEC = 2e-5;
+const MAX_DRIFT = 4e-4;
 
+/** Share of each offset correction that is attributed to drift: a time constant of about 1 s. */
+const DRIFT_STEP = 0.03;
+
+/** An error of more standard deviations than this is a real step, such as a volume button's. */
 const STEP_SCORE = 3;
-const MIN_GAIN_STEP = 0.8;
-const MAX_GAIN_STEP = 1.25;
 
-/** The part of a measured error to believe, given the deviation that is expected. */
+/** Returns the part of a measured error to believe, given the deviation that is expected. */
 function weighMeasurement({ value, variance }: Measurement, deviation: number): number {
   const priorVariance = Math.max(deviation ** 2, value ** 2 - STEP_SCORE ** 2 * variance);
   return (value * priorVariance) / (priorVariance + variance);
 }
 
 /** One step of a phase-locked loop and a gain control, which spare the filter from relearning. */
-export function correctAlignment(alignment: Alignment, fit: EchoFit): Alignment {
-  const correctionSec = weighMeasurement(fit.timeError, OFFSET_DEVIATION_SEC);
+export function correctAlignment({ offsetSec, drift, gain }: Alignment, fit: EchoFit): Alignment {
+  const errorSec = weighMeasurement(fit.timeError, OFFSET_DEVIATION_SEC);
+  const stepSec = clamp(errorSec, -MAX_OFFSET_STEP_SEC, MAX_OFFSET_STEP_SEC);
+  const gainFactor = 1 + weighMeasurement(fit.gainError, GAIN_DEVIATION);
   return {
-    offsetSec: alignment.offsetSec + correctionSec + alignment.drift * BLOCK_SEC,
-    drift: alignment.drift + (DRIFT_STEP * correctionSec) / BLOCK_SEC,
-    gain:
-      alignment.gain *
-      clamp(1 + weighMeasurement(fit.gainError, GAIN_DEVIATION), MIN_GAIN_STEP, MAX_GAIN_STEP),
+    offsetSec: offsetSec + stepSec + drift * BLOCK_SEC,
+    drift: clamp(drift + (DRIFT_STEP * stepSec) / BLOCK_SEC, -MAX_DRIFT, MAX_DRIFT),
+    gain: gain * clamp(gainFactor, 1 / MAX_GAIN_STEP, MAX_GAIN_STEP),
   };
 }

@@ -1,7 +1,7 @@
 import { type Alignment, correctAlignment } from './alignment';
 import { createDelayFinder } from './delay-finder';
 import { createEchoFilter, type FilteredBlock, PARTITION_COUNT } from './echo-filter';
-import { measureEchoFit } from './echo-fit';
+import { type EchoFit, measureEchoFit } from './echo-fit';
 import { BLOCK_LENGTH, BLOCK_SEC } from './leak-constants';
 import { createReferenceReader, type TrackReference } from './track-reference';
 
@@ -10,11 +10,8 @@ interface EchoModel {
   pushMicrophone: (block: Float32Array) => void;
   /** Returns true if the track was found at a new offset. */
   searchEcho: (timeSec: number, positionSec: number) => boolean;
-  /** Returns null until the track has been found. For `benefit`, see `EchoFit`. */
-  subtractEcho: (
-    timeSec: number,
-    block: Float32Array,
-  ) => { filtered: FilteredBlock; benefit: number } | null;
+  /** Returns null until the track has been found. */
+  subtractEcho: (timeSec: number, block: Float32Array) => (FilteredBlock & EchoFit) | null;
   adaptFilter: () => void;
   /** Marks the model as correct, so that later searches keep the filter, the gain and the drift. */
   confirmModel: () => void;
@@ -69,7 +66,7 @@ export function createEchoModel(track: TrackReference): EchoModel {
       const filtered = filter.subtractEcho(block);
       const fit = measureEchoFit(filtered);
       if (confirmed) alignment = correctAlignment(alignment, fit);
-      return { filtered, benefit: fit.benefit };
+      return { ...filtered, ...fit };
     },
     adaptFilter: filter.adaptWeights,
     confirmModel() {

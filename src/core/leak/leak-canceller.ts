@@ -1,14 +1,9 @@
 import { createEchoModel } from './echo-model';
 import { BLOCK_SEC } from './leak-constants';
+import { type LeakStatus, SCHEDULES } from './leak-status';
 import { createLockDetector } from './lock-detector';
 import { createPlayerMonitor } from './player-monitor';
 import type { TrackReference } from './track-reference';
-
-/**
- * `detecting`: it is not yet known whether the microphone hears the track.
- * `locking`: it does, but the track is not yet aligned, so the singer cannot be told from it.
- */
-export type LeakStatus = 'detecting' | 'locking' | 'cancelling' | 'no-leak';
 
 interface CancelledBlock {
   status: LeakStatus;
@@ -21,19 +16,11 @@ interface CancelledBlock {
 /** `timeSec` is the end of `block` on the microphone's clock. */
 type LeakCanceller = (block: Float32Array, timeSec: number) => CancelledBlock;
 
-/**
- * How often to search, and after how much of the track to give up, while cancelling has no effect.
- * A search costs as much as ten blocks, and the longest delay plus a search's input is under 1 s.
- */
-const SCHEDULES: Record<LeakStatus, { searchIntervalSec: number; timeoutSec: number }> = {
-  detecting: { searchIntervalSec: 0.06, timeoutSec: 1 },
-  locking: { searchIntervalSec: 0.06, timeoutSec: 1 },
-  cancelling: { searchIntervalSec: 0.5, timeoutSec: 10 },
-  'no-leak': { searchIntervalSec: 0.5, timeoutSec: 1 },
-};
+/** A singer in unison with the track can match it briefly; only a loudspeaker does for this long. */
+const PROOF_SEC = 0.7;
 
-/** A new offset or a new model gets at least this long to prove itself. */
-const TRIAL_SEC = 0.4;
+/** An echo below this share of the silence gate, as from open headphones, is harmless. */
+const AUDIBLE_ECHO_RATIO = 0.5;
 
 /** A block that fits this badly is the wrong music, and the filter must not learn from it. */
 const MIN_ADAPTATION_BENEFIT = -0.1;
@@ -42,13 +29,14 @@ const MIN_ADAPTATION_BENEFIT = -0.1;
 const RESIDUAL_RATIO = 0.15;
 
 /** The state machine that decides when to search, when to learn, and what to trust. */
-export function createLeakCanceller(track: TrackReference): LeakCanceller {
+export function createLeakCanceller(track: TrackReference, silenceRms: number): LeakCanceller {
   const model = createEchoModel(track);
   const detector = createLockDetector();
   const observePlayer = createPlayerMonitor(track);
   let status: LeakStatus = 'detecting';
   let untilSearchSec = SCHEDULES.detecting.searchIntervalSec;
   let untilTimeoutSec = SCHEDULES.detecting.timeoutSec;
+  let lockedSec = 0;
 
   function enterStatus(nextStatus: LeakStatus): void {
     status = nextStatus;
@@ -62,34 +50,42 @@ export function createLeakCanceller(track: TrackReference): LeakCanceller {
     detector.resetEvidence();
   }
 
+  function discardModel(): void {
+    model.resetModel();
+    lockedSec = 0;
+  }
+
   function searchWhenDue(timeSec: number, positionSec: number): void {
     untilSearchSec -= BLOCK_SEC;
     if (untilSearchSec > 0) return;
     untilSearchSec = SCHEDULES[status].searchIntervalSec;
     if (!model.searchEcho(timeSec, positionSec)) return;
-    if (status === 'detecting') status = 'locking';
-    untilTimeoutSec = Math.max(untilTimeoutSec, TRIAL_SEC);
     detector.resetEvidence();
+    if (status === 'no-leak') enterStatus('no-leak');
+    if (lockedSec < PROOF_SEC) lockedSec = 0;
   }
 
-  function resetWhenDue(): void {
+  function discardWhenDue(): void {
     untilTimeoutSec -= BLOCK_SEC;
     if (untilTimeoutSec > 0) return;
     // The track may now come from another loudspeaker, which only a new model can match.
-    if (status === 'locking' && model.getConfirmedAlignment()) untilTimeoutSec = TRIAL_SEC;
-    else enterStatus('no-leak');
-    model.resetModel();
+    enterStatus(status === 'locking' && lockedSec >= PROOF_SEC ? 'detecting' : 'no-leak');
+    discardModel();
   }
 
-  function updateModel(benefit: number): void {
+  function updateLock(benefit: number, echoRms: number): void {
     const verdict = detector.judgeBenefit(benefit);
-    if (verdict === 'lost') releaseLock();
-    if (verdict === 'locked') {
-      enterStatus('cancelling');
+    const isProven = lockedSec >= PROOF_SEC;
+    if (verdict === 'locked' && (isProven || echoRms > AUDIBLE_ECHO_RATIO * silenceRms)) {
+      lockedSec += BLOCK_SEC;
       model.confirmModel();
+      enterStatus(isProven || status !== 'no-leak' ? 'cancelling' : 'no-leak');
+    } else if (verdict === 'lost' && isProven) {
+      releaseLock();
+    } else if (verdict === 'lost') {
+      discardModel();
+      if (status !== 'detecting') enterStatus('no-leak');
     }
-    const isAligned = status === 'cancelling' && benefit > MIN_ADAPTATION_BENEFIT;
-    if (isAligned || !model.getConfirmedAlignment()) model.adaptFilter();
   }
 
   return (block, timeSec) => {
@@ -97,15 +93,19 @@ export function createLeakCanceller(track: TrackReference): LeakCanceller {
     const player = observePlayer(timeSec, alignment?.offsetSec ?? null);
     model.pushMicrophone(block);
     if (player.hasJumpArrived) releaseLock();
-    if (player.isSounding) resetWhenDue();
+    if (player.isSounding) discardWhenDue();
     if (!player.canLeak) return { status, samples: null, leakRms: 0 };
 
     if (player.positionSec !== null) searchWhenDue(timeSec, player.positionSec);
     const result = model.subtractEcho(timeSec, block);
-    if (result) updateModel(result.benefit);
-    if (result && status === 'cancelling') {
-      const { residualSamples, echoRms } = result.filtered;
-      return { status, samples: residualSamples, leakRms: RESIDUAL_RATIO * echoRms };
+    if (result) {
+      const { residualSamples, echoRms, benefit } = result;
+      updateLock(benefit, echoRms);
+      const isAligned = status !== 'locking' && benefit > MIN_ADAPTATION_BENEFIT;
+      if (isAligned || lockedSec === 0) model.adaptFilter();
+      if (status === 'cancelling') {
+        return { status, samples: residualSamples, leakRms: RESIDUAL_RATIO * echoRms };
+      }
     }
     return { status, samples: null, leakRms: status === 'locking' ? Infinity : 0 };
   };

@@ -8,8 +8,9 @@ import {
   type PitchTrackerOptions,
 } from '../pitch/pitch-tracker';
 import { createBlockStream } from './block-stream';
-import { createLeakCanceller, type LeakStatus } from './leak-canceller';
+import { createLeakCanceller } from './leak-canceller';
 import { BLOCK_SEC } from './leak-constants';
+import type { LeakStatus } from './leak-status';
 import type { TrackReference } from './track-reference';
 
 interface LeakCancellingOptions extends PitchTrackerOptions {
@@ -23,9 +24,9 @@ const BLOCK_HISTORY_COUNT = 8;
 
 /** A pitch tracker that hears the singer and not `track`. Frames keep the microphone's time. */
 export function createLeakCancellingTracker(options: LeakCancellingOptions): PitchTracker {
-  const { sampleRate, track, onFrame, onStatusChange } = options;
+  const { sampleRate, silenceRms, track, onFrame, onStatusChange } = options;
   const resampler = createResampler({ inputRateHz: sampleRate, outputRateHz: ANALYSIS_RATE_HZ });
-  const cancelLeak = createLeakCanceller(track);
+  const cancelLeak = createLeakCanceller(track, silenceRms);
   const tracker = createPitchTracker({
     ...options,
     sampleRate: ANALYSIS_RATE_HZ,
