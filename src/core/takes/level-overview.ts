@@ -1,4 +1,5 @@
-import { WAVEFORM_PEAK_COUNT } from '../sound/waveform-peaks';
+/** More than the bar count of the widest seek bar. The overview holds up to twice as many. */
+const MIN_PEAK_COUNT = 400;
 
 const PEAK_SCALE = 10_000;
 
@@ -15,7 +16,7 @@ export function createLevelOverview(): LevelOverview {
   let levelCount = 0;
 
   function halveResolution(): void {
-    peaks = Array.from({ length: WAVEFORM_PEAK_COUNT }, (_, index) =>
+    peaks = Array.from({ length: MIN_PEAK_COUNT }, (_, index) =>
       Math.max(peaks[2 * index], peaks[2 * index + 1]),
     );
     levelsPerPeak *= 2;
@@ -23,7 +24,7 @@ export function createLevelOverview(): LevelOverview {
 
   return {
     pushLevel(rms) {
-      if (levelCount === 2 * WAVEFORM_PEAK_COUNT * levelsPerPeak) halveResolution();
+      if (levelCount === 2 * MIN_PEAK_COUNT * levelsPerPeak) halveResolution();
       if (levelCount % levelsPerPeak === 0) peaks.push(rms);
       else if (rms > peaks[peaks.length - 1]) peaks[peaks.length - 1] = rms;
       levelCount += 1;

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { formatNote } from '../../../core/music/note-names';
 import type { SingingSummary } from '../../../core/takes/take-summary';
 import { formatSignedInteger } from '../../../core/text/quantities';
-import { useSettings } from '../../../live/storage/use-settings';
 import { StatTiles } from '../../../ui/stat-tiles';
+import { useNoteNames } from '../../../widgets/use-note-names';
 
 export function SingingStats({ singing }: { singing: SingingSummary }): ReactNode {
-  const { naming } = useSettings();
+  const { formatName } = useNoteNames();
   const { inTuneFraction, lowMidi, highMidi, meanCents } = singing;
-  const range = [...new Set([lowMidi, highMidi])].map((midi) => formatNote(midi, { naming }));
+  const range = [...new Set([lowMidi, highMidi])].map(formatName);
   return (
     <StatTiles
       stats={[

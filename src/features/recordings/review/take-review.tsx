@@ -12,6 +12,7 @@ import { useWindowLayout } from '../../../ui/use-window-layout';
 import { PlaybackSeekBar } from '../../../widgets/playback/playback-seek-bar';
 import { TakePlaybackError } from '../../../widgets/recorder/take-play-button';
 import { navigateBack, StackScreen } from '../../../widgets/stack-screen';
+import { TakeTrackSwitch } from '../../../widgets/take-track-switch';
 import { formatTakeDetails } from '../take-details';
 import { useTakeActions } from '../use-take-actions';
 import { PitchPanel } from './pitch-panel';
@@ -68,6 +69,7 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
       >
         <PitchPanel takeId={take.id} state={summaryState} playback={playback} />
         <PlaybackSeekBar playback={playback} peaks={summary?.peaks} />
+        <TakeTrackSwitch take={take} playback={playback} />
         {!isLandscape && tendencyList}
       </SplitLayout>
     </StackScreen>

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { formatNote } from '../../../core/music/note-names';
 import type { NoteTendency } from '../../../core/takes/note-tendencies';
 import { formatCents } from '../../../core/text/quantities';
 import type { Playback } from '../../../live/playback/playback';
-import { useSettings } from '../../../live/storage/use-settings';
 import { Column } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
+import { useNoteNames } from '../../../widgets/use-note-names';
 
 /** Playback starts this long before the note, so that it is heard in its phrase. */
 const LEAD_IN_SEC = 0.7;
@@ -17,7 +16,7 @@ interface TendencyListProps {
 }
 
 export function TendencyList({ tendencies, playback }: TendencyListProps): ReactNode {
-  const { naming } = useSettings();
+  const { formatName } = useNoteNames();
 
   function playExample({ example }: NoteTendency): void {
     playback.setLoop(null);
@@ -28,7 +27,7 @@ export function TendencyList({ tendencies, playback }: TendencyListProps): React
   function renderTendency(tendency: NoteTendency): ReactNode {
     const { noteMidi, direction, missCount, meanCents } = tendency;
     const isRepeated = missCount > 1;
-    const title = `${formatNote(noteMidi, { naming })} ${isRepeated ? 'is often' : 'was'} ${direction}`;
+    const title = `${formatName(noteMidi)} ${isRepeated ? 'is often' : 'was'} ${direction}`;
     const frequency = isRepeated ? `${missCount} times` : 'once';
     return (
       <ListRow
