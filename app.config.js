@@ -42,7 +42,7 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: resolvePath('assets/icons/rounded-icon.png') },
     plugins: [
-      ['expo-router', { root: resolvePath('src/app'), sitemap: false }],
+      ['expo-router', { sitemap: false }],
       [
         'expo-splash-screen',
         {

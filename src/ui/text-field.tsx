@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { Column } from './layout';
@@ -11,6 +11,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** For a search box, whose placeholder is its visible label. */
   isLabelHidden?: boolean;
   errorMessage?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({

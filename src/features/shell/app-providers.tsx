@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Dependencies } from '../../live/dependencies';
 import { createRuntime } from '../../live/runtime';
@@ -35,8 +36,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   return (
     <FontLoader>
       <GestureHandlerRootView>
-        {/* The stored theme is unknown until storage has opened. */}
-        <ThemeProvider theme="system">
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StorageGate database={services.database}>
             {(storage) => (
               <RuntimeProvider services={services} storage={storage}>
@@ -44,7 +44,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
               </RuntimeProvider>
             )}
           </StorageGate>
-        </ThemeProvider>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </FontLoader>
   );

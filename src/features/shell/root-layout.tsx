@@ -1,13 +1,24 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useColors } from '../../ui/theme';
+import { SaveFailureNotice } from '../../widgets/save-failure-notice';
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
   return (
-    <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-    />
+    <>
+      <SaveFailureNotice />
+      {/* Measures the insets again, because the notice can cover the top one. */}
+      <SafeAreaProvider>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+      </SafeAreaProvider>
+    </>
   );
 }
