@@ -1,3 +1,5 @@
+import type { GenericSchema } from 'valibot';
+
 import { getYearKey } from '../core/model/dates';
 import { summarizeRows } from '../core/model/summarizer';
 import { type Collection, createCollection } from './collection';
@@ -39,6 +41,21 @@ export function listPeriodSummaries<Summary>(
     });
 }
 
+/** Keeps one collection for each store, so that each value is parsed only once. */
+function createCollectionLoader<Value>(
+  loadStore: StoreLoader,
+  tableId: string,
+  schema: GenericSchema<unknown, Value>,
+): (storeName: string) => Promise<Collection<Value>> {
+  const collections = new Map<string, Collection<Value>>();
+  return async (storeName) => {
+    const store = await loadStore(storeName);
+    const collection = collections.get(storeName) ?? createCollection(store, tableId, schema);
+    collections.set(storeName, collection);
+    return collection;
+  };
+}
+
 /**
  * The stores of a monthly table form a tree: `name/YYYY-MM` holds rows, `name/YYYY` a summary of
  * each month, `name` a summary of each year, and the launch store the total. A change rewrites one
@@ -49,8 +66,9 @@ export function createPartitions<Row extends DatedRow, Summary>(
   total: WritableTotalSummary<Summary>,
   { name, schema, summarizer }: Required<TableOptions<Row, Summary>>,
 ): Partitions<Row, Summary> {
-  // A collection parses each row only once.
-  const rowsByMonth = new Map<string, Collection<Row>>();
+  const loadRowCollection = createCollectionLoader(loadStore, name, schema);
+  const loadMonthCollection = createCollectionLoader(loadStore, 'months', summarizer.schema);
+  const loadYearCollection = createCollectionLoader(loadStore, 'years', summarizer.schema);
 
   function summarizeMonth(rows: Collection<Row>): Summary | null {
     return summarizeRows(listRowsByDate(rows), summarizer);
@@ -61,16 +79,12 @@ export function createPartitions<Row extends DatedRow, Summary>(
     return summaries.length === 0 ? null : summaries.reduce(summarizer.mergeSummaries);
   }
 
-  async function loadRows(monthKey: string): Promise<Collection<Row>> {
-    const store = await loadStore(`${name}/${monthKey}`);
-    const rows = rowsByMonth.get(monthKey) ?? createCollection(store, name, schema);
-    rowsByMonth.set(monthKey, rows);
-    return rows;
+  function loadRows(monthKey: string): Promise<Collection<Row>> {
+    return loadRowCollection(`${name}/${monthKey}`);
   }
 
   async function loadMonthSummaries(yearKey: string): Promise<Collection<Summary>> {
-    const store = await loadStore(`${name}/${yearKey}`);
-    const months = createCollection(store, 'months', summarizer.schema);
+    const months = await loadMonthCollection(`${name}/${yearKey}`);
     for (const monthKey of months.getIds().filter(months.isInvalid)) {
       writeSummary(months, monthKey, summarizeMonth(await loadRows(monthKey)));
     }
@@ -78,7 +92,7 @@ export function createPartitions<Row extends DatedRow, Summary>(
   }
 
   async function loadYearSummaries(): Promise<Collection<Summary>> {
-    const years = createCollection(await loadStore(name), 'years', summarizer.schema);
+    const years = await loadYearCollection(name);
     for (const yearKey of years.getIds().filter(years.isInvalid)) {
       writeSummary(years, yearKey, mergePeriods(await loadMonthSummaries(yearKey)));
     }

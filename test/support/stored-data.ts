@@ -1,7 +1,8 @@
 import { createStore, type Store } from 'tinybase/store';
 
-import { openStorage } from '../../src/storage/storage';
+import { openStorage, type Storage } from '../../src/storage/storage';
 import { createFakeDatabase } from '../stand-ins/fake-database';
+import { createFakeServices } from '../stand-ins/fake-services';
 
 type FakeDatabase = ReturnType<typeof createFakeDatabase>;
 
@@ -15,4 +16,13 @@ export function editStore(database: FakeDatabase, name: string, edit: (store: St
   const store = createStore().setJson(database.entries.get(name) ?? '[{},{}]');
   edit(store);
   database.entries.set(name, store.getJson());
+}
+
+/** Returns fake services whose database holds what `addData` writes. */
+export async function createServicesWithData(addData: (storage: Storage) => unknown) {
+  const services = createFakeServices();
+  const storage = await openStorage(services.database);
+  await addData(storage);
+  await storage.flush();
+  return services;
 }

@@ -1,0 +1,49 @@
+import { generatePracticeHistory } from '../support/practice-history';
+import { expect, expectAccessiblePage, test } from './fixtures';
+import { writeStoredEntries } from './pages/stored-entries';
+
+const NOW = new Date(2027, 11, 30, 18);
+
+let entries: Record<string, string>;
+
+test.beforeAll(async () => {
+  entries = await generatePracticeHistory(1, NOW);
+});
+
+test.beforeEach(async ({ page }) => {
+  await page.clock.setSystemTime(NOW);
+  await writeStoredEntries(page, entries);
+});
+
+test('Home is accessible', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Recordings, 300 takes' })).toBeVisible();
+  await expectAccessiblePage(page);
+});
+
+test('History with charts is accessible', async ({ page }) => {
+  await page.goto('/history');
+  await expect(page.getByRole('slider')).toHaveCount(2);
+  await expectAccessiblePage(page);
+});
+
+test('the points of a chart are read by pointer and keyboard', async ({ page }) => {
+  await page.goto('/history');
+  const chart = page.getByRole('slider', { name: 'Longest tone each month' });
+  await chart.click({ position: { x: 10, y: 50 } });
+  await expect(chart).toHaveAttribute('aria-valuetext', /s, Jan 2027/);
+  await chart.press('ArrowRight');
+  await expect(chart).toHaveAttribute('aria-valuetext', /s, Feb 2027/);
+});
+
+test("a result deleted from a day's detail stays deleted after a reload", async ({ page }) => {
+  await page.goto('/history');
+  await page.getByRole('button', { name: /30 December, .* 10 results/ }).click();
+  const sheet = page.getByRole('dialog', { name: 'Thursday 30 December' });
+  await sheet.getByRole('button', { name: /^Delete .* 17:59/ }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(sheet.getByText(/9 results/)).toBeVisible();
+  await expectAccessiblePage(page);
+  await page.reload();
+  await expect(page.getByRole('button', { name: /30 December, .* 9 results/ })).toBeVisible();
+});
