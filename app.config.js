@@ -40,7 +40,7 @@ module.exports = ({ projectRoot }) => {
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
-    web: { output: 'single', favicon: resolvePath('assets/icons/rounded-icon.png') },
+    web: { output: 'single' },
     plugins: [
       ['expo-router', { sitemap: false }],
       [

@@ -2,6 +2,7 @@ import { hasUrlParameter } from '../../dev/has-url-parameter';
 import { createHouseAdSlot } from '../../dev/house-ad-slot';
 import { createLocalPremiumGate } from '../../dev/local-premium-gate';
 import { createDeviceServices } from '../../src/platform/device-services';
+import { registerOfflineCache } from '../../src/platform/offline-cache/offline-cache';
 import { startApp } from '../../src/start-app';
 import { createFakePremiumGate } from '../stand-ins/fake-premium-gate';
 import { createScriptedMicrophone } from './scripted-microphone';
@@ -16,3 +17,4 @@ startApp({
     : createLocalPremiumGate,
   adSlot: createHouseAdSlot(),
 });
+if (hasUrlParameter('offline-cache')) registerOfflineCache();

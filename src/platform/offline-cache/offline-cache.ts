@@ -1,0 +1,3 @@
+export function registerOfflineCache(): void {
+  // The phone app contains all of its files.
+}
