@@ -26,13 +26,20 @@ const ONSET_PEAK_RATIO = 0.02;
 const FADE_IN_SEC = 0.001;
 const FADE_OUT_SEC = 1.5;
 
+interface Recording {
+  filePath: string;
+  channel: 'FL' | 'FR';
+}
+
 function runFfmpeg(args: string[], input?: Float32Array): Buffer {
   return execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], { input, maxBuffer: Infinity });
 }
 
-/** Takes one channel: the microphones were spaced, so their sum cancels some fundamentals. */
-function decodeRecording(filePath: string, extraFilters: string[] = []): Float32Array {
-  const filters = ['pan=mono|c0=c1', `aresample=${SAMPLE_RATE_HZ}`, ...extraFilters];
+function decodeRecording(
+  { filePath, channel }: Recording,
+  extraFilters: string[] = [],
+): Float32Array {
+  const filters = [`pan=mono|c0=${channel}`, `aresample=${SAMPLE_RATE_HZ}`, ...extraFilters];
   const bytes = runFfmpeg(['-i', filePath, '-af', filters.join(','), '-f', 'f32le', '-']);
   return new Float32Array(Uint8Array.from(bytes).buffer);
 }
@@ -54,10 +61,10 @@ function getNormalizingGain(samples: Float32Array): number {
 }
 
 /** Returns the median frequency of the first second. */
-function measureFrequencyHz(filePath: string, nominalHz: number): number {
+function measureFrequencyHz(recording: Recording, nominalHz: number): number {
   // A string's upper partials are sharp. Tuning by them would leave the bass up to 20 cents flat.
   const lowPass = `lowpass=f=${LOW_PASS_RATIO * nominalHz}`;
-  const samples = decodeRecording(filePath, [lowPass, lowPass]);
+  const samples = decodeRecording(recording, [lowPass, lowPass]);
   const detector = PitchDetector.forFloat32Array(PITCH_WINDOW_LENGTH);
   const estimates: number[] = [];
   for (let start = 0; start < SAMPLE_RATE_HZ - PITCH_WINDOW_LENGTH; start += PITCH_HOP_LENGTH) {
@@ -70,10 +77,14 @@ function measureFrequencyHz(filePath: string, nominalHz: number): number {
 
 function buildSample(packageDirectory: string, midi: number): void {
   const noteName = Note.fromMidiSharps(midi);
-  const recordingPath = path.join(packageDirectory, 'audio', `${noteName}v10.mp3`);
-  const samples = trimLeadingSilence(decodeRecording(recordingPath));
+  const recording: Recording = {
+    filePath: path.join(packageDirectory, 'audio', `${noteName}v10.mp3`),
+    // The microphone nearer to the string. The sum of both cancels some fundamentals.
+    channel: midi <= 48 ? 'FL' : 'FR',
+  };
+  const samples = trimLeadingSilence(decodeRecording(recording));
   const nominalHz = convertMidiToHz(midi, STANDARD_A4_HZ);
-  const measuredHz = measureFrequencyHz(recordingPath, nominalHz);
+  const measuredHz = measureFrequencyHz(recording, nominalHz);
   // High strings decay sooner, and every played note copies its buffer on a phone.
   const durationSec = midi <= 72 ? 5 : 3.5;
 

@@ -6,7 +6,7 @@ import type { ScheduledSound, Speaker } from '../../ports/speaker';
 export const DAMPER_FADE_SEC = 0.35;
 
 /** Leaves headroom for chords: react-native-audio-api has no compressor node. */
-const NOTE_GAIN = 0.55;
+const NOTE_GAIN = 0.5;
 
 export interface Sampler {
   playNote(midi: number, options: { a4Hz: number; startSec?: number }): ScheduledSound;

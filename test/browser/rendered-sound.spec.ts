@@ -1,0 +1,51 @@
+import { buildSync } from 'esbuild';
+
+import { SPEAKER_CONTRACT } from '../contracts/speaker-contract';
+import { expect, test } from './fixtures';
+import type * as Measurements from './offline-audio/measurements';
+
+declare const measurements: typeof Measurements;
+
+const { outputFiles } = buildSync({
+  entryPoints: [require.resolve('./offline-audio/measurements')],
+  bundle: true,
+  globalName: 'measurements',
+  loader: { '.mp3': 'binary' },
+  write: false,
+});
+
+test.beforeEach(({ page }) => page.addScriptTag({ content: outputFiles[0].text }));
+
+test('the speaker meets its contract in the browser', async ({ page }) => {
+  for (const [caseIndex, { title, expected }] of SPEAKER_CONTRACT.entries()) {
+    const output = await page.evaluate((index) => measurements.runContractCase(index), caseIndex);
+    expect.soft(output, title).toMatchObject(expected);
+  }
+});
+
+for (const rateHz of [44_100, 48_000]) {
+  for (const a4Hz of [440, 442]) {
+    test(`every key is within 3 cents at A4 = ${a4Hz} in a ${rateHz} Hz context`, async ({
+      page,
+    }) => {
+      const errors = await page.evaluate((tuning) => measurements.measureTuning(tuning), {
+        a4Hz,
+        rateHz,
+      });
+      expect(errors.filter(({ cents }) => !(Math.abs(cents) < 3))).toEqual([]);
+    });
+  }
+}
+
+test('ten simultaneous notes do not clip', async ({ page }) => {
+  const midis = [60, 62, 64, 65, 67, 72, 74, 76, 77, 79];
+  const peak = await page.evaluate((chord) => measurements.measureChordPeak(chord), midis);
+  expect(peak).toBeGreaterThan(0.3);
+  expect(peak).toBeLessThan(1);
+});
+
+test('the densest arrangement does not clip', async ({ page }) => {
+  const peak = await page.evaluate(() => measurements.measureArrangementPeak());
+  expect(peak).toBeGreaterThan(0.3);
+  expect(peak).toBeLessThan(1);
+});
