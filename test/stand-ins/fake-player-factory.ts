@@ -1,7 +1,7 @@
 import type { PlayerStopReason } from '../../src/ports/player-factory';
 
 /** A player whose position advances with Jest's real or fake timers. */
-function createFakePlayer(
+export function createFakePlayer(
   uri: string,
   durationSec: number,
   onStop: (reason: PlayerStopReason) => void,
@@ -10,23 +10,25 @@ function createFakePlayer(
   let endTimer: ReturnType<typeof setTimeout> | undefined;
 
   function update(changes: { isPlaying?: boolean; rate?: number }, positionSec = getPositionSec()) {
-    anchor = { positionSec, timeMs: performance.now() };
+    anchor = { positionSec, timeMs: performance.now() + player.latencyMs };
     Object.assign(player, changes);
     clearTimeout(endTimer);
     if (!player.isPlaying) return;
     const remainingMs = (1000 * (durationSec - positionSec)) / player.rate;
-    endTimer = setTimeout(() => player.stop('ended'), Math.ceil(remainingMs));
+    endTimer = setTimeout(() => player.stop('ended'), Math.ceil(remainingMs + player.latencyMs));
   }
 
   function getPositionSec(): number {
     const elapsedSec = player.isPlaying ? (performance.now() - anchor.timeMs) / 1000 : 0;
-    return Math.min(durationSec, anchor.positionSec + elapsedSec * player.rate);
+    return Math.min(durationSec, anchor.positionSec + Math.max(0, elapsedSec) * player.rate);
   }
 
   const player = {
     uri,
     durationSec,
     rate: 1,
+    /** The position stands still for this long after each command. */
+    latencyMs: 0,
     isPlaying: false,
     isReleased: false,
     seeks: [] as { fromSec: number; toSec: number }[],

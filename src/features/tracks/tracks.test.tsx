@@ -1,0 +1,167 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { createSyntheticVoice } from '../../../dev/synthetic-voice';
+import { advanceTime, renderApp } from '../../../test/render-app';
+import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { killProcess } from '../../../test/support/take-harness';
+import { queueTrackFile } from '../../../test/support/track-fixtures';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+  await advanceTime();
+}
+
+/** Imports a track, which opens it, and lets its analysis finish. */
+async function addTrack(file = {}, services = createFakeServices()) {
+  const app = await renderApp('/tracks', services);
+  queueTrackFile(services, file);
+  await pressButton('Add a track');
+  await advanceTime(100);
+  return { ...app, player: services.playerFactory.players.at(-1) };
+}
+
+async function singFor({ microphone }, midi: number, durationSec: number) {
+  const { sampleRate } = microphone;
+  const voice = createSyntheticVoice([{ midi, durationSec: 60 }], { sampleRate });
+  for (let chunkIndex = 0; chunkIndex < 10 * durationSec; chunkIndex++) {
+    await advanceTime(100);
+    act(() => microphone.pushSamples(voice.readSamples(sampleRate / 10)));
+  }
+}
+
+describe('the list', () => {
+  test('names the formats that work when a file is unplayable', async () => {
+    await addTrack({ bytes: new Uint8Array() });
+
+    expect(screen.getByText(/^This file can't be played\. Choose an MP3/)).toBeOnTheScreen();
+  });
+
+  test('offers the stored track for a file that is added again', async () => {
+    const { services } = await addTrack();
+    await pressButton('All tracks');
+
+    queueTrackFile(services, { name: 'Copy.wav' });
+    await pressButton('Add a track');
+
+    expect(screen.getByText('You already have this track, as “Shenandoah”.')).toBeOnTheScreen();
+  });
+
+  test('renames a track', async () => {
+    await addTrack();
+    await pressButton('All tracks');
+
+    await pressButton('Actions for Shenandoah');
+    await pressButton('Rename');
+    fireEvent.changeText(screen.getByDisplayValue('Shenandoah'), 'Bass part');
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: /^Bass part, 1:00/ })).toBeOnTheScreen();
+  });
+});
+
+describe('the guide', () => {
+  test('judges the singer against the current note, in any octave', async () => {
+    const { services } = await addTrack();
+    await pressButton('Play');
+
+    await singFor(services, 62, 1);
+    expect(screen.getByText(/^In tune/)).toBeOnTheScreen();
+
+    await singFor(services, 62, 1.5);
+    expect(screen.getByText('Go higher · 2 semitones')).toBeOnTheScreen();
+  });
+
+  test('when switched off, leaves the singer judged against the nearest note', async () => {
+    const { services } = await addTrack();
+
+    await pressButton('Guide line');
+    await singFor(services, 65, 1);
+
+    expect(screen.getByText(/^In tune/)).toBeOnTheScreen();
+  });
+
+  test('says when a track has no melody', async () => {
+    await addTrack({ segments: [{ midi: null, durationSec: 1 }] });
+
+    expect(screen.getByText(/^This track has no melody to follow/)).toBeOnTheScreen();
+  });
+
+  test('says when a track is too long', async () => {
+    const services = createFakeServices();
+    services.playerFactory.getDurationSec = () => 3600;
+
+    await addTrack({}, services);
+
+    expect(screen.getByText(/^This track is over 15 minutes long/)).toBeOnTheScreen();
+  });
+});
+
+describe('playback', () => {
+  test('a loop is restored after a relaunch', async () => {
+    const { services, storage } = await addTrack();
+    await pressButton('Play');
+    await advanceTime(2000);
+    await pressButton('Loop from here');
+    await advanceTime(3000);
+    await pressButton('Loop 0:02 to here');
+    await act(storage.flush);
+    screen.unmount();
+
+    const relaunched = { ...createFakeServices(), ...killProcess(services) };
+    await renderApp('/tracks/id-1', relaunched);
+    await pressButton('Play');
+    await advanceTime(4000);
+
+    expect(screen.getByRole('button', { name: 'Loop 0:02–0:05' })).toBeSelected();
+    expect(relaunched.playerFactory.players[0].getPositionSec()).toBeCloseTo(3, 1);
+  });
+
+  test('unplugging headphones pauses the track and shows the warning', async () => {
+    const { services, player } = await addTrack();
+    await pressButton('Play');
+
+    act(() => services.audioRoute.setOutput('loudspeaker'));
+
+    expect(player.isPlaying).toBe(false);
+    expect(screen.getByText(/may leak into the microphone/)).toBeOnTheScreen();
+  });
+
+  test('Play resumes listening after an interruption', async () => {
+    const { services } = await addTrack();
+    await pressButton('Play');
+    act(() => services.microphone.interruptCapture('interrupted'));
+
+    await pressButton('Play');
+
+    expect(services.microphone.isOpen()).toBe(true);
+  });
+
+  test('the track plays on when a take reaches its cap', async () => {
+    const services = createFakeServices();
+    services.microphone.sampleRate = 8000;
+    const { runtime, player } = await addTrack({}, services);
+    await pressButton('Play');
+    await pressButton('Record');
+    runtime.listening.overrideFrameStage(() => ({ pushSamples() {}, flushFrames() {} }));
+
+    act(() => services.microphone.pushSamples(new Float32Array(361 * 8000)));
+    await advanceTime();
+
+    expect(runtime.recorder.store.getState().outcome.take.durationSec).toBe(360);
+    expect(player.isPlaying).toBe(true);
+  });
+});
+
+test('tapping 220 ms after each click sets the output delay', async () => {
+  const { services, storage } = await renderApp('/settings');
+  await pressButton('Set by ear');
+
+  for (let clickIndex = 0; clickIndex < 8; clickIndex++) {
+    const { startSec } = services.speaker.getPlayedSounds()[clickIndex];
+    await advanceTime(1000 * (startSec - services.speaker.getTimeSec()) + 220);
+    await pressButton('Tap on each click');
+  }
+
+  expect(storage.settings.get().outputDelayMs).toBe(220);
+});
