@@ -10,6 +10,7 @@ import { ChipGroup, type ChipOption } from '../../ui/chip-group';
 import { ListRow } from '../../ui/list-row';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
+import { OutputDelayCard } from '../../widgets/output-delay/output-delay-card';
 import { StackScreen } from '../../widgets/stack-screen';
 import { AboutCards } from './about-cards';
 import { SensitivityCard } from './sensitivity-card';
@@ -63,6 +64,7 @@ export function SettingsScreen(): ReactNode {
         </Text>
       </Card>
       <SensitivityCard />
+      <OutputDelayCard />
       <Card title="Theme">
         <ChipGroup
           label="Theme"
