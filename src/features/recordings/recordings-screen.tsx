@@ -29,7 +29,7 @@ export function RecordingsScreen(): ReactNode {
         />
       }
     >
-      <TakeNotices onPlay={playback.pause} />
+      <TakeNotices playback={playback} />
       <TakePlaybackError playback={playback} />
       {feedback}
       {takes.status === 'ready' ? (

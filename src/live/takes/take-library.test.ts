@@ -21,6 +21,20 @@ test('launch recovers an unfinished take without being asked', async () => {
   });
 });
 
+test('a take whose header was zeroed is recovered as a playable file', async () => {
+  const app = await launchTakeHarness();
+  app.services.microphone.sampleRate = 48_000;
+  await app.startTake();
+  await app.singFor(1);
+  const [path] = await app.services.files.list('takes');
+  app.services.files.disk.write(path, 0, new Uint8Array(44));
+
+  const relaunched = await launchTakeHarness(killProcess(app.services));
+
+  const [take] = await relaunched.listTakes();
+  expect((await relaunched.decodeTake(take)).durationSec).toBe(1);
+});
+
 test('an ordinary launch does not load the rows', async () => {
   const app = await launchTakeHarness();
   await app.recordTake();

@@ -12,6 +12,9 @@ import { createAppender } from './appender';
 /** The most sound that is held in memory, and so lost if the process is killed. */
 const BLOCK_SEC = 0.5;
 
+/** The usual microphone rate, assumed if a power failure left the header as zeros. */
+const FALLBACK_RATE_HZ = 48_000;
+
 export interface WavFormat {
   rateHz: number;
   sampleCount: number;
@@ -61,7 +64,7 @@ export async function readWavFormat(files: Files, path: string): Promise<WavForm
   const sampleCount = getSampleCount((await files.getSize(path)) ?? 0);
   if (sampleCount <= 0) return null;
   const header = await files.read(path, { offset: 0, byteCount: WAV_HEADER_BYTES });
-  return { rateHz: decodeWavRate(header), sampleCount };
+  return { rateHz: decodeWavRate(header) || FALLBACK_RATE_HZ, sampleCount };
 }
 
 export async function writeWavHeader(files: Files, path: string, format: WavFormat): Promise<void> {

@@ -9,14 +9,15 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { RemainingTime } from './remaining-time';
-import { TakeNotices, type TakeNoticesProps } from './take-notices';
+import type { TakePlayProps } from './saved-take-card';
+import { TakeNotices } from './take-notices';
 
 /** A voice tool's strip: the time while recording, then the saved take. */
-export function RecorderStatus({ onPlay }: TakeNoticesProps): ReactNode {
+export function RecorderStatus(playProps: TakePlayProps): ReactNode {
   const { status, elapsedSec } = useStore(useRuntime().recorder.store);
   const colors = useColors();
   const cardStyle = useCardStyle();
-  if (status === 'idle') return <TakeNotices onPlay={onPlay} />;
+  if (status === 'idle') return <TakeNotices {...playProps} />;
   return (
     <Row justify="space-between" canWrap style={[cardStyle, styles.strip]}>
       <Row>

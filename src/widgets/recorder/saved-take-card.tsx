@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 
 import type { Recording } from '../../core/model/recording';
+import type { Playback } from '../../live/playback/playback';
 import { usePlayback } from '../../live/playback/use-playback';
 import { useRuntime } from '../../live/runtime-context';
 import { usePhoneAnnouncement } from '../../ui/announcement';
@@ -11,18 +12,24 @@ import { ListRow } from '../../ui/list-row';
 import { openReview } from './open-review';
 import { TakePlaybackError, TakePlayButton } from './take-play-button';
 
-interface SavedTakeCardProps {
+export interface TakePlayProps {
+  /** Called before a take plays. A tool stops listening here, so that it does not score the take. */
+  onPlay?: () => void;
+  /** The screen's playback, if it has one, so that two takes cannot play together. */
+  playback?: Playback;
+}
+
+interface SavedTakeCardProps extends TakePlayProps {
   take: Recording;
   title: string;
   message: string;
-  onPlay?: () => void;
   onDismiss: () => void;
 }
 
 export function SavedTakeCard(props: SavedTakeCardProps): ReactNode {
-  const { take, title, message, onPlay, onDismiss } = props;
+  const ownPlayback = usePlayback();
+  const { take, title, message, playback = ownPlayback, onPlay, onDismiss } = props;
   const { listening } = useRuntime();
-  const playback = usePlayback();
   usePhoneAnnouncement(`${title}. ${message}`);
 
   // A tool that resumes listening must not hear the take as singing.

@@ -6,14 +6,9 @@ import { formatClockTime } from '../../core/text/quantities';
 import { useRuntime } from '../../live/runtime-context';
 import { Notice } from '../../ui/notice';
 import { getEndMessage, getFailureMessage } from './outcome-messages';
-import { SavedTakeCard } from './saved-take-card';
+import { SavedTakeCard, type TakePlayProps } from './saved-take-card';
 
-export interface TakeNoticesProps {
-  /** Called before a take plays. A tool stops listening here, so that it does not score the take. */
-  onPlay?: () => void;
-}
-
-function RecoveryNotice({ onPlay }: TakeNoticesProps): ReactNode {
+function RecoveryNotice(playProps: TakePlayProps): ReactNode {
   const { recoveryStore, dismissRecovery } = useRuntime().takeLibrary;
   const { recoveredTakes } = useStore(recoveryStore);
   if (recoveredTakes.length === 0) return null;
@@ -32,13 +27,13 @@ function RecoveryNotice({ onPlay }: TakeNoticesProps): ReactNode {
       take={take}
       title={`Take recovered · ${formatClockTime(take.durationSec)}`}
       message="The app closed before this take was saved. It is safe in Recordings."
-      onPlay={onPlay}
+      {...playProps}
       onDismiss={dismissRecovery}
     />
   );
 }
 
-function OutcomeNotice({ onPlay }: TakeNoticesProps): ReactNode {
+function OutcomeNotice(playProps: TakePlayProps): ReactNode {
   const { store, dismissOutcome } = useRuntime().recorder;
   const outcome = useStore(store, (state) => state.outcome);
   if (outcome === null) return null;
@@ -52,14 +47,14 @@ function OutcomeNotice({ onPlay }: TakeNoticesProps): ReactNode {
       take={take}
       title={`Take saved · ${formatClockTime(take.durationSec)}`}
       message={getEndMessage(reason, take) ?? 'Tap to see how you sang'}
-      onPlay={onPlay}
+      {...playProps}
       onDismiss={dismissOutcome}
     />
   );
 }
 
 /** Says how the last take ended and what launch recovered, until the user leaves the screen. */
-export function TakeNotices({ onPlay }: TakeNoticesProps): ReactNode {
+export function TakeNotices(playProps: TakePlayProps): ReactNode {
   const { recorder, takeLibrary } = useRuntime();
   const isFocused = useIsFocused();
   useFocusEffect(useCallback(() => recorder.dismissOutcome, [recorder]));
@@ -67,8 +62,8 @@ export function TakeNotices({ onPlay }: TakeNoticesProps): ReactNode {
   if (!isFocused) return null;
   return (
     <>
-      <RecoveryNotice onPlay={onPlay} />
-      <OutcomeNotice onPlay={onPlay} />
+      <RecoveryNotice {...playProps} />
+      <OutcomeNotice {...playProps} />
     </>
   );
 }
