@@ -31,7 +31,7 @@ module.exports = defineConfig([
   {
     files: ['index.ts', '{src,dev,bench,scripts}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*', '**/*.d.ts'],
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',

@@ -1,4 +1,4 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { useEffect } from 'react';
 
 import { AppProviders } from '../src/features/shell/app-providers';
@@ -8,6 +8,11 @@ import { createFakeServices } from './stand-ins/fake-services';
 /** Runs pending promises, and the fake timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
 }
 
 function RuntimeObserver({ onRuntime }) {

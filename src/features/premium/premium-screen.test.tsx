@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeAdSlot } from '../../../test/stand-ins/fake-ad-slot';
 import { createFakePremiumGate } from '../../../test/stand-ins/fake-premium-gate';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
@@ -10,11 +10,6 @@ const NOT_OWNED = { productId: 'premium', owned: false };
 function createServices(gateOverrides = {}, adSlot = undefined) {
   const gate = { ...createFakePremiumGate(), ...gateOverrides };
   return { ...createFakeServices(), createPremiumGate: () => gate, adSlot };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test('without a gate, says that purchases are unavailable', async () => {
