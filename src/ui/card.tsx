@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Column } from './layout';
 import { SectionHeader } from './section-header';
 import { RADIUS, SPACING, useColors } from './theme';
 
 /** For a card that is another component, such as a `Touchable`. */
-export function useCardStyle(): ViewStyle {
-  return { backgroundColor: useColors().card, borderRadius: RADIUS.card, padding: SPACING.lg };
+export function useCardStyle(): StyleProp<ViewStyle> {
+  return [styles.card, { backgroundColor: useColors().card }];
 }
 
 interface CardProps {
@@ -26,3 +26,5 @@ export function Card({ title, accessory, style, children }: CardProps): ReactNod
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ card: { borderRadius: RADIUS.card, padding: SPACING.lg } });

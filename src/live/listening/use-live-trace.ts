@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import {
   createTraceBuilder,
@@ -25,11 +26,10 @@ export function useLiveTrace(
   isFrameHidden?: (frame: PitchFrame) => boolean,
 ): LiveTrace {
   const { listening } = useRuntime();
-  const [trace, setTrace] = useState<LiveTrace>(() => ({
-    timeSec: listening.getTimeSec(),
-    pitch: null,
-    segments: [],
-  }));
+  // React state has a lower priority than the readout's store, and would lag behind it under load.
+  const [store] = useState(() =>
+    createStore<LiveTrace>(() => ({ timeSec: listening.getTimeSec(), pitch: null, segments: [] })),
+  );
   const convertFrame = useEffectEvent((frame: PitchFrame) =>
     isFrameHidden?.(frame) ? null : createTracePoint(frame, classifyPitch),
   );
@@ -45,13 +45,13 @@ export function useLiveTrace(
       if (point !== null) builder.appendPoint(point);
       if (++frameCount % FRAMES_PER_UPDATE !== 0) return;
       builder.discardBefore(frame.timeSec - durationSec);
-      setTrace({
+      store.setState({
         timeSec: frame.timeSec,
         pitch: point && frame.pitch,
         segments: builder.getSegments(),
       });
     });
-  }, [listening, durationSec]);
+  }, [listening, durationSec, store]);
 
-  return trace;
+  return useStore(store);
 }

@@ -1,10 +1,11 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import {
   type AnimatedStyle,
   Easing,
-  ReduceMotion,
+  type FrameInfo,
   useAnimatedStyle,
+  useFrameCallback,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -14,15 +15,11 @@ import type { GraphScale } from '../../core/graph/segment-shape';
 
 const VIEWPORT_TIMING = { duration: 350, easing: Easing.out(Easing.cubic) };
 
-/** The scroll aims this far ahead, which smooths the jitter between renders. */
-const SCROLL_LOOKAHEAD_SEC = 0.3;
+/** A larger difference from the reported time is a seek or a stall, not jitter. */
+const MAX_JITTER_SEC = 0.3;
 
-/** Scrolling is the graph's content rather than decoration, so reduced motion keeps it. */
-const SCROLL_TIMING = {
-  duration: SCROLL_LOOKAHEAD_SEC * 1000,
-  easing: Easing.linear,
-  reduceMotion: ReduceMotion.Never,
-};
+/** Share of that difference that each display frame removes. */
+const JITTER_CORRECTION = 0.1;
 
 /** Pans and zooms to `viewport`. Content is laid out at the final scale and stretched meanwhile. */
 export function useViewportTransform(
@@ -52,14 +49,30 @@ export function useTimeTransform(
   { pixelsPerSec }: GraphScale,
 ): AnimatedStyle<ViewStyle> {
   const animatedTimeSec = useSharedValue(timeSec);
-  const previousTimeSec = useRef(timeSec);
+  const reportedTimeSec = useSharedValue(timeSec);
+  const extrapolatedSec = useSharedValue(0);
+
+  const advanceScroll = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const elapsedSec = (playbackRate * (timeSincePreviousFrame ?? 0)) / 1000;
+      const expectedSec = reportedTimeSec.get() + extrapolatedSec.get();
+      const advancedSec = animatedTimeSec.get() + elapsedSec;
+      const errorSec = expectedSec - advancedSec;
+      const isJitter = Math.abs(errorSec) < MAX_JITTER_SEC;
+      animatedTimeSec.set(isJitter ? advancedSec + errorSec * JITTER_CORRECTION : expectedSec);
+      extrapolatedSec.set(Math.min(extrapolatedSec.get() + elapsedSec, MAX_JITTER_SEC));
+    },
+    [animatedTimeSec, extrapolatedSec, playbackRate, reportedTimeSec],
+  );
+  const frameCallback = useFrameCallback(advanceScroll, false);
+  useEffect(() => frameCallback.setActive(playbackRate > 0), [frameCallback, playbackRate]);
+
   useLayoutEffect(() => {
-    const hasJumped = Math.abs(timeSec - previousTimeSec.current) > SCROLL_LOOKAHEAD_SEC;
-    previousTimeSec.current = timeSec;
-    if (hasJumped || playbackRate === 0) animatedTimeSec.set(timeSec);
-    if (playbackRate > 0)
-      animatedTimeSec.set(withTiming(timeSec + playbackRate * SCROLL_LOOKAHEAD_SEC, SCROLL_TIMING));
-  }, [animatedTimeSec, playbackRate, timeSec]);
+    reportedTimeSec.set(timeSec);
+    extrapolatedSec.set(0);
+    if (playbackRate === 0) animatedTimeSec.set(timeSec);
+  }, [animatedTimeSec, extrapolatedSec, playbackRate, reportedTimeSec, timeSec]);
 
   return useAnimatedStyle(() => ({
     transform: [{ translateX: -animatedTimeSec.get() * pixelsPerSec }],
