@@ -14,7 +14,7 @@ import { createPartitions, type DatedRow } from './partitions';
 import { createSaveQueue, type SaveStatus } from './save-queue';
 import { settingsDocument } from './settings';
 import { createStoreLoader } from './store-loader';
-import { createTable, type LaunchTableDefinition, type Table, type TableDefinition } from './table';
+import { createTable, type Table, type TableDefinition } from './table';
 import { createTotalSummary, type TotalSummary, type WritableTotalSummary } from './total-summary';
 
 export type SummarizedDefinition<Row, Summary> =
@@ -24,7 +24,6 @@ export type SummarizedDefinition<Row, Summary> =
 export interface Storage {
   settings: StoredDocument<Settings>;
   getDocument<Value extends object>(definition: DocumentDefinition<Value>): StoredDocument<Value>;
-  getLaunchTable<Row>(definition: LaunchTableDefinition<Row>): Table<Row>;
   /** Rejects if the store cannot be read. The next call tries again. */
   loadTable<Row, Summary>(definition: TableDefinition<Row, Summary>): Promise<Table<Row>>;
   getMonthlyTable<Row extends DatedRow, Summary>(
@@ -89,8 +88,6 @@ export async function openStorage(database: Database): Promise<Storage> {
   return {
     settings: getDocument(settingsDocument),
     getDocument,
-    getLaunchTable: (definition) =>
-      getInstance(definition.name, () => createTable(launchStore, definition)),
     loadTable,
     getMonthlyTable,
     getSummary(definition) {

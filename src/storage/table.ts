@@ -18,10 +18,6 @@ export interface TableDefinition<Row, Summary> extends TableOptions<Row, Summary
   kind: 'on-demand';
 }
 
-export interface LaunchTableDefinition<Row> extends TableOptions<Row, never> {
-  kind: 'launch';
-}
-
 export interface Table<Row> {
   getRow: (id: string) => Row | undefined;
   /** In insertion order. Returns the same array until the table changes. */
@@ -41,13 +37,6 @@ export function defineTable<Row, Summary = never>(
   options: TableOptions<Row, Summary>,
 ): TableDefinition<Row, Summary> {
   return { ...options, kind: 'on-demand' };
-}
-
-/** Declares a table in the launch store. It must stay small. */
-export function defineLaunchTable<Row>(
-  options: Omit<TableOptions<Row, never>, 'summarizer'>,
-): LaunchTableDefinition<Row> {
-  return { ...options, kind: 'launch' };
 }
 
 export function createTable<Row, Summary>(

@@ -17,7 +17,7 @@ test.beforeEach(async ({ page }) => {
 
 test('Home is accessible', async ({ page }) => {
   await page.goto('/');
-  await expect(page.getByRole('button', { name: 'Recordings, 300 takes' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pitch Match, 10 of last 10' })).toBeVisible();
   await expectAccessiblePage(page);
 });
 

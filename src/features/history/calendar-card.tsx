@@ -25,6 +25,8 @@ import type { HistoryMonth } from './month-query';
 
 interface CalendarCardProps {
   month: HistoryMonth;
+  /** False after a failed load, when nothing is known about the month's days. */
+  isLoaded: boolean;
   todayKey: string;
   hasNextMonth: boolean;
   onShiftMonth: (monthCount: number) => void;
@@ -39,6 +41,7 @@ function describeMonth(days: PracticeDay[]): string {
 
 export function CalendarCard({
   month,
+  isLoaded,
   todayKey,
   hasNextMonth,
   onShiftMonth,
@@ -67,14 +70,14 @@ export function CalendarCard({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={{ paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md }}>
       <Row gap="none">
         <Column flex={1} gap="none" aria-live="polite" style={styles.title}>
           <Text role="heading" aria-level={2} variant="label">
             {formatLongMonth(month.monthKey)}
           </Text>
           <Text variant="caption" color="textMuted">
-            {describeMonth(month.days)}
+            {isLoaded && describeMonth(month.days)}
           </Text>
         </Column>
         <IconButton label="Previous month" icon={ChevronLeft} onPress={() => onShiftMonth(-1)} />
@@ -85,32 +88,33 @@ export function CalendarCard({
           onPress={() => onShiftMonth(1)}
         />
       </Row>
-      <View>
-        <Row gap="none" aria-hidden>
-          {WEEKDAY_INITIALS.map((initial, index) => (
-            <Text
-              key={index}
-              variant="caption"
-              color="textMuted"
-              align="center"
-              style={styles.weekday}
-            >
-              {initial}
-            </Text>
-          ))}
-        </Row>
-        {listMonthWeeks(month.monthKey).map((week, index) => (
-          <Row key={index} gap="none">
-            {week.map(renderDay)}
+      {isLoaded && (
+        <View>
+          <Row gap="none" aria-hidden>
+            {WEEKDAY_INITIALS.map((initial, index) => (
+              <Text
+                key={index}
+                variant="caption"
+                color="textMuted"
+                align="center"
+                style={styles.weekday}
+              >
+                {initial}
+              </Text>
+            ))}
           </Row>
-        ))}
-      </View>
+          {listMonthWeeks(month.monthKey).map((week, index) => (
+            <Row key={index} gap="none">
+              {week.map(renderDay)}
+            </Row>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   title: { paddingLeft: SPACING.md },
   weekday: { flex: 1 },
   day: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

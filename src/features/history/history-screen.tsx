@@ -40,6 +40,7 @@ function HistoryContent(): ReactNode {
         )}
         <CalendarCard
           month={month}
+          isLoaded={query.status === 'ready'}
           todayKey={todayKey}
           hasNextMonth={monthOffset < 0}
           onShiftMonth={(monthCount) => setMonthOffset(monthOffset + monthCount)}

@@ -1,6 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import ChartNoAxesColumnIncreasing from 'lucide-react-native/icons/chart-no-axes-column-increasing';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Headphones from 'lucide-react-native/icons/headphones';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Timer from 'lucide-react-native/icons/timer';
 
@@ -20,6 +21,7 @@ import {
   rangeResultsTable,
   scaleResultsTable,
 } from '../../storage/results';
+import { tracksTable } from '../../storage/tracks';
 import type { Tool } from './tool-tile';
 
 export function useTools(): Tool[] {
@@ -28,6 +30,7 @@ export function useTools(): Tool[] {
   const range = useSummary(rangeResultsTable)?.latest;
   const attempts = useSummary(pitchMatchResultsTable);
   const scale = useSummary(scaleResultsTable)?.latest;
+  const track = useSummary(tracksTable);
   const takeCount = useSummary(recordingsTable);
 
   return [
@@ -35,9 +38,7 @@ export function useTools(): Tool[] {
       href: '/long-tone',
       icon: Timer,
       title: PRACTICE_TOOL_LABELS.longtone,
-      subtitle: longestTone
-        ? `Best ${formatSeconds(longestTone.durationSec)}`
-        : 'Hold a steady note',
+      subtitle: longestTone ? `Best ${formatSeconds(longestTone.durationSec)}` : 'Hold it steady',
     },
     {
       href: '/range',
@@ -55,7 +56,13 @@ export function useTools(): Tool[] {
       href: '/scale',
       icon: ChartNoAxesColumnIncreasing,
       title: PRACTICE_TOOL_LABELS.scale,
-      subtitle: scale ? describeScale(scale, naming).headline : 'One note at a time',
+      subtitle: scale ? describeScale(scale, naming).headline : 'Note by note',
+    },
+    {
+      href: '/tracks',
+      icon: Headphones,
+      title: PRACTICE_TOOL_LABELS.track,
+      subtitle: track?.displayName ?? 'Use your own music',
     },
     {
       href: '/recordings',

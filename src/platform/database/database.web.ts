@@ -46,10 +46,11 @@ export function createDatabase(): Database {
       runWithConnection(async (connection) => (await connection.get('stores', name)) ?? null),
     write: (entries) =>
       runWithConnection(async (connection) => {
-        const { store, done } = connection.transaction('stores', 'readwrite', {
-          durability: 'strict',
-        });
-        await Promise.all([done, ...[...entries].map(([name, json]) => store.put(json, name))]);
+        const transaction = connection.transaction('stores', 'readwrite', { durability: 'strict' });
+        const requests = [...entries].map(([name, json]) => transaction.store.put(json, name));
+        // An automatic commit waits for the page, so closing the tab would abort the write.
+        transaction.commit();
+        await Promise.all([...requests, transaction.done]);
       }),
   };
 }

@@ -11,6 +11,7 @@ import { RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { useLayoutSize } from '../../../ui/use-layout-size';
 import { computeChartLayout } from './chart-layout';
 import { ChartPlot } from './chart-plot';
+import { createNumberAxis } from './value-axes';
 
 /** An illustration, drawn without figures so that it cannot be taken for the user's results. */
 const PREVIEW_POINTS = [7, 8, 7.5, 9, 10, 9.5, 12, 12.5, 14].map((value, index) => ({
@@ -26,7 +27,7 @@ export function LockedCharts(): ReactNode {
       <View accessible role="img" aria-label="An example chart, locked" onLayout={handleLayout}>
         <View style={styles.preview}>
           <ChartPlot
-            layout={computeChartLayout(PREVIEW_POINTS, width)}
+            layout={computeChartLayout(PREVIEW_POINTS, width, createNumberAxis)}
             width={width}
             selectedIndex={PREVIEW_POINTS.length - 1}
           />

@@ -3,6 +3,7 @@ import type { RangeResult } from '../../../core/model/exercise-results';
 import type { LongToneSummary } from '../../../core/model/result-summaries';
 import { formatNote, type NoteNaming } from '../../../core/music/note-names';
 import { formatSeconds } from '../../../core/text/quantities';
+import { type AxisFactory, createNoteAxis, createNumberAxis } from './value-axes';
 
 /** What a chart plots for each period. */
 export interface Measure<Summary> {
@@ -11,6 +12,7 @@ export interface Measure<Summary> {
   /** One value draws a line; two draw a band between two lines. */
   getValues: (summary: Summary) => number[];
   formatValues: (values: number[]) => string;
+  createAxis: AxisFactory;
   formatTick: (value: number) => string;
 }
 
@@ -18,6 +20,7 @@ export const DURATION_MEASURE: Measure<LongToneSummary> = {
   label: 'Longest tone',
   getValues: ({ longest }) => [longest.durationSec],
   formatValues: ([durationSec]) => formatSeconds(durationSec),
+  createAxis: createNumberAxis,
   formatTick: (durationSec) => `${durationSec} s`,
 };
 
@@ -25,6 +28,7 @@ export const STABILITY_MEASURE: Measure<LongToneSummary> = {
   label: 'Lower is steadier. Average',
   getValues: ({ stdCentsSum, resultCount }) => [stdCentsSum / resultCount],
   formatValues: ([stdCents]) => formatCentsSpread(stdCents),
+  createAxis: createNumberAxis,
   formatTick: (stdCents) => `±${stdCents}`,
 };
 
@@ -33,6 +37,7 @@ export function createRangeMeasure(naming: NoteNaming): Measure<{ latest: RangeR
     label: 'Latest range',
     getValues: ({ latest }) => [latest.lowMidi, latest.highMidi],
     formatValues: ([lowMidi, highMidi]) => formatNoteRange({ lowMidi, highMidi }, naming),
+    createAxis: createNoteAxis,
     formatTick: (midi) => formatNote(midi, { naming }),
   };
 }

@@ -38,7 +38,7 @@ export function TimeChart<Summary>({ series, measure }: TimeChartProps<Summary>)
   }));
   const lastIndex = points.length - 1;
   const selected = points.find(({ periodKey }) => periodKey === selectedKey) ?? points[lastIndex];
-  const layout = computeChartLayout(points, width);
+  const layout = computeChartLayout(points, width, measure.createAxis);
   const label = `${measure.label} each ${series.resolution}`;
   const formatPeriod = (date: Date): string => format(date, DATE_PATTERNS[series.resolution]);
 
