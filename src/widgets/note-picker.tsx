@@ -8,6 +8,7 @@ import { useRuntime } from '../live/runtime-context';
 import { useSettings } from '../live/storage/use-settings';
 import { ChipGroup } from '../ui/chip-group';
 import { Keyboard } from '../ui/keyboard/keyboard';
+import { LabeledRow } from '../ui/labeled-row';
 import { Column } from '../ui/layout';
 import { useNoteNames } from './use-note-names';
 
@@ -35,7 +36,7 @@ function findOctaveStart(midi: number, preferredStartMidi: number | null): numbe
 export function NotePicker({ midi, onChange }: NotePickerProps): ReactNode {
   const { tonePlayer } = useRuntime();
   const { naming } = useSettings();
-  const { formatName } = useNoteNames();
+  const { getLabel } = useNoteNames();
   const [preferredStartMidi, setPreferredStartMidi] = useState<number | null>(null);
   const startMidi = findOctaveStart(midi, preferredStartMidi);
 
@@ -47,15 +48,17 @@ export function NotePicker({ midi, onChange }: NotePickerProps): ReactNode {
 
   return (
     <Column style={styles.picker}>
-      <ChipGroup
-        label="Octave"
-        options={OCTAVE_START_MIDIS.map((value) => ({
-          value,
-          label: `${formatName(value)}–${formatName(value + SEMITONES_PER_OCTAVE)}`,
-        }))}
-        value={startMidi}
-        onChange={(value) => selectNote(midi + value - startMidi, value)}
-      />
+      <LabeledRow label="Octave">
+        <ChipGroup
+          label="Octave"
+          options={OCTAVE_START_MIDIS.map((value) => ({
+            value,
+            label: String(getLabel(value).octave),
+          }))}
+          value={startMidi}
+          onChange={(value) => selectNote(midi + value - startMidi, value)}
+        />
+      </LabeledRow>
       <View style={styles.keyboard}>
         <Keyboard
           lowMidi={startMidi}
@@ -70,6 +73,6 @@ export function NotePicker({ midi, onChange }: NotePickerProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 1 },
-  keyboard: { flexGrow: 1, minHeight: 130, maxHeight: 340 },
+  picker: { flexGrow: 1, justifyContent: 'center' },
+  keyboard: { flexGrow: 1, minHeight: 130, maxHeight: 280 },
 });

@@ -9,10 +9,12 @@ export interface NoteWindow {
   hold: Hold;
   /** The latest center pitches, oldest first, without gaps and outliers. */
   centerMidis: readonly number[];
+  /** What has been sung during the current slip. It replaces this note if the slip lasts. */
+  successor?: NoteWindow;
 }
 
 export interface SteadinessRule {
-  /** At most 1. */
+  /** From 0.2 to 1. */
   durationSec: number;
   maxStdCents: number;
 }
@@ -21,6 +23,9 @@ const WINDOW_FRAMES = convertSecToFrames(1);
 
 /** A frame further than this from the note's mean is an outlier; a run of them is a new note. */
 const MAX_DEVIATION_CENTS = 75;
+
+/** A new note's center is biased until the tracker has averaged a whole vibrato cycle. */
+const ONSET_FRAMES = convertSecToFrames(0.15);
 
 export const EMPTY_NOTE_WINDOW: NoteWindow = { hold: NO_HOLD, centerMidis: [] };
 
@@ -31,6 +36,7 @@ function isPartOfNote({ centerMidis }: NoteWindow, centerMidi: number): boolean 
 
 /** Advances by one frame. */
 export function advanceNoteWindow(note: NoteWindow, pitch: Pitch | null): NoteWindow {
+  if (pitch === null && note.hold.heldFrames === 0) return note;
   if (pitch !== null && isPartOfNote(note, pitch.centerMidi)) {
     return {
       hold: advanceHold(note.hold, true),
@@ -38,10 +44,11 @@ export function advanceNoteWindow(note: NoteWindow, pitch: Pitch | null): NoteWi
     };
   }
   const hold = advanceHold(note.hold, false);
-  return hold.heldFrames === 0 ? EMPTY_NOTE_WINDOW : { hold, centerMidis: note.centerMidis };
+  const successor = advanceNoteWindow(note.successor ?? EMPTY_NOTE_WINDOW, pitch);
+  return hold.heldFrames === 0 ? successor : { hold, centerMidis: note.centerMidis, successor };
 }
 
-/** Returns the mean center pitch over the rule's duration, or null unless the note is steady. */
+/** Returns the note's mean center pitch, or null unless it is steady by `rule`. */
 export function getSteadyMidi(
   { hold, centerMidis }: NoteWindow,
   rule: SteadinessRule,
@@ -50,5 +57,6 @@ export function getSteadyMidi(
   if (hold.heldFrames < frameCount) return null;
   const recentMidis = centerMidis.slice(-frameCount);
   const stdCents = CENTS_PER_SEMITONE * getStandardDeviation(recentMidis);
-  return stdCents < rule.maxStdCents ? getMean(recentMidis) : null;
+  if (stdCents >= rule.maxStdCents) return null;
+  return getMean(recentMidis.slice(ONSET_FRAMES - frameCount));
 }

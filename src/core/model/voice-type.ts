@@ -1,11 +1,8 @@
-export const VOICE_TYPES = ['bass', 'baritone', 'tenor', 'alto', 'mezzo', 'soprano'] as const;
-export type KnownVoiceType = (typeof VOICE_TYPES)[number];
-export type VoiceType = KnownVoiceType | 'unknown';
+import { getRangeCenter, getRangeSpan, type MidiRange } from '../graph/midi-range';
 
-export interface NoteRange {
-  lowMidi: number;
-  highMidi: number;
-}
+export const VOICE_TYPES = ['bass', 'baritone', 'tenor', 'alto', 'mezzo', 'soprano'] as const;
+type KnownVoiceType = (typeof VOICE_TYPES)[number];
+type VoiceType = KnownVoiceType | 'unknown';
 
 const MIN_SPAN_SEMITONES = 5;
 
@@ -19,7 +16,7 @@ const MIN_MIDPOINT_MIDI: Record<KnownVoiceType, number> = {
   soprano: 67.5, // above G4
 };
 
-export const TYPICAL_RANGES: Record<KnownVoiceType, NoteRange> = {
+export const TYPICAL_RANGES: Record<KnownVoiceType, MidiRange> = {
   bass: { lowMidi: 40, highMidi: 60 }, // E2–C4
   baritone: { lowMidi: 43, highMidi: 64 }, // G2–E4
   tenor: { lowMidi: 48, highMidi: 67 }, // C3–G4
@@ -38,19 +35,11 @@ export const VOICE_TYPE_LABELS: Record<VoiceType, string> = {
   unknown: 'Unknown',
 };
 
-export function getSpanSemitones({ lowMidi, highMidi }: NoteRange): number {
-  return highMidi - lowMidi;
-}
-
-export function getMidpointMidi({ lowMidi, highMidi }: NoteRange): number {
-  return (lowMidi + highMidi) / 2;
-}
-
 /** Returns null when `lowMidi` is above `highMidi`: such a range is rejected. */
-export function estimateVoiceType(range: NoteRange): VoiceType | null {
-  const spanSemitones = getSpanSemitones(range);
+export function estimateVoiceType(range: MidiRange): VoiceType | null {
+  const spanSemitones = getRangeSpan(range);
   if (spanSemitones < 0) return null;
   if (spanSemitones < MIN_SPAN_SEMITONES) return 'unknown';
-  const midpointMidi = getMidpointMidi(range);
+  const midpointMidi = getRangeCenter(range);
   return VOICE_TYPES.findLast((type) => midpointMidi >= MIN_MIDPOINT_MIDI[type]) ?? 'bass';
 }

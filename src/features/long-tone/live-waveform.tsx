@@ -1,54 +1,45 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Polygon } from 'react-native-svg';
 
+import { convertSensitivityToRms } from '../../core/pitch/sensitivity';
 import { useRuntime } from '../../live/runtime-context';
+import { useSettings } from '../../live/storage/use-settings';
+import { WaveformBars } from '../../ui/seek-bar/waveform-bars';
 import { useColors } from '../../ui/theme';
+import { useLayoutSize } from '../../ui/use-layout-size';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
 /** Five seconds at the readout's refresh rate. */
 const LEVEL_COUNT = 100;
 
-/** The drawing scales to the loudest level, but not below this one, so room noise stays flat. */
-const MIN_FULL_SCALE_RMS = 0.08;
-
-/** Keeps a thin line visible in silence. */
-const MIN_AMPLITUDE = 0.03;
-
-/** Returns the outline's vertices, with x as the level index and y from −1 to 1. */
-function buildOutline(levels: readonly number[]): string {
-  const fullScaleRms = Math.max(MIN_FULL_SCALE_RMS, ...levels);
-  const amplitudes = levels.map((rms) => Math.max(MIN_AMPLITUDE, rms / fullScaleRms).toFixed(2));
-  const upperEdge = amplitudes.map((amplitude, index) => `${index},-${amplitude}`);
-  const lowerEdge = amplitudes.map((amplitude, index) => `${index},${amplitude}`);
-  return upperEdge.concat(lowerEdge.reverse()).join(' ');
-}
-
 /** The scrolling envelope of the voice. An even breath draws an even band. */
 export function LiveWaveform(): ReactNode {
   const { readoutStore } = useRuntime().listening;
+  const silenceRms = convertSensitivityToRms(useSettings().sensitivity);
   const colors = useColors();
   const { isCompact } = useWindowLayout();
+  const [size, handleLayout] = useLayoutSize();
   const [levels, setLevels] = useState(() => Array<number>(LEVEL_COUNT).fill(0));
 
   useEffect(
     () =>
-      readoutStore.subscribe(({ frame }) =>
-        setLevels((previous) => previous.slice(1).concat(frame?.rms ?? 0)),
-      ),
-    [readoutStore],
+      readoutStore.subscribe(({ frame }) => {
+        // The bars scale to the loudest level, which would magnify room noise.
+        const level = frame !== null && frame.rms >= silenceRms ? frame.rms : 0;
+        setLevels((previous) => previous.slice(1).concat(level));
+      }),
+    [readoutStore, silenceRms],
   );
 
   return (
-    <View accessible role="img" aria-label="Waveform of your voice">
-      <Svg
-        width="100%"
-        height={isCompact ? 40 : 64}
-        viewBox={`0 -1 ${LEVEL_COUNT - 1} 2`}
-        preserveAspectRatio="none"
-      >
-        <Polygon points={buildOutline(levels)} fill={colors.accent} />
-      </Svg>
+    <View
+      accessible
+      role="img"
+      aria-label="Waveform of your voice"
+      onLayout={handleLayout}
+      style={{ height: isCompact ? 48 : 72 }}
+    >
+      <WaveformBars {...size} peaks={levels} color={colors.accent} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatCentsSpread } from '../../core/history/result-descriptions';
 import { formatSeconds } from '../../core/text/quantities';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -21,7 +22,7 @@ export function NoteAndTimer({ midi, durationSec, stdCents }: NoteAndTimerProps)
           {formatSeconds(durationSec)}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
-          {stdCents === undefined ? 'Stability —' : `Stability ±${Math.round(stdCents)} cents`}
+          {stdCents === undefined ? 'Stability —' : `Stability ${formatCentsSpread(stdCents)}`}
         </Text>
       </Column>
     </Row>

@@ -4,12 +4,13 @@ import { useStore } from 'zustand';
 
 import { Button } from '../../ui/button';
 import { SplitLayout } from '../../ui/split-layout';
+import { TargetGraph } from '../../widgets/exercise/target-graph';
 import { ToleranceChips } from '../../widgets/exercise/tolerance-chips';
 import { ToneFailureNotice } from '../../widgets/exercise/tone-failure-notice';
 import { NotePicker } from '../../widgets/note-picker';
 import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
 import { MatchButtons } from './match-buttons';
-import { MatchGraph } from './match-graph';
+import { MatchOctaveOffer } from './match-octave-offer';
 import { MatchReadout } from './match-readout';
 import { RangeSuggestion } from './range-suggestion';
 import { usePitchMatch } from './use-pitch-match';
@@ -23,16 +24,19 @@ export function MatchScreen(): ReactNode {
       session={session}
       tool="match"
       title="Pitch Match"
-      footer={<MatchButtons match={match} phase={phase} />}
+      footer={
+        <>
+          <MatchOctaveOffer match={match} />
+          <MatchButtons match={match} phase={phase} />
+        </>
+      }
     >
       <ToneFailureNotice />
       <SplitLayout
         summary={
           <>
             <MatchReadout match={match} />
-            {phase === 'idle' ? (
-              <RangeSuggestion />
-            ) : (
+            {phase !== 'idle' && (
               <Button
                 variant="text"
                 label="Choose another note"
@@ -46,9 +50,10 @@ export function MatchScreen(): ReactNode {
         {phase === 'idle' ? (
           <NotePicker midi={setup.targetMidi} onChange={match.selectTarget} />
         ) : (
-          <MatchGraph match={match} />
+          <TargetGraph target={setup} isOwnSoundAudible={runner.isOwnSoundAudible} />
         )}
         <ToleranceChips value={setup.toleranceCents} onChange={match.selectTolerance} />
+        {phase === 'idle' && <RangeSuggestion />}
       </SplitLayout>
     </VoiceToolScreen>
   );

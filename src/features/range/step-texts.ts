@@ -1,15 +1,15 @@
 export const STEP_TEXTS = {
   low: {
     caption: 'Step 1 of 2',
-    prompt: 'Sing your lowest easy note',
-    hint: 'Hold a comfortable “ah”, then step down.',
-    describeFurthest: (name: string) => `Lowest so far: ${name}. Go lower, or tap Next.`,
+    prompt: 'Sing your lowest comfortable note',
+    hint: 'Hold an easy “ah”, then step down.',
+    describeFurthest: (name: string) => `Lowest so far: ${name}. Lower, or Next?`,
   },
   high: {
     caption: 'Step 2 of 2',
-    prompt: 'Sing your highest easy note',
-    hint: 'Hold a comfortable “ah”, then step up.',
-    describeFurthest: (name: string) => `Highest so far: ${name}. Go higher, or tap Next.`,
+    prompt: 'Sing your highest comfortable note',
+    hint: 'Hold an easy “ah”, then step up.',
+    describeFurthest: (name: string) => `Highest so far: ${name}. Higher, or Next?`,
   },
 };
 

@@ -16,32 +16,33 @@ import { useNoteNames } from '../../widgets/use-note-names';
 interface ScaleLadderProps {
   musicalKey: MusicalKey;
   targetMidis: readonly number[];
-  /** The finished notes of a run in progress; the next one is the current note. */
+  /** The results of the first notes. */
   notes?: readonly NoteResult[];
+  currentIndex?: number;
   onPressNote?: (midi: number) => void;
 }
 
 const APPEARANCE_BY_STATUS = {
-  pending: { fill: 'line', Icon: null, description: 'to come' },
+  pending: { fill: 'line', Icon: null, description: 'not sung yet' },
   current: { fill: 'accent', Icon: null, description: 'now' },
   hit: { fill: 'inTune', Icon: Check, description: 'in tune' },
-  skipped: { fill: 'textMuted', Icon: X, description: 'skipped' },
+  missed: { fill: 'textMuted', Icon: X, description: 'missed' },
 } as const;
 
 function getStatus(
-  index: number,
-  notes: ScaleLadderProps['notes'],
+  note: NoteResult | undefined,
+  isCurrent: boolean,
 ): keyof typeof APPEARANCE_BY_STATUS {
-  if (notes === undefined || index > notes.length) return 'pending';
-  if (index === notes.length) return 'current';
-  return notes[index].isHit ? 'hit' : 'skipped';
+  if (note === undefined) return isCurrent ? 'current' : 'pending';
+  return note.isHit ? 'hit' : 'missed';
 }
 
 /** The eight notes as steps whose heights follow their pitch, so that semitones look smaller. */
 export function ScaleLadder({
   musicalKey,
   targetMidis,
-  notes,
+  notes = [],
+  currentIndex,
   onPressNote,
 }: ScaleLadderProps): ReactNode {
   const colors = useColors();
@@ -49,7 +50,8 @@ export function ScaleLadder({
   const lowestMidi = Math.min(...targetMidis);
 
   function renderStep(midi: number, index: number): ReactNode {
-    const { fill, Icon, description } = APPEARANCE_BY_STATUS[getStatus(index, notes)];
+    const { fill, Icon, description } =
+      APPEARANCE_BY_STATUS[getStatus(notes[index], index === currentIndex)];
     const semitones = midi - lowestMidi;
     const content = (
       <>

@@ -14,6 +14,7 @@ import { ToneFailureNotice } from '../../widgets/exercise/tone-failure-notice';
 import { useExercise } from '../../widgets/exercise/use-exercise';
 import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
 import { ScaleLive } from './scale-live';
+import { ScaleOffers } from './scale-offers';
 import { ScaleSetupForm } from './scale-setup-form';
 import { ScaleSummary } from './scale-summary';
 import { useScaleSetup } from './use-scale-setup';
@@ -55,7 +56,12 @@ export function ScaleScreen(): ReactNode {
       session={session}
       tool="scale"
       title="Scale"
-      footer={<ActionPair {...actionsByPhase[phase]} />}
+      footer={
+        <>
+          <ScaleOffers runner={runner} />
+          <ActionPair {...actionsByPhase[phase]} />
+        </>
+      }
     >
       <Announcement
         message={result ? `${result.notesHit} of ${SCALE_NOTE_COUNT} notes in tune` : ''}

@@ -5,7 +5,7 @@ import { getScaleMidis } from '../../core/exercises/scale-notes';
 import { useRuntime } from '../../live/runtime-context';
 import { Card } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip-group';
-import { Row } from '../../ui/layout';
+import { LabeledRow } from '../../ui/labeled-row';
 import { SplitLayout } from '../../ui/split-layout';
 import { Text } from '../../ui/text';
 import { ToleranceChips } from '../../widgets/exercise/tolerance-chips';
@@ -19,15 +19,6 @@ const DIRECTION_OPTIONS = [
   { value: 'down', label: 'Down' },
 ] as const;
 
-function Field({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <Row justify="space-between" canWrap>
-      <Text variant="label">{label}</Text>
-      {children}
-    </Row>
-  );
-}
-
 export function ScaleSetupForm(): ReactNode {
   const { tonePlayer } = useRuntime();
   const { updateSetup, ...setup } = useScaleSetup();
@@ -38,25 +29,25 @@ export function ScaleSetupForm(): ReactNode {
   }));
   const fields = (
     <>
-      <Field label="Key">
+      <LabeledRow label="Key">
         <KeyPicker value={setup.key} onChange={(key) => updateSetup({ key, octave: null })} />
-      </Field>
-      <Field label="Direction">
+      </LabeledRow>
+      <LabeledRow label="Direction">
         <ChipGroup
           label="Direction"
           options={DIRECTION_OPTIONS}
           value={setup.direction}
           onChange={(direction) => updateSetup({ direction })}
         />
-      </Field>
-      <Field label="Start on">
+      </LabeledRow>
+      <LabeledRow label="Start on">
         <ChipGroup
           label="Starting octave"
           options={octaveOptions}
           value={setup.octave}
           onChange={(octave) => updateSetup({ octave })}
         />
-      </Field>
+      </LabeledRow>
     </>
   );
   return (

@@ -16,6 +16,8 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { PromptText } from '../../widgets/exercise/prompt-text';
 import { useNoteNames } from '../../widgets/use-note-names';
+import { ScaleLadder } from './scale-ladder';
+import { useScaleSetup } from './use-scale-setup';
 
 function describeOutcome({ notesHit, notes }: ScaleDraft): string {
   if (notesHit === SCALE_NOTE_COUNT) return 'Every note in tune. Well done!';
@@ -36,15 +38,15 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
   const Icon = isHit ? Check : X;
   const color = isHit ? 'inTune' : 'textMuted';
   return (
-    <Row accessible role="listitem" canWrap>
+    <Row accessible role="listitem">
       <Text variant="subheading" style={styles.name}>
         {name}
       </Text>
       <Icon size={18} color={colors[color]} />
-      <Text variant="label" color={color} style={styles.growing}>
+      <Text variant="label" color={color}>
         {isHit ? 'Held' : 'Missed'}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" align="right" style={styles.detail}>
         {describeSettling(settledCents, toleranceCents)}
       </Text>
     </Row>
@@ -53,7 +55,7 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
 
 export function ScaleSummary({ result }: { result: ScaleDraft }): ReactNode {
   const { naming } = useSettings();
-  const key = { root: result.keyRoot, mode: result.scaleType };
+  const { key, targetMidis } = useScaleSetup();
   const { formatName } = useNoteNames(key);
   const summary = (
     <Column gap="none" align="center">
@@ -66,6 +68,7 @@ export function ScaleSummary({ result }: { result: ScaleDraft }): ReactNode {
   );
   return (
     <SplitLayout summary={summary}>
+      <ScaleLadder musicalKey={key} targetMidis={targetMidis} notes={result.notes} />
       <Card title="Note by note">
         <Column role="list" gap="lg">
           {result.notes.map((note, index) => (
@@ -82,4 +85,4 @@ export function ScaleSummary({ result }: { result: ScaleDraft }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ name: { minWidth: 48 }, growing: { flexGrow: 1 } });
+const styles = StyleSheet.create({ name: { minWidth: 40 }, detail: { flex: 1 } });

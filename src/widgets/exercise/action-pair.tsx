@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
+import { useIsNarrow } from './use-is-narrow';
 
 type ButtonProps = ComponentProps<typeof Button>;
 
@@ -12,10 +13,11 @@ export interface ActionPairProps {
 
 /** A footer whose buttons stay mounted from phase to phase, so that keyboard focus is kept. */
 export function ActionPair({ secondary, primary }: ActionPairProps): ReactNode {
+  const iconOverride = useIsNarrow() && secondary ? { icon: undefined } : {};
   return (
     <ButtonRow>
-      {secondary && <Button variant="secondary" {...secondary} />}
-      <Button {...primary} />
+      {secondary && <Button variant="secondary" {...secondary} {...iconOverride} />}
+      <Button {...primary} {...iconOverride} />
     </ButtonRow>
   );
 }

@@ -93,7 +93,7 @@ describe('Pitch Match', () => {
 
   test('choosing a note sounds it', async () => {
     const { services } = await openTool('/match');
-    await pressButton('C5–C6');
+    await pressButton('5');
     expect(services.speaker.getActiveSounds()).toHaveLength(1);
   });
 
