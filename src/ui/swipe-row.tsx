@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -11,12 +11,14 @@ import { RADIUS, SPACING, useColors } from './theme';
 interface SwipeRowProps {
   /** Hidden from the keyboard and screen readers: the row must also offer them in a menu. */
   actions: readonly MenuAction[];
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiped`: in a browser, a mouse swipe ends in a click. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /** Reveals `actions` when it is swiped to the left. */
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
   const colors = useColors();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderAction(action: MenuAction, { close }: SwipeableMethods): ReactNode {
     const { fill = 'line', content } = BUTTON_COLORS[action.isDestructive ? 'danger' : 'secondary'];
@@ -45,13 +47,15 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
   return (
     <Swipeable
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, methods) => (
         <Row aria-hidden gap="xs" align="stretch" style={styles.actions}>
           {actions.map((action) => renderAction(action, methods))}
         </Row>
       )}
     >
-      {children}
+      {children(isSwiped)}
     </Swipeable>
   );
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { synthesizeVoice } from '../../../dev/synthetic-voice';
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
 import { killProcess, launchTakeHarness } from '../../../test/support/take-harness';
 import { getPitchLinePath } from '../../core/takes/take-paths';
@@ -10,12 +10,6 @@ const MELODY = [
   { midi: 57, durationSec: 2 },
   { midi: 51.7, durationSec: 1 },
 ];
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
-}
 
 /** Launches the app with one stored take, `id-1`, named Étude. */
 async function renderWithTake(url: string, changeServices = (_services) => {}) {

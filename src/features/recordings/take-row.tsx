@@ -26,20 +26,24 @@ export const TakeRow = memo(function TakeRow({
   const { clock } = useRuntime().services;
   return (
     <SwipeRow actions={listEditActions(take, openDialog)}>
-      <ListRow
-        title={take.name}
-        subtitle={formatTakeDetails(take, clock.getDate())}
-        onPress={() => openReview(take)}
-        leading={<TakePlayButton take={take} playback={playback} />}
-        trailing={
-          <IconButton
-            label={`More for ${take.name}`}
-            icon={Ellipsis}
-            color="textMuted"
-            onPress={() => openDialog({ kind: 'menu', take })}
-          />
-        }
-      />
+      {(isSwiped) => (
+        <ListRow
+          title={take.name}
+          subtitle={formatTakeDetails(take, clock.getDate())}
+          onPress={() => {
+            if (!isSwiped) openReview(take);
+          }}
+          leading={<TakePlayButton take={take} playback={playback} />}
+          trailing={
+            <IconButton
+              label={`More for ${take.name}`}
+              icon={Ellipsis}
+              color="textMuted"
+              onPress={() => openDialog({ kind: 'menu', take })}
+            />
+          }
+        />
+      )}
     </SwipeRow>
   );
 });

@@ -75,6 +75,15 @@ export class RecordingsPage {
     });
   }
 
+  /** The size on disk of the only take, which may still be recording. */
+  getTakeBytes() {
+    return this.page.evaluate(async () => {
+      const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle('takes');
+      const { value: name = '' } = await directory.keys().next();
+      return (await (await directory.getFileHandle(name)).getFile()).size;
+    });
+  }
+
   listStoredFiles() {
     return this.page.evaluate(async () => {
       const root = await navigator.storage.getDirectory();

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { formatNote } from '../../../core/music/note-names';
+import { IN_TUNE_CENTS } from '../../../core/music/tuning';
 import type { Playback } from '../../../live/playback/playback';
 import { subscribeToPosition } from '../../../live/playback/subscribe-to-position';
 import { useSettings } from '../../../live/storage/use-settings';
@@ -36,7 +37,13 @@ export function ReviewGraph({ takeId, playback }: ReviewGraphProps): ReactNode {
     () =>
       pitchWindow.notes.map(({ startSec, endSec, centerMidi }) => {
         const midi = Math.round(centerMidi);
-        return { startSec, endSec, midi, label: formatNote(midi, { naming }) };
+        return {
+          startSec,
+          endSec,
+          midi,
+          toleranceCents: IN_TUNE_CENTS,
+          label: formatNote(midi, { naming }),
+        };
       }),
     [pitchWindow, naming],
   );

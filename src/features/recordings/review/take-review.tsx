@@ -23,7 +23,8 @@ import { useTakeSummary } from './use-take-summary';
 
 export function TakeReview({ take }: { take: Recording }): ReactNode {
   const { clock } = useRuntime().services;
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isCompact } = useWindowLayout();
+  const hasTallSidebar = isLandscape && !isCompact;
   const playback = usePlayback();
   const summaryState = useTakeSummary(take);
   const { openDialog, exportTake, feedback } = useTakeActions(playback, () =>
@@ -63,15 +64,15 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
               {formatTakeDetails(take, clock.getDate())}
             </Text>
             {singing && <SingingStats singing={singing} />}
-            {isLandscape && tendencyList}
+            {hasTallSidebar && tendencyList}
           </>
         }
       >
         <PitchPanel takeId={take.id} state={summaryState} playback={playback} />
         <PlaybackSeekBar playback={playback} peaks={summary?.peaks} />
         <TakeTrackSwitch take={take} playback={playback} />
-        {!isLandscape && tendencyList}
       </SplitLayout>
+      {!hasTallSidebar && tendencyList}
     </StackScreen>
   );
 }
