@@ -29,6 +29,7 @@ test('acceptance check 10: a saved progression is listed and plays after a relau
   await piano.pressButtons('Save');
   await expect(piano.getButton('Mine, C – F – G')).toBeVisible();
 
+  await expect(page).toHaveURL('/progressions');
   await page.reload();
   await piano.pressButtons('Play Mine');
   await piano.waitForSoundingNotes([60, 64, 67]);

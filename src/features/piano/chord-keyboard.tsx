@@ -11,7 +11,7 @@ import { useRuntime } from '../../live/runtime-context';
 import { Keyboard } from '../../ui/keyboard/keyboard';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { SPACING, TYPOGRAPHY } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
 interface ChordKeyboardProps {
@@ -42,6 +42,7 @@ export function ChordKeyboard({
   const { isLandscape, isCompact } = useWindowLayout();
   const isFocused = useIsFocused();
   const chordName = formatChordName(chord, namingOptions);
+  const hasLongName = voicing.length > 3;
   const noteNames = voicing.map((note) => formatSpelling(note.spelling, namingOptions));
 
   return (
@@ -52,18 +53,21 @@ export function ChordKeyboard({
           justify="space-between"
           align="baseline"
           canWrap
-          style={[styles.names, isLandscape && styles.landscapeNames]}
+          gap="none"
+          style={isLandscape && styles.landscapeNames}
         >
           <Text
             role="heading"
             aria-level={2}
             aria-label={expandAccidentals(chordName)}
-            variant={isCompact || voicing.length > 3 ? 'heading' : 'title'}
+            variant={isCompact || hasLongName ? 'heading' : 'title'}
             style={!isCompact && styles.tallName}
           >
             {chordName}
           </Text>
-          <Text color="textMuted">{noteNames.join(' · ')}</Text>
+          <Text variant={hasLongName ? 'caption' : 'body'} color="textMuted">
+            {noteNames.join(' · ')}
+          </Text>
         </Row>
       </Column>
       <View style={styles.keyboard}>
@@ -90,8 +94,7 @@ export function ChordKeyboard({
 const styles = StyleSheet.create({
   landscapeHeader: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xl },
   landscapeSelector: { flex: 5 },
-  names: { rowGap: 0 },
   landscapeNames: { flex: 2, flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
-  tallName: { lineHeight: 36 },
-  keyboard: { flexGrow: 1, minHeight: 130, maxHeight: 340 },
+  tallName: { lineHeight: TYPOGRAPHY.title.lineHeight },
+  keyboard: { flexGrow: 1, minHeight: 150, maxHeight: 340 },
 });

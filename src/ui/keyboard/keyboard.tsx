@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-g
 
 import type { MusicalKey } from '../../core/music/keys';
 import { formatNote, type NoteNaming } from '../../core/music/note-names';
+import { getPitchClass } from '../../core/music/tuning';
 import { findKeyAt, layOutKeys } from '../../core/piano/keyboard-layout';
 import { Column } from '../layout';
 import { useLayoutSize } from '../use-layout-size';
@@ -76,6 +77,9 @@ export function Keyboard({
               key={layout.midi}
               layout={layout}
               name={names[index]}
+              octaveLabel={
+                getPitchClass(layout.midi) === 0 ? formatNote(layout.midi, { naming }) : null
+              }
               mark={marks.find((mark) => mark.midi === layout.midi)}
               isPressed={pressedMidis.includes(layout.midi)}
               isUpcoming={upcomingMidis.includes(layout.midi)}

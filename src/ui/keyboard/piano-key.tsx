@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { expandAccidentals } from '../../core/music/note-names';
-import { getPitchClass, isBlackKey } from '../../core/music/tuning';
+import { isBlackKey } from '../../core/music/tuning';
 import type { KeyLayout } from '../../core/piano/keyboard-layout';
 import { Text } from '../text';
 import { COLORS_BY_SCHEME, SPACING } from '../theme';
@@ -19,6 +19,8 @@ export interface KeyMark {
 interface PianoKeyProps {
   layout: KeyLayout;
   name: string;
+  /** Printed on each C. */
+  octaveLabel: string | null;
   mark: KeyMark | undefined;
   isPressed: boolean;
   isUpcoming: boolean;
@@ -47,6 +49,7 @@ function getActivationProps(onActivate: () => void): object {
 export function PianoKey({
   layout,
   name,
+  octaveLabel,
   mark,
   isPressed,
   isUpcoming,
@@ -83,8 +86,8 @@ export function PianoKey({
           {mark?.label}
         </Text>
         {!isBlack && (
-          <Text variant="axis" allowFontScaling={false} style={styles.noteName}>
-            {getPitchClass(layout.midi) === 0 && name}
+          <Text variant="axis" allowFontScaling={false} style={styles.octaveLabel}>
+            {octaveLabel}
           </Text>
         )}
       </View>
@@ -106,5 +109,5 @@ const styles = StyleSheet.create({
   face: { alignItems: 'center', paddingBottom: SPACING.xs, pointerEvents: 'none' },
   upcomingRing: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
   markLabel: { minHeight: 21 },
-  noteName: { minHeight: 14, width: 30, fontSize: 10, textAlign: 'center', color: LIGHT.text },
+  octaveLabel: { minHeight: 14, width: 30, fontSize: 10, textAlign: 'center', color: LIGHT.text },
 });

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   chord: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  names: { flexShrink: 1, minWidth: 28 },
+  names: { flexShrink: 1, minWidth: 40 },
 });

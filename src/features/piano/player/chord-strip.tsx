@@ -1,6 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '../../../ui/theme';
 import { useLayoutSize } from '../../../ui/use-layout-size';
@@ -12,7 +11,6 @@ const GAP = SPACING.xs;
 export function ChordStrip(props: ChordChipsProps & { selectedIndex: number }): ReactNode {
   const { chords, namingOptions, selectedIndex } = props;
   const scrollViewRef = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
   const [{ width }, handleLayout] = useLayoutSize();
   const chipWidth = Math.max(
     useMinChipWidth(chords, namingOptions),
@@ -21,8 +19,8 @@ export function ChordStrip(props: ChordChipsProps & { selectedIndex: number }): 
   const scrollX = Math.max(0, selectedIndex * (chipWidth + GAP) - (width - chipWidth) / 2);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
-  }, [scrollX, isMotionReduced]);
+    scrollViewRef.current?.scrollTo({ x: scrollX, animated: false });
+  }, [scrollX]);
 
   return (
     <ScrollView
