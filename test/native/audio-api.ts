@@ -5,7 +5,7 @@ import { NativeModules, Platform } from 'react-native';
 import { createNativeBuffer } from './audio-api-buffer';
 import { nativeEventEmitter } from './audio-api-events';
 
-export interface NativeDevice {
+interface NativeDevice {
   id: string;
   name: string;
   category: string;

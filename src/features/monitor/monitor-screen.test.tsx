@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { synthesizeVoice, type VoiceSegment } from '../../../dev/synthetic-voice';
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
 
 async function openMonitor(microphoneState = {}) {
@@ -13,11 +13,6 @@ async function openMonitor(microphoneState = {}) {
   const singSegments = (...segments: VoiceSegment[]) =>
     act(() => microphone.pushSamples(synthesizeVoice(segments, microphone)));
   return { ...services, storage, singSegments };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 describe('microphone gate', () => {
@@ -121,6 +116,13 @@ describe('listening', () => {
     await pressButton('Record');
     await pressButton('Stop');
     expect(microphone.isOpen()).toBe(false);
+  });
+
+  it('shows that it is listening when a take starts after Stop', async () => {
+    await openMonitor();
+    await pressButton('Stop');
+    await pressButton('Record');
+    expect(screen.getByText('Sing a note')).toBeOnTheScreen();
   });
 
   it('frees the microphone when another screen covers the tool', async () => {

@@ -1,6 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { useRuntime } from '../../live/runtime-context';
 import { Button } from '../../ui/button';
@@ -16,9 +17,10 @@ import { NoteAnnouncement } from './note-announcement';
 import { PitchDetails } from './pitch-details';
 
 export function MonitorScreen(): ReactNode {
-  const { recorder } = useRuntime();
+  const { listening, recorder } = useRuntime();
   const session = useVoiceSession();
-  const { isListening } = session;
+  // Also true while the microphone is opening, and while only a take holds it.
+  const isListening = useStore(listening.statusStore, (status) => status.phase !== 'closed');
 
   function handleStop(): void {
     // A take in progress would otherwise keep the microphone open.

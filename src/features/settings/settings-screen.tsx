@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
           onChange={(value) => settings.update({ a4Hz: value })}
         />
         <Text variant="caption" color="textMuted">
-          The reference pitch for note names, tones and the piano. The standard is 440 Hz.
+          The reference pitch for note names, tones and the piano. The standard is 440&nbsp;Hz.
         </Text>
       </Card>
       <Card title="Note names">

@@ -14,7 +14,6 @@ export interface StageContext {
 }
 
 export interface FramePipeline extends FrameStage {
-  sampleRate: number;
   getTimeSec: () => number;
   /** Replaces the stage before the next chunk, so it is safe to call from `onFrame`. */
   invalidateStage: () => void;
@@ -44,7 +43,6 @@ export function createFramePipeline(options: FramePipelineOptions): FramePipelin
   let stage = startStage();
 
   return {
-    sampleRate,
     getTimeSec: () => sampleCount / sampleRate,
     invalidateStage() {
       isStageValid = false;

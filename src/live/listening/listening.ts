@@ -21,15 +21,13 @@ interface TrackerSettings {
 
 export type FrameStageFactory = (options: StageContext & TrackerSettings) => FrameStage;
 
-/** The one open microphone, shared by a voice tool and the recorder. */
+/** The one open microphone, shared by a voice tool and the recorder. It keeps the screen awake. */
 export interface Listening extends SharedCapture {
   readoutStore: StoreApi<Readout>;
   /** Subscriptions outlive a capture. Returns the unsubscribe function. */
   subscribeToFrames: (listener: (frame: PitchFrame) => void) => () => void;
   /** Delivers the unprocessed samples, whichever stage produces the frames. */
   subscribeToSamples: (listener: (samples: Float32Array) => void) => () => void;
-  /** Null while the microphone is closed. */
-  getSampleRate: () => number | null;
   /** Duration of the current or last capture, on the clock of `PitchFrame.timeSec`. */
   getTimeSec: () => number;
   /** Replaces the plain tracker until the returned function is called. */
@@ -44,6 +42,7 @@ export function createListening({ services, storage }: Dependencies): Listening 
   let trackerSettings = getTrackerSettings();
   let pipeline: FramePipeline | null = null;
   let lastDurationSec = 0;
+  let releaseWakeLock: (() => void) | null = null;
 
   function getTrackerSettings(): TrackerSettings {
     const { a4Hz, sensitivity } = storage.settings.get();
@@ -72,6 +71,7 @@ export function createListening({ services, storage }: Dependencies): Listening 
 
   const sharedCapture = createSharedCapture(services, {
     startCapture(sampleRate) {
+      releaseWakeLock = services.wakeLock.acquireLock();
       pipeline = createFramePipeline({
         sampleRate,
         createStage: (context) => createStage({ ...context, ...trackerSettings }),
@@ -85,6 +85,7 @@ export function createListening({ services, storage }: Dependencies): Listening 
     },
     flushFrames: () => pipeline?.flushFrames(),
     finishCapture() {
+      releaseWakeLock?.();
       lastDurationSec = pipeline?.getTimeSec() ?? 0;
       pipeline = null;
       readout.resetReadout();
@@ -96,7 +97,6 @@ export function createListening({ services, storage }: Dependencies): Listening 
     readoutStore: readout.store,
     subscribeToFrames: frames.subscribe,
     subscribeToSamples: chunks.subscribe,
-    getSampleRate: () => pipeline?.sampleRate ?? null,
     getTimeSec: () => pipeline?.getTimeSec() ?? lastDurationSec,
     overrideFrameStage(factory) {
       setStageFactory(factory);

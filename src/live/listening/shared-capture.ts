@@ -6,13 +6,11 @@ import type { Services } from '../../ports/services';
 /** Why a lease ended without being released. */
 export type CaptureEndReason = MicrophoneFailure | CaptureInterruption | 'background';
 
-export interface CaptureStatus {
+interface CaptureStatus {
   phase: 'closed' | 'opening' | 'open';
-  /** Why the last capture ended; null while one is in use, and after an ordinary release. */
-  endReason: CaptureEndReason | null;
 }
 
-export interface LeaseHandlers {
+interface LeaseHandlers {
   /** Called before the lease's first samples; synchronously if the microphone is already open. */
   onOpen?: (sampleRate: number) => void;
   /** Called at most once, after the last frame. The lease is then over and needs no release. */
@@ -35,30 +33,30 @@ export interface SharedCapture {
 
 /** One capture, open for as long as at least one lease is held. */
 export function createSharedCapture(services: Services, sink: CaptureSink): SharedCapture {
-  const statusStore = createStore<CaptureStatus>(() => ({ phase: 'closed', endReason: null }));
+  const statusStore = createStore<CaptureStatus>(() => ({ phase: 'closed' }));
   const leases = new Set<LeaseHandlers>();
   let capture: Capture | null = null;
   let isInBackground = false;
 
-  function closeCapture(endReason: CaptureEndReason | null): void {
+  function closeCapture(): void {
     if (capture !== null) {
       capture.close();
       capture = null;
       sink.finishCapture();
     }
-    statusStore.setState({ phase: 'closed', endReason });
+    statusStore.setState({ phase: 'closed' });
   }
 
   function endCapture(reason: CaptureEndReason): void {
     sink.flushFrames();
     const endedLeases = [...leases];
     leases.clear();
-    closeCapture(reason);
+    closeCapture();
     endedLeases.forEach((lease) => lease.onEnd?.(reason));
   }
 
   async function openCapture(): Promise<void> {
-    statusStore.setState({ phase: 'opening', endReason: null });
+    statusStore.setState({ phase: 'opening' });
     const result = await services.microphone.openCapture({
       onSamples: sink.pushSamples,
       onInterruption: endCapture,
@@ -90,7 +88,7 @@ export function createSharedCapture(services: Services, sink: CaptureSink): Shar
     return () => {
       const wasLastLease = leases.delete(lease) && leases.size === 0;
       // A capture that is still opening is closed by `openCapture`.
-      if (wasLastLease && capture !== null) closeCapture(null);
+      if (wasLastLease && capture !== null) closeCapture();
     };
   }
 

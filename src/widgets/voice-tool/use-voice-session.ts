@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -20,7 +20,7 @@ export interface VoiceSession extends SessionState {
   requestAccess: () => void;
 }
 
-/** Holds the microphone and keeps the screen awake, at most for as long as the screen has focus. */
+/** Holds the microphone at most for as long as the screen has focus. */
 export function useVoiceSession(options: VoiceSessionOptions = {}): VoiceSession {
   const { startsAutomatically = true, onOpen, onEnd } = options;
   const { services, listening } = useRuntime();
@@ -31,10 +31,6 @@ export function useVoiceSession(options: VoiceSessionOptions = {}): VoiceSession
   useLayoutEffect(() => setHandlers({ onOpen, onEnd }), [setHandlers, onOpen, onEnd]);
   useFocusEffect(
     useCallback(() => enterTool({ startsAutomatically }), [enterTool, startsAutomatically]),
-  );
-  useEffect(
-    () => (state.isListening ? services.wakeLock.acquireLock() : undefined),
-    [services, state.isListening],
   );
 
   return { ...state, startListening, stopListening, requestAccess };
