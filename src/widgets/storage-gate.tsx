@@ -3,14 +3,15 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { type ReactNode, useEffect, useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { InsecureContextError } from '../core/errors/insecure-context-error';
 import type { Database } from '../ports/database';
 import { NewerFormatError } from '../storage/format-version';
 import { openStorage, type Storage } from '../storage/storage';
 import { EmptyState } from '../ui/empty-state';
+import { Screen } from '../ui/screen';
 import { Spinner } from '../ui/spinner';
+import { ThemeProvider } from '../ui/theme-provider';
 
 const PROBLEMS = {
   'other-tab': {
@@ -70,18 +71,20 @@ export function StorageGate({ database, children }: StorageGateProps): ReactNode
   }
 
   if (storage !== null) return children(storage);
-  if (problem === null) return <Spinner label="Opening" />;
   const retryAction = { label: 'Try again', onPress: retryOpening };
   return (
-    <ScrollView
-      role="main"
-      contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
-      <EmptyState
-        {...PROBLEMS[problem]}
-        action={problem === 'load-failed' ? retryAction : undefined}
-      />
-    </ScrollView>
+    // The stored theme is unknown until storage has opened.
+    <ThemeProvider theme="system">
+      {problem === null ? (
+        <Spinner label="Opening" />
+      ) : (
+        <Screen title="Vocal Pitch Practice">
+          <EmptyState
+            {...PROBLEMS[problem]}
+            action={problem === 'load-failed' ? retryAction : undefined}
+          />
+        </Screen>
+      )}
+    </ThemeProvider>
   );
 }

@@ -30,7 +30,7 @@ test('History with charts is accessible', async ({ page }) => {
 test('the points of a chart are read by pointer and keyboard', async ({ page }) => {
   await page.goto('/history');
   const chart = page.getByRole('slider', { name: 'Longest tone each month' });
-  await chart.click({ position: { x: 10, y: 50 } });
+  await chart.locator('svg').click({ position: { x: 33, y: 50 } });
   await expect(chart).toHaveAttribute('aria-valuetext', /s, Jan 2027/);
   await chart.press('ArrowRight');
   await expect(chart).toHaveAttribute('aria-valuetext', /s, Feb 2027/);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakePremiumGate } from '../../../test/stand-ins/fake-premium-gate';
 import {
   buildLongTone,
@@ -39,12 +39,6 @@ async function renderHistory({ owned = false } = {}) {
     ...services,
     createPremiumGate: () => createFakePremiumGate({ owned }),
   });
-  await advanceTime();
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
   await advanceTime();
 }
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import {
   buildLongTone,
   buildPitchMatch,
@@ -75,7 +75,6 @@ it('shows a failed save until a retry succeeds', async () => {
   await advanceTime();
   expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
   services.database.faults.failWrites = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Try now' }));
-  await advanceTime();
+  await pressButton('Try now');
   expect(screen.queryByText(/not saved yet/)).toBeNull();
 });
