@@ -88,6 +88,15 @@ test('an interrupted check continues from its step', async () => {
   await check.holdNotes(45);
   check.stopRun();
   check.startRun();
+  check.dispatchCommand({ type: 'start' });
   await check.completeStep(64);
   expect(check.results).toMatchObject([{ lowMidi: 45, highMidi: 64 }]);
+});
+
+test('starting after a finished check begins a new one', async () => {
+  const check = await startRangeCheck();
+  await check.completeStep(45);
+  await check.completeStep(64);
+  check.dispatchCommand({ type: 'start' });
+  expect(check.getState().phase).toBe('low');
 });

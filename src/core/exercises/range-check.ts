@@ -35,7 +35,7 @@ export type RangeSearchState =
 export type RangeCheckState =
   RangeSearchState | { phase: 'rejected' } | { phase: 'finished'; result: RangeDraft };
 
-export type RangeCheckCommand = { type: 'next-step' } | { type: 'retry' };
+export type RangeCheckCommand = { type: 'start' } | { type: 'next-step' } | { type: 'retry' };
 
 type Step = ExerciseStep<RangeCheckState, RangeDraft>;
 
@@ -100,6 +100,7 @@ function stopSearch(state: RangeSearchState): Step {
 }
 
 function stepRangeCheck(state: RangeCheckState, event: ExerciseEvent | RangeCheckCommand): Step {
+  if (event.type === 'start') return { state: isSearching(state) ? state : INITIAL_STATE };
   if (event.type === 'retry') return { state: retryStep(state) };
   if (!isSearching(state)) return { state };
   switch (event.type) {

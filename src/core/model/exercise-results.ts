@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { KEY_MODES } from '../music/keys';
+import { timestampSchema } from './dates';
 import { MidiNoteSchema, NoteResultSchema } from './note-result';
 import { VOICE_TYPES } from './voice-type';
 
@@ -11,9 +12,9 @@ const NonNegativeSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const KeyRootSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(11));
 
 /** The fields that the result of every exercise has. */
-export const RESULT_ENTRIES = {
+const RESULT_ENTRIES = {
   id: v.string(),
-  date: v.pipe(v.string(), v.isoTimestamp()),
+  date: timestampSchema,
   notes: v.array(NoteResultSchema),
 };
 

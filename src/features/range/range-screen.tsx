@@ -3,7 +3,11 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { isSearching, rangeCheckExercise } from '../../core/exercises/range-check';
+import {
+  isSearching,
+  type RangeCheckCommand,
+  rangeCheckExercise,
+} from '../../core/exercises/range-check';
 import { rangeResultsTable } from '../../storage/results';
 import { EmptyState } from '../../ui/empty-state';
 import { SplitLayout } from '../../ui/split-layout';
@@ -22,6 +26,7 @@ export function RangeScreen(): ReactNode {
   const { session, runner, startExercise, saved } = useExercise({
     exercise: rangeCheckExercise,
     table: rangeResultsTable,
+    createStartCommand: (): RangeCheckCommand => ({ type: 'start' }),
   });
   const { store, dispatchCommand } = runner;
   const phase = useStore(store, (state) => state.phase);

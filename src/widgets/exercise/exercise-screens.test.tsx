@@ -1,19 +1,14 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import type { VoiceSegment } from '../../../dev/synthetic-voice';
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
 import { createRest } from '../../../test/support/run-exercise';
 import { singInRoom } from '../../../test/support/simulated-room';
 import { formatDayKey, getMonthKey } from '../../core/model/dates';
 import { longToneResultsTable, pitchMatchResultsTable } from '../../storage/results';
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 async function openTool(url: string) {
   const services = createFakeServices();

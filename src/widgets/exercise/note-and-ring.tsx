@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '../../ui/layout';
+import { SPACING } from '../../ui/theme';
 import { CaptionedNote } from './captioned-note';
 import { HoldRing } from './hold-ring';
 
@@ -17,5 +18,5 @@ export function NoteAndRing({ heldFrames, goalSec, ...noteProps }: NoteAndRingPr
 }
 
 const styles = StyleSheet.create({
-  row: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingRight: 16 },
+  row: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingRight: SPACING.lg },
 });

@@ -12,7 +12,7 @@ interface ExerciseOptions<State, Command, Draft, Summary> {
   exercise: Exercise<State, Command, Draft>;
   table: MonthlyTableDefinition<NoInfer<Draft> & ResultIdentity, Summary>;
   /** Called each time a run starts, once the microphone is open. */
-  createStartCommand?: () => NoInfer<Command>;
+  createStartCommand: () => NoInfer<Command>;
 }
 
 interface ExerciseControls<State, Command, Draft, Summary> {
@@ -50,7 +50,7 @@ export function useExercise<State, Command, Draft, Summary>({
 
   function startRun(): void {
     runner.startRun();
-    if (createStartCommand) runner.dispatchCommand(createStartCommand());
+    runner.dispatchCommand(createStartCommand());
   }
 
   const session = useVoiceSession({
