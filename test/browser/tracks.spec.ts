@@ -3,8 +3,8 @@ import { expect, expectAccessiblePage, test } from './fixtures';
 import { Singer } from './pages/singer';
 import { createTrackFile, TracksPage } from './pages/tracks-page';
 
-/** 64 s long. */
-const TRACK_FILE = createTrackFile('Étude #2 100%.MP3', Array(8).fill(PART).flat());
+/** 64 s long. Silence is quick to analyze. */
+const TRACK_FILE = createTrackFile('Étude #2 100%.MP3', [...PART, { midi: null, durationSec: 56 }]);
 
 let tracks: TracksPage;
 
@@ -66,7 +66,7 @@ test('a loop that was set on the waveform wraps after a reload', async ({ page }
   await tracks.getButton('Play').click();
   await expect(tracks.getSeekBar()).toHaveAttribute('aria-valuenow', /4[3-9]/);
 
-  await page.reload();
+  await page.goto(`${page.url()}?scripted`);
   await expect(tracks.getButton('Play')).toBeEnabled();
   await tracks.getSeekBar().press('ArrowRight');
   await expect(tracks.getSeekBar()).toHaveAttribute('aria-valuenow', '47');

@@ -1,4 +1,4 @@
-import { getSum } from '../math/statistics';
+import { getMedian, getSum } from '../math/statistics';
 import type { GuideNote } from './guide-note';
 
 export interface DetectedNote extends GuideNote {
@@ -11,7 +11,7 @@ const CLEAR_PERIODICITY = 0.86;
 const SOLO_PERIODICITY = 0.95;
 
 const MIN_NOTE_COUNT = 3;
-const MIN_SOLO_SHARE = 0.35;
+const MIN_SOLO_SHARE = 0.3;
 
 /** On chords and mixes the tracker alternates between the parts and their common subharmonic. */
 const LEAP_SEMITONES = 9.5;
@@ -20,8 +20,8 @@ const MAX_LEAP_SHARE = 0.3;
 /** Above this solo share, leaps are the tune's own, as in an exercise in octaves. */
 const CERTAIN_SOLO_SHARE = 0.7;
 
-/** A note extends this far into an adjacent slide or consonant. */
-const NOTE_PADDING_SEC = 0.03;
+/** G2. A line that lies mostly lower is a band's bass, which can be much the loudest part. */
+const MIN_MEDIAN_MIDI = 43;
 
 function getTotalSec(notes: readonly GuideNote[]): number {
   return getSum(notes.map(({ startSec, endSec }) => endSec - startSec));
@@ -31,6 +31,7 @@ function isSingleLine(notes: readonly DetectedNote[], audibleSec: number): boole
   const soloNotes = notes.filter(({ periodicity }) => periodicity >= SOLO_PERIODICITY);
   const soloShare = getTotalSec(soloNotes) / audibleSec;
   if (soloNotes.length < MIN_NOTE_COUNT || soloShare < MIN_SOLO_SHARE) return false;
+  if (getMedian(soloNotes.map(({ midi }) => midi)) < MIN_MEDIAN_MIDI) return false;
   const leaps = notes
     .slice(1)
     .filter((note, index) => Math.abs(note.midi - notes[index].midi) > LEAP_SEMITONES);
@@ -52,13 +53,9 @@ export function extractMelody(notes: readonly DetectedNote[], audibleSec: number
   if (!isSingleLine(notes, audibleSec)) return [];
   const clearNotes = notes.filter(({ periodicity }) => periodicity >= CLEAR_PERIODICITY);
   const tuning = estimateTuning(clearNotes);
-  return clearNotes.map(({ startSec, endSec, midi }, index) => {
-    const gapBeforeSec = startSec - (clearNotes[index - 1]?.endSec ?? 0);
-    const gapAfterSec = (clearNotes[index + 1]?.startSec ?? Infinity) - endSec;
-    return {
-      startSec: startSec - Math.min(NOTE_PADDING_SEC, gapBeforeSec / 2),
-      endSec: endSec + Math.min(NOTE_PADDING_SEC, gapAfterSec / 2),
-      midi: Math.round(midi - tuning) + tuning,
-    };
-  });
+  return clearNotes.map(({ startSec, endSec, midi }) => ({
+    startSec,
+    endSec,
+    midi: Math.round(midi - tuning) + tuning,
+  }));
 }

@@ -1,16 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createSyntheticVoice } from '../../../dev/synthetic-voice';
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
 import { killProcess } from '../../../test/support/take-harness';
 import { queueTrackFile } from '../../../test/support/track-fixtures';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-  await advanceTime();
-}
 
 /** Imports a track, which opens it, and lets its analysis finish. */
 async function addTrack(file = {}, services = createFakeServices()) {

@@ -24,19 +24,20 @@ export async function writeSampleCopy(
   const channels = await audioDecoder.decodeFile(url, TRACK_COPY_RATE_HZ).finally(release);
   const sampleCount = channels[0].length;
   const blockLength = Math.max(MIN_BLOCK_SAMPLE_COUNT, Math.ceil(sampleCount / MAX_BLOCK_COUNT));
+  const bytes = new Uint8Array(sampleCount * BYTES_PER_SAMPLE);
   const peaks: number[] = [];
-  const writer = await files.openWriter(getSampleCopyPath(track.id));
   await runSlicedJob({
     ...options,
     stepCount: Math.ceil(sampleCount / blockLength),
     runStep(blockIndex) {
       const startIndex = blockIndex * blockLength;
       const samples = mixToMono(channels, startIndex, startIndex + blockLength);
+      bytes.set(encodePcm16(samples), startIndex * BYTES_PER_SAMPLE);
       // RMS, because the sample maxima of a mastered song are all at full scale.
       peaks.push(getRms(samples));
-      return writer.write(startIndex * BYTES_PER_SAMPLE, encodePcm16(samples));
     },
-  }).finally(() => writer.close());
+  });
+  await files.write(getSampleCopyPath(track.id), bytes);
   await files.write(getPeaksPath(track.id), encodeNumbers(peaks));
 }
 
