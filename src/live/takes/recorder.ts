@@ -93,12 +93,10 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const id = services.generateId();
     const metadata = { id, startDate: services.clock.getDate(), sourceTool, trackId };
     const limitSec = getTakeLimitSec(storage.settings.get().isPremium);
-    const releaseWakeLock = services.wakeLock.acquireLock();
     store.setState({ ...IDLE_RECORDER_STATE, status: 'starting', takeId: id, limitSec });
 
     const take = (await recordTake(metadata, limitSec).catch(handleStorageError)) ?? null;
 
-    releaseWakeLock();
     activeWriter = null;
     stopCapture = null;
     store.setState({ ...IDLE_RECORDER_STATE, outcome: { reason: endReason, take } });
