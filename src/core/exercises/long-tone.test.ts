@@ -85,6 +85,15 @@ test('the slide into the note and its release do not count against stability', a
   expect(result.stdCents).toBeLessThan(2);
 });
 
+test('a drifting note full of gaps does not read as stable', async () => {
+  const segments = Array.from({ length: 16 }, (_, index) => [
+    { midi: 57.3 - 0.04 * index, durationSec: 0.2 },
+    createRest(0.08),
+  ]);
+  const [result] = await singLongTone(...segments.flat());
+  expect(result.stdCents).toBeGreaterThan(10);
+});
+
 test('the run ends at the first silence over 150 ms', async () => {
   const note = { midi: 57, durationSec: 2 };
   expect(await singLongTone(note, createRest(0.25), note)).toMatchObject([

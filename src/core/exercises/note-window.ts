@@ -13,7 +13,7 @@ export interface NoteWindow {
   successor?: NoteWindow;
 }
 
-export interface SteadinessRule {
+interface SteadinessRule {
   /** From 0.2 to 1. */
   durationSec: number;
   maxStdCents: number;

@@ -10,6 +10,8 @@ export interface OffsetStatistics {
   pendingCents: readonly number[];
   /** Frames still to be ignored after a gap. */
   recoveryFrames: number;
+  /** How many more frames may be ignored. Each counted frame adds one. */
+  ignorableFrames: number;
 }
 
 /** Even trained singers leave the pitch as they release a note. */
@@ -27,29 +29,45 @@ export function createOffsetStatistics(firstCents: number): OffsetStatistics {
     squaredSum: firstCents ** 2,
     pendingCents: [],
     recoveryFrames: 0,
+    ignorableFrames: RECOVERY_FRAMES,
   };
 }
 
-/** Advances by one frame. `gapFrames` is the length of the gap or slip in progress, if any. */
-export function addOffset(
-  statistics: OffsetStatistics,
-  cents: number,
-  gapFrames: number,
-): OffsetStatistics {
-  const { recoveryFrames } = statistics;
-  if (gapFrames > MAX_UNBIASED_GAP_FRAMES)
-    return { ...statistics, recoveryFrames: RECOVERY_FRAMES };
-  if (recoveryFrames > 0) return { ...statistics, recoveryFrames: recoveryFrames - 1 };
+function countOffset(statistics: OffsetStatistics, cents: number): OffsetStatistics {
   const pendingCents = statistics.pendingCents.concat(cents);
   if (pendingCents.length <= RELEASE_FRAMES) return { ...statistics, pendingCents };
   const oldestCents = pendingCents[0];
   return {
+    ...statistics,
     count: statistics.count + 1,
     sum: statistics.sum + oldestCents,
     absoluteSum: statistics.absoluteSum + Math.abs(oldestCents),
     squaredSum: statistics.squaredSum + oldestCents ** 2,
     pendingCents: pendingCents.slice(1),
-    recoveryFrames: 0,
+  };
+}
+
+/**
+ * Advances by one frame. `gapFrames` is the length of the gap or slip in progress, if any. Only
+ * about half of all frames may be ignored, or a note full of gaps would read as perfectly stable.
+ */
+export function addOffset(
+  statistics: OffsetStatistics,
+  cents: number,
+  gapFrames: number,
+): OffsetStatistics {
+  const { ignorableFrames } = statistics;
+  const recoveryFrames =
+    gapFrames > MAX_UNBIASED_GAP_FRAMES
+      ? RECOVERY_FRAMES
+      : Math.max(0, statistics.recoveryFrames - 1);
+  if (recoveryFrames > 0 && ignorableFrames > 0) {
+    return { ...statistics, recoveryFrames, ignorableFrames: ignorableFrames - 1 };
+  }
+  return {
+    ...countOffset(statistics, cents),
+    recoveryFrames,
+    ignorableFrames: ignorableFrames + 1,
   };
 }
 

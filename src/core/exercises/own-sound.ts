@@ -6,7 +6,7 @@ import { convertSecToFrames } from './frame-count';
  */
 export type OwnSoundPhase = 'playing' | 'decaying' | 'silent';
 
-export interface OwnSound {
+interface OwnSound {
   phase: OwnSoundPhase;
   framesSinceOutput: number;
   framesSincePitch: number;

@@ -12,7 +12,7 @@ const SEMITONES_FROM_TONIC: Record<KeyMode, readonly number[]> = {
 const OCTAVES = [1, 2, 3, 4, 5];
 
 /** Returns the lower tonic. `octave` is in scientific pitch notation. */
-export function getTonicMidi(keyRoot: number, octave: number): number {
+function getTonicMidi(keyRoot: number, octave: number): number {
   return keyRoot + SEMITONES_PER_OCTAVE * (octave + 1);
 }
 

@@ -1,4 +1,4 @@
-export interface ReferenceToneOptions {
+interface ReferenceToneOptions {
   frequencyHz: number;
   durationSec: number;
   sampleRateHz: number;
