@@ -4,14 +4,22 @@ import type { Player, PlayerStopReason } from '../../ports/player-factory';
 import { adaptPlayer } from './adapt-player';
 
 const LOAD_TIMEOUT_MS = 15_000;
+const ONE_WEEK_SEC = 7 * 24 * 3600;
 
 /** expo-audio reports a load error in one event only, so this subscribes before it loads. */
 function loadSource(player: AudioPlayer, uri: string): Promise<void> {
   return new Promise((resolve, reject) => {
+    let hasSoughtEnd = false;
     const timer = setTimeout(() => settle(`timeout after ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
-    const subscription = player.addListener('playbackStatusUpdate', ({ error, isLoaded }) => {
-      if (error) settle(error);
-      else if (isLoaded && player.duration > 0) settle(null);
+    const subscription = player.addListener('playbackStatusUpdate', (status) => {
+      if (status.error) settle(status.error);
+      else if (status.isLoaded && player.duration > 0) settle(null);
+      else if (status.didJustFinish) settle('the file holds no sound');
+      else if (status.isLoaded && !hasSoughtEnd) {
+        // A file that was written as a stream states no duration. Seeking past its end finds it.
+        hasSoughtEnd = true;
+        void player.seekTo(ONE_WEEK_SEC);
+      }
     });
 
     function settle(error: string | null): void {
@@ -33,6 +41,7 @@ export async function openExpoPlayer(
   const player = createAudioPlayer(null, { keepAudioSessionActive: true });
   try {
     await loadSource(player, uri);
+    if (player.currentTime > 0) await player.seekTo(0);
   } catch (error) {
     player.remove();
     player.release();

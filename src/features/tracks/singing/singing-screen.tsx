@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { formatTimestamp } from '../../../core/model/dates';
+import { isTooLongToAnalyze } from '../../../core/tracks/track';
 import { useRuntime } from '../../../live/runtime-context';
 import { Chip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
@@ -34,26 +35,35 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
   const { session, follower, output } = useTrackSession(playback);
   const { peaks, notes } = useTrackAnalysis(track);
   const guide = useGuide(track.isGuideOn ? notes : undefined, follower);
+  const canHaveGuide = !isTooLongToAnalyze(track);
 
   useEffect(
     () => onUpdateTrack({ openedAt: formatTimestamp(clock.getDate()) }),
     [onUpdateTrack, clock],
   );
 
-  const practiceControls = (
-    <>
-      <PlaybackSeekBar playback={playback} peaks={peaks} />
-      <Row canWrap>
-        <LoopChip track={track} onUpdateTrack={onUpdateTrack} playback={playback} />
-        <SpeedChip playback={playback} />
-        <Chip
-          label="Guide line"
-          isSelected={track.isGuideOn}
-          onPress={() => onUpdateTrack({ isGuideOn: !track.isGuideOn })}
-        />
-      </Row>
-      <GuideStatus track={track} notes={notes} />
-    </>
+  const seekBar = <PlaybackSeekBar playback={playback} peaks={peaks} />;
+  const guideStatus = <GuideStatus track={track} notes={notes} />;
+  const chips = (
+    <Row canWrap flex={isLandscape ? 1 : undefined}>
+      <LoopChip track={track} onUpdateTrack={onUpdateTrack} playback={playback} />
+      <SpeedChip playback={playback} />
+      <Chip
+        label="Guide line"
+        isSelected={track.isGuideOn && canHaveGuide}
+        isDisabled={!canHaveGuide}
+        onPress={() => onUpdateTrack({ isGuideOn: !track.isGuideOn })}
+      />
+    </Row>
+  );
+  const footer = (
+    <Row justify="center">
+      {isLandscape && chips}
+      <PlaybackTransport
+        playback={playback}
+        trailing={<RecordButton source={{ sourceTool: 'track', trackId: track.id }} />}
+      />
+    </Row>
   );
 
   return (
@@ -63,12 +73,7 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
       title={track.displayName}
       parentHref="/tracks"
       actions={<IconButton label="All tracks" icon={ListMusic} onPress={showTrackList} />}
-      footer={
-        <PlaybackTransport
-          playback={playback}
-          trailing={<RecordButton source={{ sourceTool: 'track', trackId: track.id }} />}
-        />
-      }
+      footer={footer}
     >
       {hasFailed ? (
         <UnavailableTrack
@@ -80,13 +85,24 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
           summary={
             <>
               <TrackReadout guide={guide} />
-              {isLandscape && practiceControls}
+              {isLandscape && (
+                <>
+                  {seekBar}
+                  {guideStatus}
+                </>
+              )}
             </>
           }
         >
           <TrackGraph guide={guide} playback={playback} />
           {output && <HeadphoneNotice track={track} playback={playback} output={output} />}
-          {!isLandscape && practiceControls}
+          {!isLandscape && (
+            <>
+              {seekBar}
+              {chips}
+              {guideStatus}
+            </>
+          )}
         </SplitLayout>
       )}
     </VoiceToolScreen>

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import type { GraphTarget } from '../../../core/graph/viewport';
 import { SEMITONES_PER_OCTAVE } from '../../../core/music/tuning';
 import type { TimeRange } from '../../../core/playback/time-range';
-import { createOctaveFollower } from '../../../core/tracks/guide-judgement';
 import { findNextNoteIndex } from '../../../core/tracks/guide-note';
 import { predictWraps, projectGuide } from '../../../core/tracks/guide-projection';
 import type { Playback } from '../../../live/playback/playback';
@@ -33,12 +32,13 @@ export function useGuideTargets(guide: Guide | null, playback: Playback): GraphT
 
   useEffect(() => {
     if (guide === null) return undefined;
-    const followOctave = createOctaveFollower();
+    const { judge } = guide;
     let octaveCount = 0;
     let refreshTimeSec = -Infinity;
 
     const refreshTargets = (): void => {
       refreshTimeSec = listening.getTimeSec();
+      octaveCount = judge.getOctaveCount();
       setTargets(
         listTargets(guide, playback.store.getState().loop, refreshTimeSec).map((target) => ({
           ...target,
@@ -52,10 +52,9 @@ export function useGuideTargets(guide: Guide | null, playback: Playback): GraphT
       playback.store.subscribe(refreshTargets),
       listening.subscribeToFrames(({ pitch, timeSec }) => {
         const offset = pitch && guide.comparePitch(pitch, timeSec);
-        const previousOctaveCount = octaveCount;
-        if (offset) octaveCount = followOctave(offset);
+        if (offset) judge.followOctave(offset);
         const isDue = Math.abs(listening.getTimeSec() - refreshTimeSec) >= REFRESH_INTERVAL_SEC;
-        if (isDue || octaveCount !== previousOctaveCount) refreshTargets();
+        if (isDue || octaveCount !== judge.getOctaveCount()) refreshTargets();
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,4 +1,4 @@
-import { compareWithGuide, createOctaveFollower } from './guide-judgement';
+import { createGuideJudge } from './guide-judge';
 
 const NOTES = [
   { startSec: 1, endSec: 2, midi: 60 },
@@ -6,15 +6,15 @@ const NOTES = [
 ];
 
 function getCents(trackSec: number, midi: number, rate = 1) {
-  return compareWithGuide(NOTES, { timeSec: 0, trackSec, rate }, midi)?.cents ?? null;
+  return createGuideJudge(NOTES).comparePitch({ timeSec: 0, trackSec, rate }, midi)?.cents ?? null;
 }
 
 test.each([47.75, 59.75, 83.75])('MIDI %d is 25 cents flat of a guide C', (midi) => {
   expect(getCents(1.5, midi)).toBe(-25);
 });
 
-test('a wrong note is measured from the guide note', () => {
-  expect(getCents(1.5, 62)).toBe(200);
+test('a fifth above the drawn note is not read as a fourth below its octave', () => {
+  expect(getCents(1.5, 67)).toBe(700);
 });
 
 test('a change of note may be 100 ms late but not 300 ms', () => {
@@ -33,7 +33,9 @@ test.each([
   [10, 0],
   [30, -1],
 ])('%d frames an octave below move the guide by %d octaves', (frameCount, expected) => {
-  const offsets = Array(frameCount).fill({ cents: 5, octaveCount: -1 });
+  const judge = createGuideJudge(NOTES);
 
-  expect(offsets.map(createOctaveFollower()).at(-1)).toBe(expected);
+  Array(frameCount).fill({ cents: 5, octaveCount: -1 }).forEach(judge.followOctave);
+
+  expect(judge.getOctaveCount()).toBe(expected);
 });
