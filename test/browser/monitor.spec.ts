@@ -85,3 +85,17 @@ test('the level meter in Settings follows the microphone', async ({ page }) => {
   );
   await expectAccessiblePage(page);
 });
+
+test('an unplugged microphone is reported, and works again once it is back', async ({ page }) => {
+  const monitor = new MonitorPage(page);
+  const singer = new Singer(page);
+  await page.goto('/monitor?scripted');
+  await singer.interruptCapture('device-changed');
+  await singer.setFailure('not-found');
+  await monitor.getButton('Resume').click();
+  await expect(page.getByRole('heading', { name: 'No microphone found' })).toBeVisible();
+
+  await singer.setFailure(null);
+  await monitor.getButton('Try again').click();
+  await expect.poll(() => singer.isMicrophoneOpen()).toBe(true);
+});
