@@ -31,7 +31,7 @@ export type PracticeDay = v.InferOutput<typeof PracticeDaySchema>;
 
 const PracticeTotalsSchema = v.object({ dayCount: v.number(), minutes: v.number() });
 
-export type PracticeTotals = v.InferOutput<typeof PracticeTotalsSchema>;
+type PracticeTotals = v.InferOutput<typeof PracticeTotalsSchema>;
 
 export const practiceSummarizer: Summarizer<PracticeDay, PracticeTotals> = {
   schema: PracticeTotalsSchema,

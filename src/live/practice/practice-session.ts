@@ -15,7 +15,7 @@ const CHECKPOINT_INTERVAL_MS = 30_000;
 const MAX_SPAN_MS = CHECKPOINT_INTERVAL_MS + 60_000;
 
 /** One visit to a tool. */
-export interface PracticeSession {
+interface PracticeSession {
   /** Counts active time until the returned function is called. */
   startCounting(): () => void;
 }

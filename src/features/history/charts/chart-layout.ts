@@ -7,7 +7,7 @@ export const PLOT_HEIGHT = 140;
 /** Keeps the dots at the plot's edges whole. */
 const PLOT_INSET = 8;
 
-export interface ChartPoint {
+interface ChartPoint {
   date: Date;
   values: number[];
 }
