@@ -9,10 +9,8 @@ import { useDocument } from '../../live/storage/use-document';
 import { longToneSetupDocument } from '../../storage/exercise-setups';
 import { longToneResultsTable } from '../../storage/results';
 import { Announcement } from '../../ui/announcement';
-import { ActionPair, type ActionPairProps } from '../../widgets/exercise/action-pair';
-import { ToneFailureNotice } from '../../widgets/exercise/tone-failure-notice';
+import { type ExerciseButtons, ExerciseScreen } from '../../widgets/exercise/exercise-screen';
 import { useExercise } from '../../widgets/exercise/use-exercise';
-import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
 import { LongToneLive } from './long-tone-live';
 import { LongToneSetup } from './long-tone-setup';
 import { LongToneSummary } from './long-tone-summary';
@@ -40,7 +38,7 @@ export function LongToneScreen(): ReactNode {
     closeSummary();
   }
 
-  const actionsByPhase: Record<typeof phase, ActionPairProps> = {
+  const buttonsByPhase: Record<typeof phase, ExerciseButtons> = {
     idle: { primary: { label: 'Start', icon: Play, onPress: startExercise } },
     active: {
       primary: {
@@ -58,18 +56,17 @@ export function LongToneScreen(): ReactNode {
   };
 
   return (
-    <VoiceToolScreen
+    <ExerciseScreen
       session={session}
       tool="longtone"
       title="Long Tone"
-      footer={<ActionPair {...actionsByPhase[phase]} />}
+      buttons={buttonsByPhase[phase]}
     >
       <Announcement
         message={
           finished ? `You held the note for ${finished.result.durationSec.toFixed(1)} seconds` : ''
         }
       />
-      <ToneFailureNotice />
       {phase === 'idle' && <LongToneSetup />}
       {phase === 'active' && (
         <LongToneLive store={runner.store} isOwnSoundAudible={runner.isOwnSoundAudible} />
@@ -81,6 +78,6 @@ export function LongToneScreen(): ReactNode {
           previousBestSec={saved?.previousSummary?.longest.durationSec}
         />
       )}
-    </VoiceToolScreen>
+    </ExerciseScreen>
   );
 }

@@ -4,12 +4,11 @@ import { useStore } from 'zustand';
 
 import { Button } from '../../ui/button';
 import { SplitLayout } from '../../ui/split-layout';
+import { ExerciseScreen } from '../../widgets/exercise/exercise-screen';
 import { TargetGraph } from '../../widgets/exercise/target-graph';
 import { ToleranceChips } from '../../widgets/exercise/tolerance-chips';
-import { ToneFailureNotice } from '../../widgets/exercise/tone-failure-notice';
 import { NotePicker } from '../../widgets/note-picker';
-import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
-import { MatchButtons } from './match-buttons';
+import { getMatchButtons } from './match-buttons';
 import { MatchOctaveOffer } from './match-octave-offer';
 import { MatchReadout } from './match-readout';
 import { RangeSuggestion } from './range-suggestion';
@@ -20,18 +19,13 @@ export function MatchScreen(): ReactNode {
   const { session, runner, setup } = match;
   const phase = useStore(runner.store, (state) => state.phase);
   return (
-    <VoiceToolScreen
+    <ExerciseScreen
       session={session}
       tool="match"
       title="Pitch Match"
-      footer={
-        <>
-          <MatchOctaveOffer match={match} />
-          <MatchButtons match={match} phase={phase} />
-        </>
-      }
+      buttons={getMatchButtons(match, phase)}
+      offers={<MatchOctaveOffer match={match} />}
     >
-      <ToneFailureNotice />
       <SplitLayout
         summary={
           <>
@@ -55,6 +49,6 @@ export function MatchScreen(): ReactNode {
         <ToleranceChips value={setup.toleranceCents} onChange={match.selectTolerance} />
         {phase === 'idle' && <RangeSuggestion />}
       </SplitLayout>
-    </VoiceToolScreen>
+    </ExerciseScreen>
   );
 }

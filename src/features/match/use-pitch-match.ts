@@ -24,8 +24,9 @@ export interface PitchMatch {
   setup: { targetMidi: number; toleranceCents: ToleranceCents };
   startAttempt: () => void;
   selectTarget: (targetMidi: number) => void;
-  /** Returns the selected note. */
-  selectRandomTarget: () => number;
+  previewRandomTarget: () => void;
+  startRandomTarget: () => void;
+  replayTone: () => void;
   selectTolerance: (toleranceCents: ToleranceCents) => void;
   /** Starts again on `targetMidi`, without counting the attempt in progress. */
   moveTarget: (targetMidi: number) => void;
@@ -33,7 +34,7 @@ export interface PitchMatch {
 }
 
 export function usePitchMatch(): PitchMatch {
-  const { storage } = useRuntime();
+  const { storage, tonePlayer } = useRuntime();
   const [setup, updateSetup] = useDocument(pitchMatchSetupDocument);
   const range = useSavedRange() ?? DEFAULT_RANGE;
   const { session, runner, startExercise } = useExercise({
@@ -51,17 +52,24 @@ export function usePitchMatch(): PitchMatch {
     if (linkedMidi !== null) updateSetup({ targetMidi: linkedMidi });
   }, [linkedMidi, updateSetup]);
 
+  function selectRandomTarget(): number {
+    const targetMidi = pickRandomTarget(range, setup.targetMidi, Math.random());
+    updateSetup({ targetMidi });
+    return targetMidi;
+  }
+
   return {
     session,
     runner,
     setup,
     startAttempt: startExercise,
     selectTarget: (targetMidi) => updateSetup({ targetMidi }),
-    selectRandomTarget() {
-      const targetMidi = pickRandomTarget(range, setup.targetMidi, Math.random());
-      updateSetup({ targetMidi });
-      return targetMidi;
+    previewRandomTarget: () => tonePlayer.playTone(selectRandomTarget()),
+    startRandomTarget() {
+      selectRandomTarget();
+      startExercise();
     },
+    replayTone: () => runner.dispatchCommand({ type: 'replay-tone' }),
     selectTolerance(toleranceCents) {
       updateSetup({ toleranceCents });
       if (toleranceCents !== setup.toleranceCents)

@@ -12,11 +12,10 @@ import { rangeResultsTable } from '../../storage/results';
 import { EmptyState } from '../../ui/empty-state';
 import { SplitLayout } from '../../ui/split-layout';
 import { Text } from '../../ui/text';
-import { ActionPair, type ActionPairProps } from '../../widgets/exercise/action-pair';
+import { type ExerciseButtons, ExerciseScreen } from '../../widgets/exercise/exercise-screen';
 import { useExercise } from '../../widgets/exercise/use-exercise';
 import { LivePitchGraph } from '../../widgets/live-pitch-graph';
 import { navigateBack } from '../../widgets/stack-screen';
-import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
 import { RangeAnnouncement } from './range-announcement';
 import { RangeReadout } from './range-readout';
 import { RangeSummary } from './range-summary';
@@ -37,7 +36,7 @@ export function RangeScreen(): ReactNode {
     startExercise();
   }
 
-  function getActions(): ActionPairProps {
+  function getButtons(): ExerciseButtons {
     const retry = { label: 'Retry', onPress: retryCheck };
     const hasProgress = hasNote || phase === 'high';
     if (phase === 'rejected') return { primary: retry };
@@ -59,12 +58,7 @@ export function RangeScreen(): ReactNode {
   }
 
   return (
-    <VoiceToolScreen
-      session={session}
-      tool="range"
-      title="Range Check"
-      footer={<ActionPair {...getActions()} />}
-    >
+    <ExerciseScreen session={session} tool="range" title="Range Check" buttons={getButtons()}>
       <RangeAnnouncement store={store} />
       {(phase === 'low' || phase === 'high') && (
         <SplitLayout summary={<RangeReadout store={store} />}>
@@ -84,6 +78,6 @@ export function RangeScreen(): ReactNode {
       {phase === 'finished' && saved && (
         <RangeSummary result={saved.row} previousResult={saved.previousSummary?.latest} />
       )}
-    </VoiceToolScreen>
+    </ExerciseScreen>
   );
 }

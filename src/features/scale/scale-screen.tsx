@@ -9,10 +9,8 @@ import { type ScaleCommand, scaleExercise } from '../../core/exercises/scale';
 import { SCALE_NOTE_COUNT } from '../../core/model/exercise-results';
 import { scaleResultsTable } from '../../storage/results';
 import { Announcement } from '../../ui/announcement';
-import { ActionPair, type ActionPairProps } from '../../widgets/exercise/action-pair';
-import { ToneFailureNotice } from '../../widgets/exercise/tone-failure-notice';
+import { type ExerciseButtons, ExerciseScreen } from '../../widgets/exercise/exercise-screen';
 import { useExercise } from '../../widgets/exercise/use-exercise';
-import { VoiceToolScreen } from '../../widgets/voice-tool/voice-tool-screen';
 import { ScaleLive } from './scale-live';
 import { ScaleOffers } from './scale-offers';
 import { ScaleSetupForm } from './scale-setup-form';
@@ -30,7 +28,7 @@ export function ScaleScreen(): ReactNode {
   const phase = useStore(store, (state) => state.phase);
   const result = useStore(store, (state) => (state.phase === 'finished' ? state.result : null));
 
-  const actionsByPhase: Record<typeof phase, ActionPairProps> = {
+  const buttonsByPhase: Record<typeof phase, ExerciseButtons> = {
     idle: { primary: { label: 'Start', icon: Play, onPress: startExercise } },
     active: {
       secondary: {
@@ -52,24 +50,19 @@ export function ScaleScreen(): ReactNode {
   };
 
   return (
-    <VoiceToolScreen
+    <ExerciseScreen
       session={session}
       tool="scale"
       title="Scale"
-      footer={
-        <>
-          <ScaleOffers runner={runner} />
-          <ActionPair {...actionsByPhase[phase]} />
-        </>
-      }
+      buttons={buttonsByPhase[phase]}
+      offers={<ScaleOffers runner={runner} />}
     >
       <Announcement
         message={result ? `${result.notesHit} of ${SCALE_NOTE_COUNT} notes in tune` : ''}
       />
-      <ToneFailureNotice />
       {phase === 'idle' && <ScaleSetupForm />}
       {phase === 'active' && <ScaleLive runner={runner} />}
       {result && <ScaleSummary result={result} />}
-    </VoiceToolScreen>
+    </ExerciseScreen>
   );
 }
