@@ -35,6 +35,11 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
     resolver: 'react-native-worklets/jest/resolver.js',
+    // Jest would pick this module's compiled copy, which lacks worklets; Metro uses the source.
+    moduleNameMapper: {
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
   });
