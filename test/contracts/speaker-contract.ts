@@ -4,7 +4,7 @@ import type { Sound, Speaker } from '../../src/ports/speaker';
 /** Every case is measured over the first second of output. */
 export const CONTRACT_DURATION_SEC = 1;
 
-export interface SpeakerHarness {
+interface SpeakerHarness {
   speaker: Speaker;
   advanceTo(timeSec: number): Promise<void>;
   interrupt(): void;

@@ -7,7 +7,7 @@ export const PIANO_SAMPLE_MIDIS = [
 
 export type PianoSampleMidi = (typeof PIANO_SAMPLE_MIDIS)[number];
 
-export interface SampleSelection {
+interface SampleSelection {
   sampleMidi: PianoSampleMidi;
   playbackRate: number;
 }

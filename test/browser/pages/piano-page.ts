@@ -22,11 +22,12 @@ function installAudioProbe() {
   const { start } = AudioBufferSourceNode.prototype;
   AudioContext.prototype.createGain = function () {
     const gain = createGain.call(this);
-    probe.analyser ??= new AnalyserNode(this, { fftSize: 16_384, smoothingTimeConstant: 0 });
-    gain.connect(probe.analyser);
+    if (probe.analyser) gain.connect(probe.analyser);
     return gain;
   };
   AudioContext.prototype.decodeAudioData = function (bytes) {
+    // Created here, so that its allocation is not counted in the first note's latency.
+    probe.analyser ??= new AnalyserNode(this, { fftSize: 16_384, smoothingTimeConstant: 0 });
     return decodeAudioData.call(this, bytes).finally(() => probe.decodedCount++);
   };
   AudioBufferSourceNode.prototype.start = function (...args) {
