@@ -1,7 +1,7 @@
 const DURATION_SEC = 0.04;
 const DECAY_TIME_CONSTANT_SEC = 0.005;
 
-// Both frequencies are above the tracker's range, so a click is never detected as a sung note.
+// Both frequencies are above the pitch tracker's range.
 const ACCENTED = { frequencyHz: 2400, amplitude: 0.2 };
 const UNACCENTED = { frequencyHz: 1800, amplitude: 0.15 };
 
