@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { VoiceSegment } from '../../../dev/synthetic-voice';
 import type { CaptureInterruption, MicrophoneFailure } from '../../../src/ports/microphone';
+// Declares the `microphoneScript` global.
+import type {} from '../../app/scripted-microphone';
 
 /** Drives the scripted microphone of a page that was opened with `?scripted`. */
 export class Singer {
