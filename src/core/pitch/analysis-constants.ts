@@ -8,8 +8,14 @@ export const ANALYSIS_RATE_HZ = 8000;
 
 export const HOP_LENGTH = Math.round(ANALYSIS_RATE_HZ * FRAME_INTERVAL_SEC);
 
-/** 46 ms: almost three periods of the lowest pitch. */
-export const WINDOW_LENGTH = 368;
+/** A Hann window of 56 ms, which has 99.9% of its energy in the central 46 ms. */
+export const WINDOW_LENGTH = 448;
 
-/** Fits the window plus the longest lag, so the autocorrelation does not wrap around. */
 export const FFT_SIZE = 512;
+export const BIN_WIDTH_HZ = ANALYSIS_RATE_HZ / FFT_SIZE;
+
+/** Bins up to 2 kHz are analyzed. Higher ones add more noise than evidence. */
+export const BIN_COUNT = FFT_SIZE / 4;
+
+/** A frame's pitch is decided this many frames later. Each adds 10 ms of latency. */
+export const LOOKAHEAD_FRAME_COUNT = 3;

@@ -1,14 +1,12 @@
+import { hasClippedSample } from '../dsp/level';
 import { createResampler } from '../dsp/resampler';
 import { convertHzToMidi } from '../music/tuning';
-import {
-  ANALYSIS_RATE_HZ,
-  HOP_LENGTH,
-  MAX_PITCH_HZ,
-  MIN_PITCH_HZ,
-  WINDOW_LENGTH,
-} from './analysis-constants';
+import { ANALYSIS_RATE_HZ } from './analysis-constants';
 import { createHeldNote } from './held-note';
+import { createPitchEstimator } from './pitch-estimator';
 import { FRAME_INTERVAL_SEC, type PitchFrame } from './pitch-frame';
+import type { PitchEstimate } from './pitch-smoother';
+import { createSpectrumAnalyzer } from './spectrum-analyzer';
 
 export interface PitchTrackerOptions {
   sampleRate: number;
@@ -21,66 +19,69 @@ export interface PitchTrackerOptions {
 export interface PitchTracker {
   /** Accepts a chunk of any length and calls `onFrame` for each frame that it completes. */
   pushSamples: (samples: Float32Array) => void;
-  /** Emits the frames that are still pending, and ends the stream. */
+  /** Emits the frames up to the last sample, and ends the stream. */
   flushFrames: () => void;
 }
 
-const MAX_LAG = Math.ceil(ANALYSIS_RATE_HZ / MIN_PITCH_HZ) + 1;
+/** Twice the width of the analyzed band. */
+const MIN_SAMPLE_RATE_HZ = 4000;
 
-function estimateHz(window: Float64Array): number | null {
-  const correlation = new Float64Array(MAX_LAG + 2).map((_, lag) => {
-    let product = 0;
-    let energy = 0;
-    for (let index = lag; index < WINDOW_LENGTH; index++) {
-      product += window[index] * window[index - lag];
-      energy += window[index] ** 2 + window[index - lag] ** 2;
-    }
-    return (2 * product) / energy;
-  });
-  let best = { hz: Infinity, score: 0.6 };
-  for (let lag = 3; lag <= MAX_LAG; lag++) {
-    const [left, peak, right] = [correlation[lag - 1], correlation[lag], correlation[lag + 1]];
-    if (peak <= 0 || peak <= left || peak < right) continue;
-    const frequency = Math.acos((left + right) / (2 * peak));
-    const phase = Math.atan((right - left) / (2 * peak * Math.sin(frequency)));
-    const score = Math.min(1, peak / Math.cos(phase)) - 0.03 * Math.log2(lag / 32);
-    if (score > best.score) best = { hz: ANALYSIS_RATE_HZ / (lag + phase / frequency), score };
-  }
-  return best.hz <= MAX_PITCH_HZ ? best.hz : null;
-}
+/** A short kernel is enough: only content above 6 kHz can alias into the analyzed band. */
+const RESAMPLER_ZERO_CROSSING_COUNT = 3;
 
 /** Streaming pitch tracker. Frame `n` describes the time `n * FRAME_INTERVAL_SEC`. */
 export function createPitchTracker(options: PitchTrackerOptions): PitchTracker {
   const { sampleRate, a4Hz, silenceRms, onFrame } = options;
-  const resampler = createResampler({ inputRateHz: sampleRate, outputRateHz: ANALYSIS_RATE_HZ });
+  if (!Number.isFinite(sampleRate) || sampleRate < MIN_SAMPLE_RATE_HZ) {
+    throw new RangeError(`sampleRate must be at least ${MIN_SAMPLE_RATE_HZ}, got ${sampleRate}`);
+  }
+  const resampler = createResampler({
+    inputRateHz: sampleRate,
+    outputRateHz: ANALYSIS_RATE_HZ,
+    zeroCrossingCount: RESAMPLER_ZERO_CROSSING_COUNT,
+  });
+  const estimator = createPitchEstimator(silenceRms, emitFrame);
+  const analyzer = createSpectrumAnalyzer(estimator.pushSpectrum);
   const heldNote = createHeldNote();
-  const window = new Float64Array(WINDOW_LENGTH);
-  let windowLength = WINDOW_LENGTH / 2;
-  let frameIndex = 0;
+  const clippedFrameIndexes = new Set<number>();
+  let inputSampleCount = 0;
+  let inputFrameIndex = 0;
+  let outputFrameIndex = 0;
+  let endSampleIndex: number | undefined;
 
-  function emitFrame(): void {
-    const rms = Math.hypot(...window) / Math.sqrt(WINDOW_LENGTH);
-    const hz = rms < silenceRms ? null : estimateHz(window);
+  function getFirstSampleIndex(frameIndex: number): number {
+    return Math.round(frameIndex * FRAME_INTERVAL_SEC * sampleRate);
+  }
+
+  function emitFrame({ hz, rms }: PitchEstimate): void {
+    const frameIndex = outputFrameIndex++;
     onFrame({
-      timeSec: frameIndex++ * FRAME_INTERVAL_SEC,
+      timeSec: frameIndex * FRAME_INTERVAL_SEC,
       pitch: heldNote.pushPitch(hz === null ? null : convertHzToMidi(hz, a4Hz)),
-      rms,
-      isClipping: window.some((sample) => Math.abs(sample) > 0.98),
+      rms: Math.min(1, rms),
+      isClipping: clippedFrameIndexes.delete(frameIndex),
     });
   }
 
-  function pushResampled(samples: Float32Array): void {
-    for (const sample of samples) {
-      window[windowLength++] = sample;
-      if (windowLength < WINDOW_LENGTH) continue;
-      emitFrame();
-      window.copyWithin(0, HOP_LENGTH);
-      windowLength -= HOP_LENGTH;
+  /** Splits `samples` at frame boundaries, so that clipping is attributed to the right frame. */
+  function pushSamples(samples: Float32Array): void {
+    for (let start = 0; start < samples.length;) {
+      const remainingCount = getFirstSampleIndex(inputFrameIndex + 1) - inputSampleCount;
+      const slice = samples.subarray(start, start + remainingCount);
+      if (hasClippedSample(slice)) clippedFrameIndexes.add(inputFrameIndex);
+      if (slice.length === remainingCount) inputFrameIndex++;
+      start += slice.length;
+      inputSampleCount += slice.length;
+      analyzer.pushSamples(resampler.resampleChunk(slice));
     }
   }
 
-  return {
-    pushSamples: (samples) => pushResampled(resampler.resampleChunk(samples)),
-    flushFrames: () => pushResampled(new Float32Array(WINDOW_LENGTH / 2)),
-  };
+  function flushFrames(): void {
+    endSampleIndex ??= inputSampleCount;
+    // Less than one frame interval, so that each push completes at most one frame.
+    const silence = new Float32Array(getFirstSampleIndex(1) >> 1);
+    while (getFirstSampleIndex(outputFrameIndex) < endSampleIndex) pushSamples(silence);
+  }
+
+  return { pushSamples, flushFrames };
 }

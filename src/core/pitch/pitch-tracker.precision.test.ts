@@ -1,0 +1,85 @@
+import { synthesizeVoice } from '../../../dev/synthetic-voice';
+import type { SyntheticNote } from '../../../dev/synthetic-note';
+import { VOWELS } from '../../../dev/voice-timbre';
+import { trackPitch } from '../../../test/support/track-pitch';
+import { clamp, listIntegers } from '../math/numbers';
+import { convertHzToMidi, getCentsOffset, STANDARD_A4_HZ } from '../music/tuning';
+
+const SINE = [1];
+
+/** The windows of this many frames at each end extend past the samples. */
+const EDGE_FRAME_COUNT = 3;
+
+const convertToMidi = (hz: number) => convertHzToMidi(hz, STANDARD_A4_HZ);
+
+describe.each([16_000, 24_000, 44_100, 48_000])('within 1 cent at %i Hz', (sampleRate) => {
+  const synthesizeNote = (note: Partial<SyntheticNote> & { midi: number }) =>
+    synthesizeVoice([{ durationSec: 2, ...note }], { sampleRate });
+
+  function measurePreciseShare(samples: Float32Array, expectedMidi: number) {
+    const frames = trackPitch(samples, { sampleRate }).slice(EDGE_FRAME_COUNT, -EDGE_FRAME_COUNT);
+    const preciseFrames = frames.filter(
+      ({ pitch }) => pitch && Math.abs(getCentsOffset(pitch.midi, expectedMidi)) <= 1,
+    );
+    return preciseFrames.length / frames.length;
+  }
+
+  function expectPrecisePitch(samples: Float32Array, expectedMidi: number) {
+    expect(measurePreciseShare(samples, expectedMidi)).toBeGreaterThanOrEqual(0.99);
+  }
+
+  test.each([SINE, ...VOWELS].map((timbre) => ({ timbre })))(
+    'every semitone from 60 to 1500 Hz with timbre $timbre',
+    ({ timbre }) => {
+      const midis = [convertToMidi(60), ...listIntegers(35, 90), convertToMidi(1500)];
+
+      const impreciseMidis = midis.filter(
+        (midi) =>
+          measurePreciseShare(synthesizeNote({ midi, timbre, durationSec: 0.4 }), midi) < 0.99,
+      );
+
+      expect(impreciseMidis).toEqual([]);
+    },
+  );
+
+  test('110 Hz with no fundamental', () => {
+    expectPrecisePitch(synthesizeNote({ midi: 45, timbre: [0, 1, 0.7, 0.5, 0.4] }), 45);
+  });
+
+  test('82 Hz with its fourth harmonic 12 dB over the rest', () => {
+    const midi = convertToMidi(82);
+
+    expectPrecisePitch(synthesizeNote({ midi, timbre: [1, 1, 1, 4, 1, 1] }), midi);
+  });
+
+  test('196 Hz whose fundamental fades to 20 dB under the second harmonic', () => {
+    const fundamental = synthesizeNote({ midi: 55, timbre: SINE, rms: 0.1, endRms: 0.01 });
+    const secondHarmonic = synthesizeNote({ midi: 67, timbre: SINE, rms: 0.1 });
+
+    expectPrecisePitch(
+      fundamental.map((sample, index) => sample + secondHarmonic[index]),
+      55,
+    );
+  });
+
+  test('a steady tone from the first sample, for 60 s', () => {
+    expectPrecisePitch(synthesizeNote({ midi: 57, durationSec: 60 }), 57);
+  });
+
+  test('a tone just above the silence gate', () => {
+    expectPrecisePitch(synthesizeNote({ midi: 57, rms: 0.011 }), 57);
+  });
+
+  test('a clipped tone', () => {
+    const samples = synthesizeNote({ midi: 57, rms: 1.5 }).map((sample) => clamp(sample, -1, 1));
+
+    expectPrecisePitch(samples, 57);
+  });
+
+  test('a tone with a DC offset', () => {
+    expectPrecisePitch(
+      synthesizeNote({ midi: 57 }).map((sample) => sample + 0.4),
+      57,
+    );
+  });
+});
