@@ -9,7 +9,7 @@ import { Note } from 'tonal';
 
 import { getMedian } from '../src/core/math/statistics';
 import { convertMidiToHz, STANDARD_A4_HZ } from '../src/core/music/tuning';
-import { PIANO_SAMPLE_MIDIS } from '../src/core/piano/samples';
+import { PIANO_SAMPLE_DURATION_SEC, PIANO_SAMPLE_MIDIS } from '../src/core/piano/samples';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/piano');
 const SAMPLE_RATE_HZ = 44_100;
@@ -85,13 +85,11 @@ function buildSample(packageDirectory: string, midi: number): void {
   const samples = trimLeadingSilence(decodeRecording(recording));
   const nominalHz = convertMidiToHz(midi, STANDARD_A4_HZ);
   const measuredHz = measureFrequencyHz(recording, nominalHz);
-  // High strings decay sooner, and every played note copies its buffer on a phone.
-  const durationSec = midi <= 72 ? 5 : 3.5;
 
   const filters = [
     `volume=${getNormalizingGain(samples)}`,
     `afade=t=in:d=${FADE_IN_SEC}`,
-    `afade=t=out:st=${durationSec - FADE_OUT_SEC}:d=${FADE_OUT_SEC}`,
+    `afade=t=out:st=${PIANO_SAMPLE_DURATION_SEC - FADE_OUT_SEC}:d=${FADE_OUT_SEC}`,
     `asetrate=${Math.round((SAMPLE_RATE_HZ * nominalHz) / measuredHz)}`,
     `aresample=${SAMPLE_RATE_HZ}`,
   ];
@@ -99,7 +97,7 @@ function buildSample(packageDirectory: string, midi: number): void {
   const outputPath = path.join(OUTPUT_DIRECTORY, `piano-${midi}.mp3`);
   runFfmpeg(
     [...inputArgs, '-af', filters.join(','), '-q:a', '2', outputPath],
-    samples.slice(0, durationSec * SAMPLE_RATE_HZ),
+    samples.slice(0, PIANO_SAMPLE_DURATION_SEC * SAMPLE_RATE_HZ),
   );
   console.log(`${noteName}: ${measuredHz.toFixed(2)} Hz retuned to ${nominalHz.toFixed(2)} Hz`);
 }

@@ -23,7 +23,7 @@ export function measureOutput(samples: number[], sampleRateHz: number) {
   return {
     startSec: convertToSec(startIndex),
     endSec: convertToSec(samples.findLastIndex((sample) => sample !== 0)),
-    peak: samples.reduce((peak, sample) => Math.max(peak, sample), 0),
+    peak: Number(samples.reduce((peak, sample) => Math.max(peak, sample), 0).toFixed(4)),
     hasClick: samples.some(
       (sample, index) => index > startIndex + 1 && Math.abs(sample - samples[index - 1]) > 0.01,
     ),

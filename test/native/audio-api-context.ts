@@ -1,4 +1,5 @@
-// Fakes the native AudioContext under react-native-audio-api: buffer sources, gains and a renderer.
+// Fakes the native AudioContext under react-native-audio-api: its nodes and a renderer.
+import { clamp } from '../../src/core/math/numbers';
 import './audio-api';
 import type { createNativeBuffer } from './audio-api-buffer';
 
@@ -35,12 +36,41 @@ function createParam(initialValue: number) {
   };
 }
 
-const createGain = () => ({ gain: createParam(1), connect: () => undefined });
+type SampleRenderer = (timeSec: number) => number;
+
+function createNode(processSample: (input: number, timeSec: number) => number) {
+  const inputs: SampleRenderer[] = [];
+  const sumInputs = (timeSec: number) => inputs.reduce((sum, render) => sum + render(timeSec), 0);
+  const renderSample = (timeSec: number) => processSample(sumInputs(timeSec), timeSec);
+  return {
+    inputs,
+    renderSample,
+    connect: (destination: { inputs: SampleRenderer[] }) => destination.inputs.push(renderSample),
+  };
+}
+
+function createGain() {
+  const gain = createParam(1);
+  return { gain, ...createNode((input, timeSec) => input * gain.getValueAt(timeSec)) };
+}
+
+function createWaveShaper() {
+  let curve: Float32Array = Float32Array.of(-1, 1);
+  return {
+    setCurve(nextCurve: Float32Array) {
+      curve = nextCurve;
+    },
+    ...createNode((input) => {
+      const position = ((curve.length - 1) * (clamp(input, -1, 1) + 1)) / 2;
+      const [lower, upper] = [curve[Math.floor(position)], curve[Math.ceil(position)]];
+      return lower + (upper - lower) * (position % 1);
+    }),
+  };
+}
 
 function createBufferSource(sampleRate: number) {
   const playbackRate = createParam(1);
   let samples: Float32Array = new Float32Array(0);
-  let gainNode: ReturnType<typeof createGain>;
   let startSec = Infinity;
   let stopSec = Infinity;
   let readIndex = 0;
@@ -50,9 +80,6 @@ function createBufferSource(sampleRate: number) {
     setBuffer(buffer: ReturnType<typeof createNativeBuffer>) {
       samples = buffer.getChannelData(0).slice();
     },
-    connect(destination: typeof gainNode) {
-      gainNode = destination;
-    },
     start(whenSec: number, offsetSec: number) {
       startSec = whenSec;
       readIndex = offsetSec * sampleRate;
@@ -60,23 +87,23 @@ function createBufferSource(sampleRate: number) {
     stop(whenSec: number) {
       stopSec = whenSec;
     },
-    /** Like the native node, ignores the buffer's own sample rate. */
-    renderSample(timeSec: number) {
+    // Like the native node, ignores the buffer's own sample rate.
+    ...createNode((_input, timeSec) => {
       if (timeSec < startSec || timeSec >= stopSec) return 0;
       const sample = samples[Math.round(readIndex)] ?? 0;
       readIndex += playbackRate.getValueAt(timeSec);
-      return sample * gainNode.gain.getValueAt(timeSec);
-    },
+      return sample;
+    }),
   };
 }
 
 function createNativeContext(sampleRate: number) {
-  const sources: ReturnType<typeof createBufferSource>[] = [];
+  const destination = createNode((input) => input);
   let frameIndex = 0;
   return {
     sampleRate,
     state: 'suspended',
-    destination: {},
+    destination,
     get currentTime() {
       return frameIndex / sampleRate;
     },
@@ -87,18 +114,14 @@ function createNativeContext(sampleRate: number) {
       this.state = 'suspended';
     },
     createGain,
-    createBufferSource() {
-      const source = createBufferSource(sampleRate);
-      sources.push(source);
-      return source;
-    },
+    createWaveShaper,
+    createBufferSource: () => createBufferSource(sampleRate),
     /** Advances the clock and returns the output. A suspended context does neither. */
     renderOutput(durationSec: number) {
       const frameCount = this.state === 'running' ? Math.round(durationSec * sampleRate) : 0;
-      return Array.from({ length: frameCount }, () => {
-        const timeSec = frameIndex++ / sampleRate;
-        return sources.reduce((sum, source) => sum + source.renderSample(timeSec), 0);
-      });
+      return Array.from({ length: frameCount }, () =>
+        destination.renderSample(frameIndex++ / sampleRate),
+      );
     },
   };
 }

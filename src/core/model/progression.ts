@@ -37,6 +37,8 @@ export const progressionSchema = v.object({
 
 export type Progression = v.InferOutput<typeof progressionSchema>;
 
+export type Timing = Pick<Progression, 'tempoBpm' | 'beatsPerChord'>;
+
 /** The editable fields of a progression. Its name and chords may still be empty. */
 export type ProgressionDraft = Omit<Progression, 'id' | 'builtIn'>;
 

@@ -52,6 +52,30 @@ test('a broken chord of one beat still plays every tone', () => {
   );
 });
 
+test.each([
+  [4, 60, [0]],
+  [3, 40, [0]],
+  [8, 80, [0, 4]],
+  [5, 40, [0, 3]],
+  [8, 40, [0, 2, 4, 6]],
+])(
+  'a chord held for %i beats at %i BPM is struck at beats %j',
+  (beatsPerChord, tempoBpm, expected) => {
+    const { events } = arrangeProgression(
+      { ...PROGRESSION, beatsPerChord, tempoBpm },
+      PLAIN_OPTIONS,
+    );
+    expect([...new Set(events.map((event) => event.startBeat))]).toEqual(expected);
+  },
+);
+
+test('a bass note that would outlast its sample is struck again', () => {
+  const progression = { ...PROGRESSION, beatsPerChord: 8 };
+  expect(formatEvents('note', { pattern: 'broken', hasBass: true }, progression)).toMatch(
+    /C2@0 C2@4$/,
+  );
+});
+
 test('the bass plays the root in the second octave', () => {
   expect(formatEvents('note', { hasBass: true })).toBe('C4@0 E4@0 G4@0 C2@0');
 });

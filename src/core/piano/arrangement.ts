@@ -1,7 +1,9 @@
-import { getProgressionKey, type ProgressionDraft } from '../model/progression';
+import { getProgressionKey, type ProgressionDraft, type Timing } from '../model/progression';
 import type { ClickEvent, NoteEvent, Sequence } from '../sound/sequence';
+import { convertBeatsToDurationSec } from '../sound/tempo-map';
 import { getChordPitchClasses } from './chords';
 import type { Hand } from './fingering';
+import { PIANO_SAMPLE_DURATION_SEC } from './samples';
 import { voiceProgression } from './voicing';
 
 export const PATTERNS = ['held', 'on-beat', 'broken'] as const;
@@ -10,6 +12,8 @@ export type Pattern = (typeof PATTERNS)[number];
 const LOWEST_BASS_MIDI = 36;
 const CLICK_DURATION_BEATS = 0.25;
 const BROKEN_STEP_BEATS = 0.5;
+/** The highest playback rate shortens a sample by less than 10%. */
+const MAX_HOLD_SEC = 0.9 * PIANO_SAMPLE_DURATION_SEC;
 
 export interface ArrangementOptions {
   pattern: Pattern;
@@ -24,11 +28,29 @@ function createNote(midi: number, startBeat: number, durationBeats: number): Not
   return { kind: 'note', midi, startBeat, durationBeats };
 }
 
+/** Halves `beatCount` until no part lasts over `MAX_HOLD_SEC`, and returns each part's start. */
+function listStrikeBeats(beatCount: number, tempoBpm: number): number[] {
+  if (convertBeatsToDurationSec(beatCount, tempoBpm) <= MAX_HOLD_SEC) return [0];
+  const middleBeat = Math.ceil(beatCount / 2);
+  return [
+    ...listStrikeBeats(middleBeat, tempoBpm),
+    ...listStrikeBeats(beatCount - middleBeat, tempoBpm).map((beat) => middleBeat + beat),
+  ];
+}
+
+/** Each strike lasts to the chord's end, so a tempo change that removes the next leaves no gap. */
+function holdNotes(midis: number[], { beatsPerChord, tempoBpm }: Timing): NoteEvent[] {
+  return listStrikeBeats(beatsPerChord, tempoBpm).flatMap((beat) =>
+    midis.map((midi) => createNote(midi, beat, beatsPerChord - beat)),
+  );
+}
+
 /** Returns the notes of one chord, with beats relative to the chord's start. */
-function applyPattern(pattern: Pattern, midis: number[], beatCount: number): NoteEvent[] {
+function applyPattern(pattern: Pattern, midis: number[], timing: Timing): NoteEvent[] {
+  const beatCount = timing.beatsPerChord;
   switch (pattern) {
     case 'held':
-      return midis.map((midi) => createNote(midi, 0, beatCount));
+      return holdNotes(midis, timing);
     case 'on-beat':
       return Array.from({ length: beatCount }).flatMap((_, beat) =>
         midis.map((midi) => createNote(midi, beat, 1)),
@@ -76,9 +98,9 @@ export function arrangeProgression(
   const voicings = voiceProgression(chords, { key, hand, isSmooth });
   const notes = chords.flatMap((chord, index) => {
     const midis = voicings[index].map((note) => note.midi);
-    const chordNotes = applyPattern(pattern, midis, beatsPerChord);
+    const chordNotes = applyPattern(pattern, midis, progression);
     const [rootPitchClass] = getChordPitchClasses(chord, key);
-    if (hasBass) chordNotes.push(createNote(LOWEST_BASS_MIDI + rootPitchClass, 0, beatsPerChord));
+    if (hasBass) chordNotes.push(...holdNotes([LOWEST_BASS_MIDI + rootPitchClass], progression));
     return chordNotes.map((note) => ({
       ...note,
       startBeat: index * beatsPerChord + note.startBeat,

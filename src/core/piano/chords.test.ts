@@ -47,6 +47,16 @@ test('a change of mode maps diatonic chords to diatonic chords', () => {
   expect(converted).toEqual(getKeyChords('minor', 'triad').slice(0, 7));
 });
 
+test.each([
+  ['minor', 'min7'],
+  ['major', 'dom7'],
+] as const)('the chords of a major blues moved to a %s key are %s', (mode, expected) => {
+  const qualities = [1, 4, 5].map(
+    (degree) => convertChordMode({ degree, quality: 'dom7' }, 'major', mode).quality,
+  );
+  expect(qualities).toEqual([expected, expected, expected]);
+});
+
 test('a change of mode keeps a quality that is not diatonic', () => {
   const chord = { degree: 4, quality: 'sus2' } as const;
   expect(convertChordMode(chord, 'major', 'minor')).toEqual(chord);

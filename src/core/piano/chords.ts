@@ -71,11 +71,17 @@ export function getChordPitchClasses(chord: ChordRef, key: MusicalKey): number[]
   return getChordSpellings(chord, key).map((spelling) => Note.get(spelling).chroma);
 }
 
+/** A dominant seventh on a major triad of the key, as in a blues, counts as a diatonic seventh. */
+function findDiatonicSize({ degree, quality }: ChordRef, mode: KeyMode): ChordSize | null {
+  const { triad, seventh } = DIATONIC_QUALITIES[mode];
+  if (quality === triad[degree - 1]) return 'triad';
+  const isBluesSeventh = quality === 'dom7' && triad[degree - 1] === 'maj';
+  return quality === seventh[degree - 1] || isBluesSeventh ? 'seventh' : null;
+}
+
 /** Maps a diatonic chord to the same degree of `toMode`. Any other chord keeps its quality. */
 export function convertChordMode(chord: ChordRef, fromMode: KeyMode, toMode: KeyMode): ChordRef {
-  const index = chord.degree - 1;
-  const size = (['triad', 'seventh'] as const).find(
-    (candidate) => DIATONIC_QUALITIES[fromMode][candidate][index] === chord.quality,
-  );
-  return size ? { ...chord, quality: DIATONIC_QUALITIES[toMode][size][index] } : chord;
+  const size = findDiatonicSize(chord, fromMode);
+  if (size === null || fromMode === toMode) return chord;
+  return { ...chord, quality: DIATONIC_QUALITIES[toMode][size][chord.degree - 1] };
 }

@@ -5,6 +5,9 @@ export const PIANO_SAMPLE_MIDIS = [
   36, 39, 42, 45, 48, 51, 54, 57, 60, 63, 66, 69, 72, 75, 78, 81, 84, 87, 90,
 ] as const;
 
+/** Short, because every played note copies its buffer on a phone. */
+export const PIANO_SAMPLE_DURATION_SEC = 5;
+
 export type PianoSampleMidi = (typeof PIANO_SAMPLE_MIDIS)[number];
 
 interface SampleSelection {

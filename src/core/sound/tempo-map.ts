@@ -12,9 +12,13 @@ interface TempoSegment {
  */
 export type TempoMap = readonly TempoSegment[];
 
+export function convertBeatsToDurationSec(beatCount: number, tempoBpm: number): number {
+  return (beatCount * SECONDS_PER_MINUTE) / tempoBpm;
+}
+
 export function convertBeatToSec(tempoMap: TempoMap, beat: number): number {
   const segment = tempoMap.findLast(({ startBeat }) => startBeat <= beat) ?? tempoMap[0];
-  return segment.startSec + ((beat - segment.startBeat) * SECONDS_PER_MINUTE) / segment.tempoBpm;
+  return segment.startSec + convertBeatsToDurationSec(beat - segment.startBeat, segment.tempoBpm);
 }
 
 export function convertSecToBeat(tempoMap: TempoMap, timeSec: number): number {

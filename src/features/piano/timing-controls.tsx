@@ -5,13 +5,11 @@ import {
   MAX_TEMPO_BPM,
   MIN_BEATS_PER_CHORD,
   MIN_TEMPO_BPM,
-  type Progression,
+  type Timing,
 } from '../../core/model/progression';
 import { Column } from '../../ui/layout';
 import { Slider } from '../../ui/slider';
 import { Stepper } from '../../ui/stepper';
-
-export type Timing = Pick<Progression, 'tempoBpm' | 'beatsPerChord'>;
 
 interface TimingControlsProps {
   timing: Timing;

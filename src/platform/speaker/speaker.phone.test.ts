@@ -55,6 +55,13 @@ test('plays a bundled sound at its true speed and without the encoder delay', as
   expect(output).toMatchObject({ startSec: 0, endSec: 0.5 });
 });
 
+test('limits a sum of 1.5 to below full scale', async () => {
+  const { speaker, context } = await createRunningSpeaker();
+  createConstantSound(speaker).play({ gain: 3 });
+  const { peak } = measureOutput(context.renderOutput(0.1), context.sampleRate);
+  expect(peak).toBeCloseTo(0.99);
+});
+
 test('notifies listeners of a phone call', async () => {
   const { speaker } = await createRunningSpeaker();
   const listener = jest.fn();

@@ -6,7 +6,8 @@ import type {
   Sound,
   Speaker,
 } from '../../ports/speaker';
-import type { AudioBufferLike, AudioContextLike } from './web-audio-types';
+import { connectLimiter } from './limiter';
+import type { AudioBufferLike, AudioContextLike, AudioNodeLike } from './web-audio-types';
 
 const DEFAULT_FADE_SEC = 0.03;
 
@@ -20,6 +21,10 @@ export interface AudioOutput {
   context: AudioContextLike;
   resume(): Promise<void>;
   decodeSound(name: BundledSoundName): Promise<AudioBufferLike>;
+}
+
+interface LimitedOutput extends AudioOutput {
+  limiter: AudioNodeLike;
 }
 
 interface ActiveSound extends ScheduledSound {
@@ -39,7 +44,7 @@ function skipLeadingSilence(buffer: AudioBufferLike): BufferRegion {
 }
 
 function startSound(
-  context: AudioContextLike,
+  { context, limiter }: LimitedOutput,
   { buffer, offsetSec }: BufferRegion,
   { startSec: requestedStartSec = 0, playbackRate = 1, gain = 1 }: PlayOptions = {},
 ): ActiveSound {
@@ -52,7 +57,7 @@ function startSound(
   source.playbackRate.value = playbackRate;
   envelope.gain.value = gain;
   source.connect(envelope);
-  envelope.connect(context.destination);
+  envelope.connect(limiter);
   source.start(startSec, offsetSec);
 
   // Stopped nodes are garbage collected. In react-native-audio-api, disconnect() leaks the buffer.
@@ -75,7 +80,7 @@ export function createWebAudioSpeaker(
   openOutput: (handleInterruption: () => void) => AudioOutput,
 ): Speaker {
   const interruptions = createEmitter<undefined>();
-  let output: AudioOutput | undefined;
+  let output: LimitedOutput | undefined;
   let activeSounds: ActiveSound[] = [];
 
   function stopAll(): void {
@@ -83,11 +88,16 @@ export function createWebAudioSpeaker(
     activeSounds = [];
   }
 
-  function getOutput(): AudioOutput {
-    output ??= openOutput(() => {
-      stopAll();
-      interruptions.emit(undefined);
-    });
+  function handleInterruption(): void {
+    stopAll();
+    interruptions.emit(undefined);
+  }
+
+  function getOutput(): LimitedOutput {
+    if (output === undefined) {
+      const openedOutput = openOutput(handleInterruption);
+      output = { ...openedOutput, limiter: connectLimiter(openedOutput.context) };
+    }
     return output;
   }
 
@@ -95,7 +105,7 @@ export function createWebAudioSpeaker(
     return {
       durationSec: region.buffer.duration - region.offsetSec,
       play(options) {
-        const sound = startSound(getOutput().context, region, options);
+        const sound = startSound(getOutput(), region, options);
         activeSounds = [...activeSounds.filter((active) => !active.hasEnded()), sound];
         return sound;
       },

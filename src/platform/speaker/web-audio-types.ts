@@ -13,7 +13,7 @@ interface AudioParamLike {
   setTargetAtTime(target: number, startTime: number, timeConstant: number): unknown;
 }
 
-interface AudioNodeLike {
+export interface AudioNodeLike {
   connect(destination: object): unknown;
 }
 
@@ -31,4 +31,5 @@ export interface AudioContextLike {
   createBuffer(channelCount: number, length: number, sampleRate: number): AudioBufferLike;
   createBufferSource(): BufferSourceNodeLike;
   createGain(): AudioNodeLike & { readonly gain: AudioParamLike };
+  createWaveShaper(): AudioNodeLike & { curve: Float32Array | null };
 }

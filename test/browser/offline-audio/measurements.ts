@@ -8,6 +8,7 @@ import { getKeyChords } from '../../../src/core/piano/chords';
 import { HANDS } from '../../../src/core/piano/fingering';
 import { loadSampler, type Sampler } from '../../../src/live/piano/sampler';
 import { createScheduler } from '../../../src/live/piano/scheduler';
+import { LIMITER_THRESHOLD } from '../../../src/platform/speaker/limiter';
 import {
   CONTRACT_DURATION_SEC,
   createConstantSound,
@@ -67,15 +68,13 @@ export async function measureTuning({ a4Hz, rateHz }: { a4Hz: number; rateHz: nu
   return errors;
 }
 
-export async function measureChordPeak(midis: number[]) {
-  const playChord = (sampler: Sampler) =>
-    midis.map((midi) => sampler.playNote(midi, { a4Hz: 440 }));
-  return getPeak(await renderPiano(1, 48_000, playChord));
-}
-
-/** Plays the sevenths of every major key on the beat at 200 BPM, with bass and click. */
-export async function measureArrangementPeak() {
+/**
+ * Plays the sevenths of every major key on the beat at 200 BPM, with bass and click, and strikes
+ * `touchedMidis` on the first beat of each bar. Returns the worst levels of any key and hand.
+ */
+export async function measureArrangementLevels(touchedMidis: number[]) {
   const peaks = [];
+  const limitedRatios = [];
   for (const root of listIntegers(0, 11)) {
     for (const hand of HANDS) {
       const sequence = arrangeProgression(
@@ -93,6 +92,11 @@ export async function measureArrangementPeak() {
           hasCountIn: false,
         },
       );
+      for (let startBeat = 0; startBeat < sequence.lengthBeats; startBeat += 4) {
+        for (const midi of touchedMidis) {
+          sequence.events.push({ kind: 'note', midi, startBeat, durationBeats: 4 });
+        }
+      }
       const samples = await renderPiano(5, 48_000, (sampler) => {
         const scheduler = createScheduler(
           { sequence, tempoBpm: 200, isLooping: false },
@@ -104,8 +108,10 @@ export async function measureArrangementPeak() {
         );
         listIntegers(0, 50).forEach((tickIndex) => scheduler.scheduleAhead(tickIndex / 10));
       });
+      const limitedSamples = samples.filter((sample) => Math.abs(sample) > LIMITER_THRESHOLD);
       peaks.push(getPeak(samples));
+      limitedRatios.push(limitedSamples.length / samples.length);
     }
   }
-  return Math.max(...peaks);
+  return { peak: Math.max(...peaks), limitedRatio: Math.max(...limitedRatios) };
 }

@@ -1,7 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 
-import { getProgressionKey, type Progression } from '../../../core/model/progression';
+import { getProgressionKey, type Progression, type Timing } from '../../../core/model/progression';
 import type { MusicalKey } from '../../../core/music/keys';
 import { useDocument } from '../../../live/storage/use-document';
 import { pianoSetupDocument } from '../../../storage/piano-setup';
@@ -10,7 +10,7 @@ import { Chip } from '../../../ui/chip';
 import { Row } from '../../../ui/layout';
 import { Sheet } from '../../../ui/sheet';
 import { KeyPicker } from '../../../widgets/key-picker';
-import { TimingControls, type Timing } from '../timing-controls';
+import { TimingControls } from '../timing-controls';
 import { AccompanimentControls } from './accompaniment-controls';
 
 /** Changes that apply to one visit to the player and leave the stored progression unchanged. */
