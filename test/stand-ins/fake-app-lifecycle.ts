@@ -3,5 +3,9 @@ import type { LifecycleState } from '../../src/ports/app-lifecycle';
 
 export function createFakeAppLifecycle() {
   const states = createEmitter<LifecycleState>();
-  return { subscribeToState: states.subscribe, setState: states.emit };
+  return {
+    subscribeToState: states.subscribe,
+    preventUnload: () => () => undefined,
+    setState: states.emit,
+  };
 }

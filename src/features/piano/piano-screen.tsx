@@ -11,7 +11,7 @@ import { KeyPicker } from '../../widgets/key-picker';
 import { ChordGrid } from './chord-grid';
 import { ChordKeyboard } from './chord-keyboard';
 import { ProgressionRow } from './progression-row';
-import { SoundFailureNotice } from './sound-failure-notice';
+import { SoundFailureNotice } from '../../widgets/sound-failure-notice';
 import { useChordExplorer } from './use-chord-explorer';
 import { VoicingChips } from './voicing-chips';
 

@@ -13,7 +13,7 @@ import { SPACING } from '../../ui/theme';
 import { LoadFailureNotice } from '../../widgets/load-failure-notice';
 import { StackScreen } from '../../widgets/stack-screen';
 import { ProgressionRow } from './progression-row';
-import { SoundFailureNotice } from './sound-failure-notice';
+import { SoundFailureNotice } from '../../widgets/sound-failure-notice';
 import { usePianoSession } from './use-piano-session';
 import { useProgressions } from './use-progressions';
 

@@ -12,5 +12,7 @@ export function createAppLifecycle(): AppLifecycle {
       });
       return () => subscription.remove();
     },
+    // A phone app cannot delay its own termination.
+    preventUnload: () => () => undefined,
   };
 }

@@ -7,5 +7,10 @@ export function createAppLifecycle(): AppLifecycle {
       document.addEventListener('visibilitychange', reportState);
       return () => document.removeEventListener('visibilitychange', reportState);
     },
+    preventUnload() {
+      const cancelEvent = (event: Event): void => event.preventDefault();
+      window.addEventListener('beforeunload', cancelEvent);
+      return () => window.removeEventListener('beforeunload', cancelEvent);
+    },
   };
 }

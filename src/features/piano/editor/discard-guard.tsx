@@ -1,16 +1,17 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { useRuntime } from '../../../live/runtime-context';
 import { ConfirmDialog } from '../../../ui/confirm-dialog';
-import { useUnloadWarning } from './use-unload-warning';
 
 /** Asks before any navigation removes the screen while `isDirty`. */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }): ReactNode {
+  const { appLifecycle } = useRuntime().services;
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty, ({ data }) => setBlockedAction(data.action));
-  useUnloadWarning(isDirty);
+  useEffect(() => (isDirty ? appLifecycle.preventUnload() : undefined), [isDirty, appLifecycle]);
 
   if (blockedAction === null) return null;
   return (

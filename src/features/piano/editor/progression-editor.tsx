@@ -22,7 +22,7 @@ import { TextField } from '../../../ui/text-field';
 import { KeyPicker } from '../../../widgets/key-picker';
 import { navigateBack, StackScreen } from '../../../widgets/stack-screen';
 import { ChordGrid } from '../chord-grid';
-import { SoundFailureNotice } from '../sound-failure-notice';
+import { SoundFailureNotice } from '../../../widgets/sound-failure-notice';
 import { TimingControls } from '../timing-controls';
 import { usePianoSession } from '../use-piano-session';
 import { ChordList } from './chord-list';

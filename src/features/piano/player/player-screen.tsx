@@ -12,7 +12,7 @@ import { useWindowLayout } from '../../../ui/use-window-layout';
 import { StackScreen } from '../../../widgets/stack-screen';
 import { ChordKeyboard } from '../chord-keyboard';
 import { ProgressionLoader } from '../progression-loader';
-import { SoundFailureNotice } from '../sound-failure-notice';
+import { SoundFailureNotice } from '../../../widgets/sound-failure-notice';
 import { ChordStrip } from './chord-strip';
 import { PlaybackOptions, type PlaybackOverrides } from './playback-options';
 import { PlayerStatus } from './player-status';

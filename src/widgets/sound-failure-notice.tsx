@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useRuntime } from '../../live/runtime-context';
-import { Notice } from '../../ui/notice';
+import { useRuntime } from '../live/runtime-context';
+import { Notice } from '../ui/notice';
 
 export function SoundFailureNotice(): ReactNode {
   const hasFailed = useStore(useRuntime().piano.statusStore, (status) => status.hasFailed);
@@ -10,7 +10,7 @@ export function SoundFailureNotice(): ReactNode {
   return (
     <Notice
       severity="error"
-      message="The piano can’t sound just now. End any call, then tap a key or Play to try again."
+      message="The piano can’t sound just now. End any call, then try again."
     />
   );
 }
