@@ -142,6 +142,14 @@ describe('import', () => {
     expect(nativePlayback.players[0].media.isReleased).toBe(true);
   });
 
+  test('a double tap imports one track', async () => {
+    const { library } = await launchPhone();
+
+    const results = await Promise.all([library.importTrack(), library.importTrack()]);
+
+    expect(results.map(({ status }) => status)).toEqual(['imported', 'canceled']);
+  });
+
   test('launch deletes the picker copy of a killed import', async () => {
     createPickerCopy();
 

@@ -44,10 +44,11 @@ test('a loop wraps when the player reaches the end of the file first', async () 
   expect(player.getPositionSec()).toBeCloseTo(56);
 });
 
-test('the position never runs backward while a slow player starts', async () => {
+test('the position never runs backward while the player stalls', async () => {
   const { playback, player } = await startPlayback();
+  await jest.advanceTimersByTimeAsync(500);
   player.latencyMs = 200;
-  playback.seek(10);
+  playback.setRate(0.8);
 
   const positions = [];
   for (let frameIndex = 0; frameIndex < 90; frameIndex++) {
@@ -57,6 +58,16 @@ test('the position never runs backward while a slow player starts', async () => 
 
   expect(positions).toEqual(positions.toSorted((left, right) => left - right));
   expect(positions.at(-1)).toBeCloseTo(player.getPositionSec(), 2);
+});
+
+test('the position waits for a slow player to start', async () => {
+  const { playback, player } = await startPlayback();
+  player.latencyMs = 200;
+
+  playback.seek(10);
+  await jest.advanceTimersByTimeAsync(190);
+
+  expect(playback.getPositionSec()).toBe(10);
 });
 
 test('play restarts a finished file', async () => {

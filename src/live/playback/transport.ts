@@ -12,6 +12,10 @@ import type { PlaybackState } from './playback-state';
 
 const POLL_INTERVAL_MS = 100;
 
+/** A player stands still for about 100 ms after a play or a seek; its start is polled for. */
+const START_POLL_INTERVAL_MS = 20;
+const MIN_MOVEMENT_SEC = 0.002;
+
 /** A position this close to the end of the file or the loop has reached it. */
 const END_TOLERANCE_SEC = 0.005;
 
@@ -40,6 +44,7 @@ export function createTransport(
 ): Transport {
   let estimate: PositionEstimate = { positionSec: 0, timeMs: 0, velocity: 0 };
   let pendingSeekCount = 0;
+  let isStarting = false;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let isReleased = false;
 
@@ -53,8 +58,7 @@ export function createTransport(
   }
 
   function createReading(positionSec: number): PositionEstimate {
-    const isMoving = isPlaying() && pendingSeekCount === 0;
-    const velocity = isMoving ? store.getState().rate : 0;
+    const velocity = isPlaying() && !isStarting ? store.getState().rate : 0;
     return { positionSec, timeMs: performance.now(), velocity };
   }
 
@@ -69,12 +73,19 @@ export function createTransport(
     if (!isPlaying() || pendingSeekCount > 0) return;
     const { loop, rate } = store.getState();
     const untilWrapMs = loop ? (1000 * (getEndSec() - getPositionSec())) / rate : Infinity;
-    pollTimer = setTimeout(poll, clamp(untilWrapMs, 0, POLL_INTERVAL_MS));
+    const intervalMs = isStarting ? START_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+    pollTimer = setTimeout(poll, clamp(untilWrapMs, 0, intervalMs));
   }
 
   function poll(): void {
     const { loop } = store.getState();
-    estimate = correctEstimate(estimate, createReading(player.getPositionSec()));
+    const positionSec = player.getPositionSec();
+    if (isStarting) {
+      isStarting = positionSec < estimate.positionSec + MIN_MOVEMENT_SEC;
+      estimate = createReading(positionSec);
+    } else {
+      estimate = correctEstimate(estimate, createReading(positionSec));
+    }
     // Each wrap seeks to the absolute start, so a late timer cannot accumulate into drift.
     if (loop && isAtEnd()) seek(loop.startSec);
     else schedulePoll();
@@ -83,13 +94,14 @@ export function createTransport(
   function seek(positionSec: number): void {
     const targetSec = clamp(positionSec, 0, player.durationSec);
     pendingSeekCount += 1;
+    isStarting = true;
     jumpTo(targetSec);
     player.seek(targetSec).then(finishSeek, finishSeek);
   }
 
   function finishSeek(): void {
     pendingSeekCount -= 1;
-    if (!isReleased && isPlaying()) jumpTo(getPositionSec());
+    if (!isReleased) schedulePoll();
   }
 
   function updateState(changes: Partial<PlaybackState>): void {
@@ -100,12 +112,14 @@ export function createTransport(
   function play(): void {
     if (store.getState().status !== 'paused') return;
     if (isAtEnd()) seek(store.getState().loop?.startSec ?? 0);
+    isStarting = true;
     updateState({ status: 'playing' });
     player.play();
   }
 
   function handleStop(reason: PlayerStopReason): void {
     const { loop } = store.getState();
+    if (reason === 'interrupted' && !isPlaying()) return;
     if (reason === 'ended' && loop && isPlaying()) {
       seek(loop.startSec);
       player.play();

@@ -4,7 +4,8 @@ import type { PickedFile } from '../../ports/file-picker';
 import type { Files, ImportOptions } from '../../ports/files';
 import { runSlicedJob } from '../jobs/sliced-job';
 
-const BLOCK_BYTE_COUNT = 256 * 1024;
+/** Smaller blocks are slow in a browser, where each read is a round trip to another process. */
+const BLOCK_BYTE_COUNT = 2 * 2 ** 20;
 
 async function hasSameContent(
   files: Files,

@@ -50,15 +50,18 @@ describe('importing', () => {
     expect(app.services.files.disk.getPaths()).toHaveLength(1);
   });
 
-  test.each([0, 300_000, 600_002])('stores a file that differs only in byte %d', async (index) => {
-    const app = await launchLibrary();
-    const bytes = new Uint8Array(600_003);
-    await app.addTrack({ bytes });
+  test.each([0, 2_500_000, 3_000_002])(
+    'stores a file that differs only in byte %d',
+    async (index) => {
+      const app = await launchLibrary();
+      const bytes = new Uint8Array(3_000_003);
+      await app.addTrack({ bytes });
 
-    expect(await app.addTrack({ bytes: bytes.with(index, 1) })).toMatchObject({
-      status: 'imported',
-    });
-  });
+      expect(await app.addTrack({ bytes: bytes.with(index, 1) })).toMatchObject({
+        status: 'imported',
+      });
+    },
+  );
 
   test.each([
     ['too-large', { byteCount: MAX_TRACK_BYTE_COUNT + 1 }, () => {}],

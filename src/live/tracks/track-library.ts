@@ -11,7 +11,7 @@ export interface TrackLibrary {
   analyzer: TrackAnalyzer;
   /** `progress` is null while no file is being imported. */
   importStore: StoreApi<{ progress: number | null }>;
-  /** Opens the picker, and cancels any import that is under way. Never rejects. */
+  /** Opens the picker. Never rejects. */
   importTrack(): Promise<ImportResult>;
   cancelImport(): void;
   /** Keeps the takes that were sung with the track. */
@@ -44,6 +44,7 @@ export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
 
   function cancelImport(): void {
     importController.abort();
+    importController = new AbortController();
     importStore.setState({ progress: null });
   }
 
@@ -52,8 +53,6 @@ export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
     importStore,
     cancelImport,
     async importTrack() {
-      cancelImport();
-      importController = new AbortController();
       const { signal } = importController;
       const setProgress = (progress: number | null): void => {
         if (!signal.aborted) importStore.setState({ progress });
