@@ -33,6 +33,8 @@ function createTracker(wavPath: string, options: PitchTrackerOptions): PitchTrac
   return createLeakCancellingTracker({
     ...options,
     track: createBufferedTrack(samples, sampleRate),
+    // Hides nothing during the first search, so every frame of the file is measured.
+    expectsLeak: false,
   });
 }
 

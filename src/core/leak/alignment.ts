@@ -13,7 +13,7 @@ export interface Alignment {
 }
 
 /** Expected change of the gain per block, relative: a loudspeaker compresses loud passages. */
-const GAIN_DEVIATION = 0.025;
+const GAIN_DEVIATION = 0.02;
 
 /** Largest factor by which the gain changes per block: 60 dB per second. */
 const MAX_GAIN_STEP = 1.25;
@@ -29,7 +29,7 @@ const MAX_DRIFT = 4e-4;
 const DRIFT_STEP = 0.03;
 
 /** An error of more standard deviations than this is a real step, such as a volume button's. */
-const STEP_SCORE = 3;
+const STEP_SCORE = 4;
 
 /** Returns the part of a measured error to believe, given the deviation that is expected. */
 function weighMeasurement({ value, variance }: Measurement, deviation: number): number {

@@ -10,7 +10,7 @@ interface BlockStreamOptions {
 
 interface BlockStream {
   pushSamples: (samples: Float32Array) => void;
-  /** Emits the last, incomplete block unprocessed, and ends the stream. */
+  /** Emits the last, incomplete block, and ends the stream. */
   flushSamples: () => void;
 }
 
@@ -41,12 +41,12 @@ export function createBlockStream({ processBlock, onSamples }: BlockStreamOption
   let paddingLength = DECIMATION_LEAD_LENGTH;
   let inputLength = paddingLength;
 
-  function emitBlock(): void {
+  function emitBlock(outputLength = STRIDE): void {
     decimateSamples(input, 0, block);
     const replacement = processBlock(block, original);
     processed.copyWithin(0, BLOCK_LENGTH).set(replacement ?? block, DECIMATION_LEAD_LENGTH);
     if (replacement) interpolateSamples(processed, interpolated);
-    onSamples((replacement ? interpolated : original).subarray(paddingLength));
+    onSamples((replacement ? interpolated : original).subarray(paddingLength, outputLength));
     paddingLength = 0;
     input.copyWithin(0, STRIDE);
     inputLength -= STRIDE;
@@ -62,6 +62,11 @@ export function createBlockStream({ processBlock, onSamples }: BlockStreamOption
         if (inputLength === input.length) emitBlock();
       }
     },
-    flushSamples: () => onSamples(input.subarray(paddingLength, inputLength)),
+    flushSamples() {
+      while (inputLength > paddingLength) {
+        input.fill(0, inputLength);
+        emitBlock(inputLength);
+      }
+    },
   };
 }

@@ -1,12 +1,9 @@
 import { createRealFft } from '../dsp/real-fft';
 import { getRms } from '../dsp/level';
-import {
-  addPartitionOutput,
-  BIN_COUNT,
-  createFilterPartition,
-  updatePartition,
-} from './filter-partition';
-import { BLOCK_FFT_SIZE, BLOCK_LENGTH, POWER_FLOOR } from './leak-constants';
+import { createDirectPath } from './direct-path';
+import { addPartitionOutput, createFilterPartition, updatePartition } from './filter-partition';
+import { BIN_COUNT, BLOCK_FFT_SIZE, BLOCK_LENGTH } from './leak-constants';
+import { createPrecisionEstimator } from './precision-estimator';
 import { clearSpectrum, createSpectrum, type Spectrum } from './spectrum';
 
 /** One microphone block, split in two. The next block overwrites it. */
@@ -32,11 +29,9 @@ interface EchoFilter {
 /** The filter spans 128 ms; what a room reflects later is below the loudspeaker's distortion. */
 export const PARTITION_COUNT = 4;
 
-/** Expected power of each partition relative to the one before: reverberation decays. */
-const PARTITION_DECAY = 0.15;
-
-/** Weight of the past, per block, in the estimate of the singer's spectrum. */
-const NOISE_SMOOTHING = 0.5;
+/** Expected power of the first partition, and of each later one relative to the one before. */
+const FIRST_PARTITION_VARIANCE = 0.1;
+const PARTITION_DECAY = 0.3;
 
 /**
  * Models the path from loudspeaker to microphone with a partitioned frequency-domain Kalman filter.
@@ -44,8 +39,10 @@ const NOISE_SMOOTHING = 0.5;
  */
 export function createEchoFilter(): EchoFilter {
   const fft = createRealFft(BLOCK_FFT_SIZE);
+  const directPath = createDirectPath();
+  const estimatePrecisions = createPrecisionEstimator();
   const partitions = Array.from({ length: PARTITION_COUNT }, (_, index) =>
-    createFilterPartition(PARTITION_DECAY ** index),
+    createFilterPartition(FIRST_PARTITION_VARIANCE * PARTITION_DECAY ** index),
   );
   // Newest first: element n is the input of partition n.
   const references = partitions.map(() => createSpectrum(BLOCK_FFT_SIZE));
@@ -55,8 +52,6 @@ export function createEchoFilter(): EchoFilter {
   const secondHalf = window.subarray(BLOCK_LENGTH);
   const impulseResponse = new Float32Array(PARTITION_COUNT * BLOCK_LENGTH);
   const echoVariances = new Float64Array(BIN_COUNT);
-  const noisePowers = new Float64Array(BIN_COUNT);
-  const precisions = new Float64Array(BIN_COUNT);
   const block: FilteredBlock = {
     residualSamples: new Float32Array(BLOCK_LENGTH),
     residual: createSpectrum(BLOCK_FFT_SIZE),
@@ -92,17 +87,6 @@ export function createEchoFilter(): EchoFilter {
     return block;
   }
 
-  function updatePrecisions({ real, imaginary }: Spectrum): void {
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
-      const re = real[bin];
-      const im = imaginary[bin];
-      const power =
-        NOISE_SMOOTHING * noisePowers[bin] + (1 - NOISE_SMOOTHING) * (re * re + im * im);
-      noisePowers[bin] = power;
-      precisions[bin] = 1 / (echoVariances[bin] + power + POWER_FLOOR);
-    }
-  }
-
   /** Removes the taps beyond one block, which would wrap around. */
   function constrainWeights({ real, imaginary }: Spectrum): void {
     fft.transformInverse(real, imaginary, window);
@@ -111,7 +95,8 @@ export function createEchoFilter(): EchoFilter {
   }
 
   function adaptWeights(): void {
-    updatePrecisions(block.residual);
+    const precisions = estimatePrecisions(block.residual, echoVariances);
+    directPath.updateWeights(partitions[0].weights, references[0], block.residual, precisions);
     for (let index = 0; index < PARTITION_COUNT; index++) {
       updatePartition(partitions[index], references[index], block.residual, precisions);
     }
@@ -120,6 +105,7 @@ export function createEchoFilter(): EchoFilter {
   }
 
   function resetWeights(): void {
+    directPath.resetVariances();
     for (const { weights, variances, priorVariance } of partitions) {
       clearSpectrum(weights);
       variances.fill(priorVariance);

@@ -1,11 +1,5 @@
 import type { FilteredBlock } from './echo-filter';
-import {
-  BLOCK_FFT_SIZE,
-  CANCELLER_RATE_HZ,
-  MAX_LEAK_HZ,
-  MIN_LEAK_HZ,
-  POWER_FLOOR,
-} from './leak-constants';
+import { BIN_HZ, MAX_LEAK_HZ, MIN_LEAK_HZ, POWER_FLOOR } from './leak-constants';
 
 /** A weighted least-squares estimate. */
 export interface Measurement {
@@ -23,21 +17,21 @@ export interface EchoFit {
   timeError: Measurement;
 }
 
-const BIN_HZ = CANCELLER_RATE_HZ / BLOCK_FFT_SIZE;
-
-const FIRST_BIN = Math.round(MIN_LEAK_HZ / BIN_HZ);
-const END_BIN = Math.round(MAX_LEAK_HZ / BIN_HZ);
-
 /** The spectra are zero-padded to twice their length, so every second bin is redundant. */
 const BIN_STRIDE = 2;
+const FIRST_BIN = Math.round(MIN_LEAK_HZ / BIN_HZ);
+const END_BIN = Math.round(MAX_LEAK_HZ / BIN_HZ);
 
 /** Power, relative to the echo's, that is assumed to remain in a bin however well it cancels. */
 const MODEL_ERROR = 0.1;
 
+/** Applies a Hann window, so that one loud partial does not decide every bin. */
+function readWindowed(values: Float64Array, bin: number): number {
+  return values[bin] - (values[bin - BIN_STRIDE] + values[bin + BIN_STRIDE]) / 2;
+}
+
 /** Regresses the residual on the echo and its derivative, discounting bins that hold the voice. */
 export function measureEchoFit({ echo, residual }: FilteredBlock): EchoFit {
-  const { real: echoRe, imaginary: echoIm } = echo;
-  const { real: residualRe, imaginary: residualIm } = residual;
   let benefitSum = 0;
   let gainSum = 0;
   let gainWeight = POWER_FLOOR;
@@ -45,10 +39,10 @@ export function measureEchoFit({ echo, residual }: FilteredBlock): EchoFit {
   let timeWeight = POWER_FLOOR;
   let voicePower = 0;
   for (let bin = FIRST_BIN; bin < END_BIN; bin += BIN_STRIDE) {
-    const re = echoRe[bin];
-    const im = echoIm[bin];
-    const errorRe = residualRe[bin];
-    const errorIm = residualIm[bin];
+    const re = readWindowed(echo.real, bin);
+    const im = readWindowed(echo.imaginary, bin);
+    const errorRe = readWindowed(residual.real, bin);
+    const errorIm = readWindowed(residual.imaginary, bin);
     const echoPower = re * re + im * im;
     const residualPower = errorRe * errorRe + errorIm * errorIm + POWER_FLOOR;
     const inPhase = re * errorRe + im * errorIm;

@@ -1,5 +1,6 @@
 import { type Alignment, correctAlignment } from './alignment';
-import { createDelayFinder } from './delay-finder';
+import { createDelayFinder, type EchoMatch } from './delay-finder';
+import { PRECURSOR_SEC } from './direct-path';
 import { createEchoFilter, type FilteredBlock, PARTITION_COUNT } from './echo-filter';
 import { type EchoFit, measureEchoFit } from './echo-fit';
 import { BLOCK_LENGTH, BLOCK_SEC } from './leak-constants';
@@ -8,20 +9,19 @@ import { createReferenceReader, type TrackReference } from './track-reference';
 /** Every `timeSec` is the end of the newest block, on the microphone's clock. */
 interface EchoModel {
   pushMicrophone: (block: Float32Array) => void;
-  /** Returns true if the track was found at a new offset. */
-  searchEcho: (timeSec: number, positionSec: number) => boolean;
+  /** Returns true if the track was found at a new offset. `keepsFilter` spares the weights. */
+  searchEcho: (timeSec: number, positionSec: number, keepsFilter: boolean) => boolean;
+  /** Returns true if a nearby offset proved better, and a new model was started there. */
+  improveOffset: (timeSec: number) => boolean;
   /** Returns null until the track has been found. */
   subtractEcho: (timeSec: number, block: Float32Array) => (FilteredBlock & EchoFit) | null;
   adaptFilter: () => void;
-  /** Marks the model as correct, so that later searches keep the filter, the gain and the drift. */
+  /** Records that the alignment works. From then on it follows changes of volume and drift. */
   confirmModel: () => void;
   /** Null until the model is confirmed. */
   getConfirmedAlignment: () => Alignment | null;
   resetModel: () => void;
 }
-
-/** A new filter starts this long before the direct sound, to fit the ringing that precedes it. */
-const PRECURSOR_SEC = 0.002;
 
 /** A confirmed alignment corrects an error of this size by itself. */
 const PULL_IN_SEC = 0.0002;
@@ -40,26 +40,45 @@ export function createEchoModel(track: TrackReference): EchoModel {
     filter.pushReference(samples);
   }
 
-  function searchEcho(timeSec: number, positionSec: number): boolean {
-    const match = finder.findEcho(positionSec, confirmed && filter.getImpulseResponse());
+  function setAlignment(timeSec: number, next: Alignment): void {
+    alignment = next;
+    // Replaces the earlier blocks that the filter still holds.
+    for (let age = PARTITION_COUNT; age > 0; age--) pushReference(timeSec - age * BLOCK_SEC, next);
+  }
+
+  function startModel(timeSec: number, { trackSec, gain }: EchoMatch): void {
+    confirmed = null;
+    filter.resetWeights();
+    setAlignment(timeSec, { offsetSec: trackSec + PRECURSOR_SEC - timeSec, drift: 0, gain });
+  }
+
+  function isCurrentOffset(offsetSec: number, toleranceSec: number): boolean {
+    return alignment !== null && Math.abs(offsetSec - alignment.offsetSec) < toleranceSec;
+  }
+
+  function searchEcho(timeSec: number, positionSec: number, keepsFilter: boolean): boolean {
+    const kept = keepsFilter ? confirmed : null;
+    const match = finder.findEcho(positionSec, kept && filter.getImpulseResponse());
     if (match === null) return false;
     const offsetSec = match.trackSec - timeSec;
-    const found = confirmed
-      ? { ...confirmed, offsetSec }
-      : { offsetSec: offsetSec + PRECURSOR_SEC, drift: 0, gain: match.gain };
-    const toleranceSec = confirmed ? PULL_IN_SEC : PRECURSOR_SEC;
-    if (alignment && Math.abs(found.offsetSec - alignment.offsetSec) < toleranceSec) return false;
-
-    alignment = found;
-    if (!confirmed) filter.resetWeights();
-    // Replaces the earlier blocks that the filter still holds.
-    for (let age = PARTITION_COUNT; age > 0; age--) pushReference(timeSec - age * BLOCK_SEC, found);
+    if (kept) {
+      if (isCurrentOffset(offsetSec, PULL_IN_SEC)) return false;
+      setAlignment(timeSec, { ...kept, offsetSec });
+    } else {
+      if (isCurrentOffset(offsetSec + PRECURSOR_SEC, PRECURSOR_SEC / 2)) return false;
+      startModel(timeSec, match);
+    }
     return true;
   }
 
   return {
     pushMicrophone: finder.pushMicrophone,
     searchEcho,
+    improveOffset(timeSec) {
+      const match = alignment && finder.findBetterEcho(timeSec + alignment.offsetSec - PRECURSOR_SEC);
+      if (match) startModel(timeSec, match);
+      return match !== null;
+    },
     subtractEcho(timeSec, block) {
       if (alignment === null) return null;
       pushReference(timeSec, alignment);

@@ -1,4 +1,4 @@
-import { BLOCK_FFT_SIZE, BLOCK_LENGTH } from './leak-constants';
+import { BIN_COUNT, BLOCK_FFT_SIZE } from './leak-constants';
 import { createSpectrum, type Spectrum } from './spectrum';
 
 /** One block of the echo path's impulse response, in the frequency domain. */
@@ -10,16 +10,17 @@ export interface FilterPartition {
   priorVariance: number;
 }
 
-export const BIN_COUNT = BLOCK_LENGTH + 1;
+/** The residual fills only half of its transform, so its gradient is half the true one. */
+export const RESIDUAL_SCALE = 2;
 
 /**
  * Scales the fall of the variances. Bins and partitions are treated as independent, which in tonal
- * music they are not; the textbook value of 1/2 stops adaptation too early.
+ * music they are not, so a value of 1 would stop adaptation too early.
  */
-const VARIANCE_STEP = 0.2;
+export const VARIANCE_STEP = 0.35;
 
-/** Share of `priorVariance` that is added per block, so that a changing room is followed. */
-const PROCESS_NOISE = 4e-5;
+/** Rate per block at which a variance returns to its prior, so that a changing room is followed. */
+export const PROCESS_NOISE = 1e-4;
 
 export function createFilterPartition(priorVariance: number): FilterPartition {
   const variances = new Float64Array(BIN_COUNT).fill(priorVariance);
@@ -55,8 +56,8 @@ export function updatePartition(
   for (let bin = 0; bin < BIN_COUNT; bin++) {
     const re = referenceRe[bin];
     const im = referenceIm[bin];
-    const errorRe = residualRe[bin];
-    const errorIm = residualIm[bin];
+    const errorRe = RESIDUAL_SCALE * residualRe[bin];
+    const errorIm = RESIDUAL_SCALE * residualIm[bin];
     const variance = variances[bin];
     const step = variance * precisions[bin];
     weightsRe[bin] += step * (re * errorRe + im * errorIm);

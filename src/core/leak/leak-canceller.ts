@@ -1,9 +1,16 @@
 import { createEchoModel } from './echo-model';
-import { BLOCK_SEC } from './leak-constants';
-import { type LeakStatus, SCHEDULES } from './leak-status';
+import type { LeakStatus } from './leak-status';
 import { createLockDetector } from './lock-detector';
+import { createLockState } from './lock-state';
 import { createPlayerMonitor } from './player-monitor';
 import type { TrackReference } from './track-reference';
+
+export interface LeakCancellerOptions {
+  track: TrackReference;
+  silenceRms: number;
+  /** If true, the status starts as `locking` instead of `detecting`. */
+  expectsLeak: boolean;
+}
 
 interface CancelledBlock {
   status: LeakStatus;
@@ -16,9 +23,6 @@ interface CancelledBlock {
 /** `timeSec` is the end of `block` on the microphone's clock. */
 type LeakCanceller = (block: Float32Array, timeSec: number) => CancelledBlock;
 
-/** A singer in unison with the track can match it briefly; only a loudspeaker does for this long. */
-const PROOF_SEC = 0.7;
-
 /** An echo below this share of the silence gate, as from open headphones, is harmless. */
 const AUDIBLE_ECHO_RATIO = 0.5;
 
@@ -28,84 +32,52 @@ const MIN_ADAPTATION_BENEFIT = -0.1;
 /** Share of the echo's level that distortion and late reflections leave behind. */
 const RESIDUAL_RATIO = 0.15;
 
-/** The state machine that decides when to search, when to learn, and what to trust. */
-export function createLeakCanceller(track: TrackReference, silenceRms: number): LeakCanceller {
+/** Decides for each block whether to search, whether to learn, and what to trust. */
+export function createLeakCanceller(options: LeakCancellerOptions): LeakCanceller {
+  const { track, silenceRms, expectsLeak } = options;
   const model = createEchoModel(track);
   const detector = createLockDetector();
+  const state = createLockState(expectsLeak ? 'locking' : 'detecting');
   const observePlayer = createPlayerMonitor(track);
-  let status: LeakStatus = 'detecting';
-  let untilSearchSec = SCHEDULES.detecting.searchIntervalSec;
-  let untilTimeoutSec = SCHEDULES.detecting.timeoutSec;
-  let lockedSec = 0;
 
-  function enterStatus(nextStatus: LeakStatus): void {
-    status = nextStatus;
-    untilSearchSec = SCHEDULES[status].searchIntervalSec;
-    untilTimeoutSec = SCHEDULES[status].timeoutSec;
-  }
-
-  function releaseLock(): void {
-    if (status !== 'cancelling') return;
-    enterStatus('locking');
+  function searchEcho(timeSec: number, positionSec: number): void {
+    const hasNewOffset = state.isLocked() ? model.improveOffset(timeSec) : model.searchEcho(timeSec, positionSec, state.isProven());
+    if (!hasNewOffset) return;
+    state.recordNewOffset();
     detector.resetEvidence();
   }
 
-  function discardModel(): void {
-    model.resetModel();
-    lockedSec = 0;
-  }
-
-  function searchWhenDue(timeSec: number, positionSec: number): void {
-    untilSearchSec -= BLOCK_SEC;
-    if (untilSearchSec > 0) return;
-    untilSearchSec = SCHEDULES[status].searchIntervalSec;
-    if (!model.searchEcho(timeSec, positionSec)) return;
-    detector.resetEvidence();
-    if (status === 'no-leak') enterStatus('no-leak');
-    if (lockedSec < PROOF_SEC) lockedSec = 0;
-  }
-
-  function discardWhenDue(): void {
-    untilTimeoutSec -= BLOCK_SEC;
-    if (untilTimeoutSec > 0) return;
-    // The track may now come from another loudspeaker, which only a new model can match.
-    enterStatus(status === 'locking' && lockedSec >= PROOF_SEC ? 'detecting' : 'no-leak');
-    discardModel();
-  }
-
-  function updateLock(benefit: number, echoRms: number): void {
+  function learnFromBlock(benefit: number, echoRms: number): void {
     const verdict = detector.judgeBenefit(benefit);
-    const isProven = lockedSec >= PROOF_SEC;
-    if (verdict === 'locked' && (isProven || echoRms > AUDIBLE_ECHO_RATIO * silenceRms)) {
-      lockedSec += BLOCK_SEC;
+    if (verdict === 'locked' && (state.isProven() || echoRms > AUDIBLE_ECHO_RATIO * silenceRms)) {
+      state.recordLockedBlock();
       model.confirmModel();
-      enterStatus(isProven || status !== 'no-leak' ? 'cancelling' : 'no-leak');
-    } else if (verdict === 'lost' && isProven) {
-      releaseLock();
     } else if (verdict === 'lost') {
-      discardModel();
-      if (status !== 'detecting') enterStatus('no-leak');
+      state.recordMismatch();
+      if (!state.isProven()) model.resetModel();
     }
+    const isAligned = state.getStatus() === 'cancelling' && benefit > MIN_ADAPTATION_BENEFIT;
+    if (isAligned || !state.isProven() || !model.getConfirmedAlignment()) model.adaptFilter();
   }
 
   return (block, timeSec) => {
-    const alignment = status === 'cancelling' ? model.getConfirmedAlignment() : null;
+    const alignment = state.getStatus() === 'cancelling' ? model.getConfirmedAlignment() : null;
     const player = observePlayer(timeSec, alignment?.offsetSec ?? null);
     model.pushMicrophone(block);
-    if (player.hasJumpArrived) releaseLock();
-    if (player.isSounding) discardWhenDue();
-    if (!player.canLeak) return { status, samples: null, leakRms: 0 };
+    if (player.hasJumpArrived) {
+      state.recordJump();
+      detector.resetEvidence();
+    }
+    if (player.isSounding && state.advanceTimeout()) model.resetModel();
+    if (!player.canLeak) return { status: state.getStatus(), samples: null, leakRms: 0 };
 
-    if (player.positionSec !== null) searchWhenDue(timeSec, player.positionSec);
+    const { positionSec } = player;
+    if (positionSec !== null && state.advanceSearchTimer()) searchEcho(timeSec, positionSec);
     const result = model.subtractEcho(timeSec, block);
-    if (result) {
-      const { residualSamples, echoRms, benefit } = result;
-      updateLock(benefit, echoRms);
-      const isAligned = status !== 'locking' && benefit > MIN_ADAPTATION_BENEFIT;
-      if (isAligned || lockedSec === 0) model.adaptFilter();
-      if (status === 'cancelling') {
-        return { status, samples: residualSamples, leakRms: RESIDUAL_RATIO * echoRms };
-      }
+    if (result) learnFromBlock(result.benefit, result.echoRms);
+    const status = state.getStatus();
+    if (result && status === 'cancelling') {
+      return { status, samples: result.residualSamples, leakRms: RESIDUAL_RATIO * result.echoRms };
     }
     return { status, samples: null, leakRms: status === 'locking' ? Infinity : 0 };
   };

@@ -8,14 +8,11 @@ import {
   type PitchTrackerOptions,
 } from '../pitch/pitch-tracker';
 import { createBlockStream } from './block-stream';
-import { createLeakCanceller } from './leak-canceller';
+import { createLeakCanceller, type LeakCancellerOptions } from './leak-canceller';
 import { BLOCK_SEC } from './leak-constants';
 import type { LeakStatus } from './leak-status';
-import type { TrackReference } from './track-reference';
 
-interface LeakCancellingOptions extends PitchTrackerOptions {
-  track: TrackReference;
-  /** The status starts as `detecting`. */
+interface LeakCancellingOptions extends PitchTrackerOptions, LeakCancellerOptions {
   onStatusChange?: (status: LeakStatus) => void;
 }
 
@@ -24,9 +21,9 @@ const BLOCK_HISTORY_COUNT = 8;
 
 /** A pitch tracker that hears the singer and not `track`. Frames keep the microphone's time. */
 export function createLeakCancellingTracker(options: LeakCancellingOptions): PitchTracker {
-  const { sampleRate, silenceRms, track, onFrame, onStatusChange } = options;
+  const { sampleRate, onFrame, onStatusChange } = options;
   const resampler = createResampler({ inputRateHz: sampleRate, outputRateHz: ANALYSIS_RATE_HZ });
-  const cancelLeak = createLeakCanceller(track, silenceRms);
+  const cancelLeak = createLeakCanceller(options);
   const tracker = createPitchTracker({
     ...options,
     sampleRate: ANALYSIS_RATE_HZ,
@@ -38,7 +35,7 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
     isClipping: false,
   }));
   let blockCount = 0;
-  let lastStatus: LeakStatus = 'detecting';
+  let lastStatus: LeakStatus | null = null;
 
   function processBlock(block: Float32Array, original: Float32Array): Float32Array | null {
     // One NaN or infinite sample would stay in the filter's weights.

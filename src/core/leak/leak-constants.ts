@@ -13,6 +13,9 @@ export const BLOCK_SEC = BLOCK_LENGTH / CANCELLER_RATE_HZ;
 /** Overlap-save convolution transforms two blocks at a time. */
 export const BLOCK_FFT_SIZE = 2 * BLOCK_LENGTH;
 
+export const BIN_COUNT = BLOCK_FFT_SIZE / 2 + 1;
+export const BIN_HZ = CANCELLER_RATE_HZ / BLOCK_FFT_SIZE;
+
 /** Spectral power that is added to denominators, so that digital silence never gives 0 / 0. */
 export const POWER_FLOOR = 1e-7;
 

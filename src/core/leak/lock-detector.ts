@@ -10,7 +10,7 @@ interface LockDetector {
 const BENEFIT_SMOOTHING = 0.6;
 
 /** Mean benefit that proves a leak. An unrelated track gives 0 or less. */
-const LOCK_BENEFIT = 0.15;
+const LOCK_BENEFIT = 0.22;
 
 /** Summed negative benefit that disproves the alignment: one or two blocks of the wrong music. */
 const MAX_HARM = 0.35;

@@ -95,7 +95,7 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
           }
         >
           <TrackGraph guide={guide} playback={playback} />
-          {output && <HeadphoneNotice track={track} playback={playback} output={output} />}
+          {output && <HeadphoneNotice follower={follower} track={track} playback={playback} output={output} />}
           {!isLandscape && (
             <>
               {seekBar}

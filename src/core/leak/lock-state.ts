@@ -1,0 +1,90 @@
+import { BLOCK_SEC } from './leak-constants';
+import { type LeakStatus, SCHEDULES } from './leak-status';
+
+/** The `advance` functions count one block, and return true when their event is due. */
+interface LockState {
+  getStatus: () => LeakStatus;
+  /** The echo model has worked for so long that it must describe a loudspeaker. */
+  isProven: () => boolean;
+  /** The current offset has worked recently. */
+  isLocked: () => boolean;
+  advanceSearchTimer: () => boolean;
+  advanceTimeout: () => boolean;
+  recordNewOffset: () => void;
+  recordLockedBlock: () => void;
+  recordJump: () => void;
+  recordMismatch: () => void;
+}
+
+/**
+ * A singer in unison with the track, or an offset that is one period of a held note off, can match
+ * briefly. Only the right offset of a real echo does for this long.
+ */
+const PROOF_SEC = 0.8;
+
+/** A loud voice can hide the echo for this long without the offset being doubted. */
+const LOCK_HOLD_SEC = 0.5;
+
+/** Intervals at which a working offset is compared with its neighbors. */
+const NEW_LOCK_CHECK_SEC = 0.4;
+const OLD_LOCK_CHECK_SEC = 3;
+
+/** The canceller's state machine. */
+export function createLockState(initialStatus: LeakStatus): LockState {
+  let status = initialStatus;
+  let sinceSearchSec = 0;
+  let unlockedSec = 0;
+  let modelLockedSec = 0;
+  let offsetLockedSec = 0;
+
+  const isProven = (): boolean => modelLockedSec >= PROOF_SEC;
+  const isLocked = (): boolean => offsetLockedSec > 0 && unlockedSec < LOCK_HOLD_SEC;
+
+  function getSearchIntervalSec(): number {
+    if (!isLocked()) return SCHEDULES[status].searchIntervalSec;
+    return offsetLockedSec < 2 * PROOF_SEC ? NEW_LOCK_CHECK_SEC : OLD_LOCK_CHECK_SEC;
+  }
+
+  function enterStatus(nextStatus: LeakStatus): void {
+    status = nextStatus;
+    unlockedSec = 0;
+  }
+
+  function releaseLock(nextStatus: LeakStatus): void {
+    offsetLockedSec = 0;
+    if (!isProven()) modelLockedSec = 0;
+    if (status === 'cancelling') enterStatus(nextStatus);
+  }
+
+  return {
+    getStatus: () => status,
+    isProven,
+    isLocked,
+    advanceSearchTimer() {
+      sinceSearchSec += BLOCK_SEC;
+      if (sinceSearchSec < getSearchIntervalSec()) return false;
+      sinceSearchSec = 0;
+      return true;
+    },
+    advanceTimeout() {
+      unlockedSec += BLOCK_SEC;
+      if (unlockedSec < SCHEDULES[status].timeoutSec) return false;
+      // A proven leak may now come from another loudspeaker, so a new model gets its own turn.
+      enterStatus(status === 'locking' && isProven() ? 'locking' : 'no-leak');
+      modelLockedSec = 0;
+      offsetLockedSec = 0;
+      return true;
+    },
+    recordNewOffset() {
+      releaseLock(isProven() ? 'locking' : initialStatus);
+      if (status === 'no-leak') unlockedSec = 0;
+    },
+    recordLockedBlock() {
+      modelLockedSec += BLOCK_SEC;
+      offsetLockedSec += BLOCK_SEC;
+      enterStatus(status === 'no-leak' && !isProven() ? 'no-leak' : 'cancelling');
+    },
+    recordJump: () => releaseLock('locking'),
+    recordMismatch: () => releaseLock(isProven() ? 'locking' : 'no-leak'),
+  };
+}

@@ -1,0 +1,62 @@
+import { MAX_DELAY_SEC } from '../../core/leak/delay-finder';
+import { createLeakCancellingTracker } from '../../core/leak/leak-cancelling-tracker';
+import type { LeakStatus } from '../../core/leak/leak-status';
+import { createPitchTracker } from '../../core/pitch/pitch-tracker';
+import { locateInTrack } from '../../core/tracks/timeline';
+import type { Dependencies } from '../dependencies';
+import type { FrameStageFactory } from '../listening/listening';
+import { readSampleCopy } from '../tracks/sample-copy';
+import type { TrackFollower } from '../tracks/track-follower';
+import { createSampleCache } from './sample-cache';
+
+interface StageDependencies extends Dependencies {
+  follower: TrackFollower;
+}
+
+interface CancellingOptions {
+  trackId: string;
+  expectsLeak: boolean;
+  onStatusChange: (status: LeakStatus) => void;
+  onReadError: () => void;
+}
+
+/** The player's position at `timeSec` of the microphone's clock, or null if it was paused. */
+function getPlayerPositionSec({ follower, storage }: StageDependencies, timeSec: number): number | null {
+  // The timeline includes the output delay, which may have been set for another output device.
+  const delaySec = storage.settings.get().outputDelayMs / 1000;
+  const point = locateInTrack(follower.store.getState().timeline, timeSec + delaySec);
+  return point && point.rate > 0 ? point.trackSec : null;
+}
+
+/** Stages that subtract the track, read from its stored copy, before tracking pitch. */
+export function createCancellingStageFactory(
+  dependencies: StageDependencies,
+  { trackId, expectsLeak, onStatusChange, onReadError }: CancellingOptions,
+): FrameStageFactory {
+  const readSamples = createSampleCache({
+    loadSamples: (startIndex, sampleCount) =>
+      readSampleCopy(dependencies.services.files, trackId, startIndex, sampleCount),
+    onError: onReadError,
+  });
+  return (options) => {
+    const getPositionSec = (timeSec: number): number | null =>
+      getPlayerPositionSec(dependencies, options.startTimeSec + timeSec);
+    const track = { getPositionSec, readSamples };
+    return createLeakCancellingTracker({ ...options, track, expectsLeak, onStatusChange });
+  };
+}
+
+/** Stages for a leak that cannot be cancelled: they report no pitch while the track is audible. */
+export function createMutingStageFactory(dependencies: StageDependencies): FrameStageFactory {
+  return (options) => {
+    const wasPlaying = (timeSec: number): boolean =>
+      getPlayerPositionSec(dependencies, options.startTimeSec + timeSec) !== null;
+    return createPitchTracker({
+      ...options,
+      onFrame(frame) {
+        const canLeak = wasPlaying(frame.timeSec) || wasPlaying(frame.timeSec - MAX_DELAY_SEC);
+        options.onFrame(canLeak ? { ...frame, pitch: null } : frame);
+      },
+    });
+  };
+}

@@ -1,0 +1,56 @@
+import { copyOverlap, type TrackReference } from '../../core/leak/track-reference';
+import { TRACK_COPY_RATE_HZ } from '../../core/tracks/track';
+
+/** One second of the track. */
+const PAGE_LENGTH = TRACK_COPY_RATE_HZ;
+
+/** Covers a slow disk, and a burst of microphone chunks after a stall. */
+const PREFETCH_PAGE_COUNT = 2;
+
+/** 512 kB, however long the track is. */
+const MAX_PAGE_COUNT = 16;
+
+interface Page {
+  /** Undefined until it has loaded. */
+  samples?: Float32Array;
+}
+
+interface SampleCacheOptions {
+  loadSamples: (startIndex: number, sampleCount: number) => Promise<Float32Array>;
+  onError: () => void;
+}
+
+/** Gives synchronous reads of a track on disk. Samples that are still loading read as zeros. */
+export function createSampleCache({ loadSamples, onError }: SampleCacheOptions): TrackReference['readSamples'] {
+  // In order of last use.
+  const pages = new Map<number, Page>();
+
+  function loadPage(pageIndex: number): Page {
+    const page: Page = {};
+    loadSamples(pageIndex * PAGE_LENGTH, PAGE_LENGTH).then((samples) => {
+      page.samples = samples;
+    }, onError);
+    return page;
+  }
+
+  function getPageSamples(pageIndex: number): Float32Array | undefined {
+    const page = pages.get(pageIndex) ?? loadPage(pageIndex);
+    pages.delete(pageIndex);
+    pages.set(pageIndex, page);
+    if (pages.size > MAX_PAGE_COUNT) {
+      const [oldestIndex] = pages.keys();
+      pages.delete(oldestIndex);
+    }
+    return page.samples;
+  }
+
+  return (startIndex, output) => {
+    output.fill(0);
+    const firstPage = Math.floor(startIndex / PAGE_LENGTH);
+    const lastPage = Math.floor((startIndex + output.length) / PAGE_LENGTH) + PREFETCH_PAGE_COUNT;
+    for (let pageIndex = firstPage; pageIndex <= lastPage; pageIndex++) {
+      const samples = getPageSamples(pageIndex);
+      if (samples) copyOverlap(samples, startIndex - pageIndex * PAGE_LENGTH, output);
+    }
+  };
+}
