@@ -20,7 +20,11 @@ function findHighestIndex(values: Float32Array, endIndex: number, canBeNegative:
 }
 
 /** Returns the fractional index of the highest peak before `lagCount`, if it stands out. */
-export function findClearPeak(correlation: Float32Array, lagCount: number, canBeNegative: boolean): number | null {
+export function findClearPeak(
+  correlation: Float32Array,
+  lagCount: number,
+  canBeNegative: boolean,
+): number | null {
   const index = findHighestIndex(correlation, lagCount, canBeNegative);
   const [left, peak, right] = correlation.subarray(index - 1, index + 2);
   const minHeight = Math.max(MIN_PEAK_SCORE * getRms(correlation), Math.abs(left), Math.abs(right));

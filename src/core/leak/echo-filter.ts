@@ -13,6 +13,8 @@ export interface FilteredBlock {
   residual: Spectrum;
   echo: Spectrum;
   echoRms: number;
+  /** The error that the filter expects of its own prediction. */
+  uncertaintyRms: number;
 }
 
 interface EchoFilter {
@@ -57,6 +59,7 @@ export function createEchoFilter(): EchoFilter {
     residual: createSpectrum(BLOCK_FFT_SIZE),
     echo: createSpectrum(BLOCK_FFT_SIZE),
     echoRms: 0,
+    uncertaintyRms: 0,
   };
   let updateCount = 0;
 
@@ -74,6 +77,8 @@ export function createEchoFilter(): EchoFilter {
     for (let index = 0; index < PARTITION_COUNT; index++) {
       addPartitionOutput(partitions[index], references[index], echo, echoVariances);
     }
+    // Parseval's theorem, over the positive frequencies.
+    block.uncertaintyRms = Math.sqrt(2 * echoVariances.reduce((a, b) => a + b)) / BLOCK_FFT_SIZE;
     fft.transformInverse(echo.real, echo.imaginary, window);
     // Overlap-save: only the second half is free of circular wrap-around.
     firstHalf.fill(0);

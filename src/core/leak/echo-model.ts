@@ -33,6 +33,7 @@ export function createEchoModel(track: TrackReference): EchoModel {
   const readReference = createReferenceReader(track, BLOCK_LENGTH);
   let alignment: Alignment | null = null;
   let confirmed: Alignment | null = null;
+  let isOffsetNew = false;
 
   function pushReference(timeSec: number, { offsetSec, gain }: Alignment): void {
     const samples = readReference(timeSec - BLOCK_SEC + offsetSec);
@@ -42,6 +43,7 @@ export function createEchoModel(track: TrackReference): EchoModel {
 
   function setAlignment(timeSec: number, next: Alignment): void {
     alignment = next;
+    isOffsetNew = true;
     // Replaces the earlier blocks that the filter still holds.
     for (let age = PARTITION_COUNT; age > 0; age--) pushReference(timeSec - age * BLOCK_SEC, next);
   }
@@ -75,7 +77,8 @@ export function createEchoModel(track: TrackReference): EchoModel {
     pushMicrophone: finder.pushMicrophone,
     searchEcho,
     improveOffset(timeSec) {
-      const match = alignment && finder.findBetterEcho(timeSec + alignment.offsetSec - PRECURSOR_SEC);
+      const match =
+        alignment && finder.findBetterEcho(timeSec + alignment.offsetSec - PRECURSOR_SEC);
       if (match) startModel(timeSec, match);
       return match !== null;
     },
@@ -89,6 +92,8 @@ export function createEchoModel(track: TrackReference): EchoModel {
     },
     adaptFilter: filter.adaptWeights,
     confirmModel() {
+      if (isOffsetNew) finder.clearOlderSound();
+      isOffsetNew = false;
       confirmed = alignment;
     },
     getConfirmedAlignment: () => confirmed,

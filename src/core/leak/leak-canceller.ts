@@ -30,7 +30,10 @@ const AUDIBLE_ECHO_RATIO = 0.5;
 const MIN_ADAPTATION_BENEFIT = -0.1;
 
 /** Share of the echo's level that distortion and late reflections leave behind. */
-const RESIDUAL_RATIO = 0.15;
+const RESIDUAL_RATIO = 0.1;
+
+/** Margin over the error that the filter expects, which is high on first hearing a note. */
+const UNCERTAINTY_RATIO = 1.5;
 
 /** Decides for each block whether to search, whether to learn, and what to trust. */
 export function createLeakCanceller(options: LeakCancellerOptions): LeakCanceller {
@@ -41,7 +44,9 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
   const observePlayer = createPlayerMonitor(track);
 
   function searchEcho(timeSec: number, positionSec: number): void {
-    const hasNewOffset = state.isLocked() ? model.improveOffset(timeSec) : model.searchEcho(timeSec, positionSec, state.isProven());
+    const hasNewOffset = state.isLocked()
+      ? model.improveOffset(timeSec)
+      : model.searchEcho(timeSec, positionSec, state.isProven());
     if (!hasNewOffset) return;
     state.recordNewOffset();
     detector.resetEvidence();
@@ -77,7 +82,11 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
     if (result) learnFromBlock(result.benefit, result.echoRms);
     const status = state.getStatus();
     if (result && status === 'cancelling') {
-      return { status, samples: result.residualSamples, leakRms: RESIDUAL_RATIO * result.echoRms };
+      const leakRms = Math.hypot(
+        RESIDUAL_RATIO * result.echoRms,
+        UNCERTAINTY_RATIO * result.uncertaintyRms,
+      );
+      return { status, samples: result.residualSamples, leakRms };
     }
     return { status, samples: null, leakRms: status === 'locking' ? Infinity : 0 };
   };

@@ -35,6 +35,7 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
     isClipping: false,
   }));
   let blockCount = 0;
+  let lastLeakRms = 0;
   let lastStatus: LeakStatus | null = null;
 
   function processBlock(block: Float32Array, original: Float32Array): Float32Array | null {
@@ -42,7 +43,9 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
     if (!Number.isFinite(getRms(block))) block.fill(0);
     const entry = history[blockCount++ % BLOCK_HISTORY_COUNT];
     const { status, samples, leakRms } = cancelLeak(block, blockCount * BLOCK_SEC);
-    entry.leakRms = leakRms;
+    // A frame's window reaches back into the block before its own.
+    entry.leakRms = Math.max(leakRms, lastLeakRms);
+    lastLeakRms = leakRms;
     entry.isClipping = hasClippedSample(original);
     if (status !== lastStatus) onStatusChange?.(status);
     lastStatus = status;

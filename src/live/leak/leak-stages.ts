@@ -2,7 +2,7 @@ import { MAX_DELAY_SEC } from '../../core/leak/delay-finder';
 import { createLeakCancellingTracker } from '../../core/leak/leak-cancelling-tracker';
 import type { LeakStatus } from '../../core/leak/leak-status';
 import { createPitchTracker } from '../../core/pitch/pitch-tracker';
-import { locateInTrack } from '../../core/tracks/timeline';
+import { locateInTrack, type TimelinePoint } from '../../core/tracks/timeline';
 import type { Dependencies } from '../dependencies';
 import type { FrameStageFactory } from '../listening/listening';
 import { readSampleCopy } from '../tracks/sample-copy';
@@ -20,12 +20,14 @@ interface CancellingOptions {
   onReadError: () => void;
 }
 
-/** The player's position at `timeSec` of the microphone's clock, or null if it was paused. */
-function getPlayerPositionSec({ follower, storage }: StageDependencies, timeSec: number): number | null {
+/** The player's position and rate at `timeSec` of the microphone's clock. */
+function locatePlayer(
+  { follower, storage }: StageDependencies,
+  timeSec: number,
+): TimelinePoint | null {
   // The timeline includes the output delay, which may have been set for another output device.
   const delaySec = storage.settings.get().outputDelayMs / 1000;
-  const point = locateInTrack(follower.store.getState().timeline, timeSec + delaySec);
-  return point && point.rate > 0 ? point.trackSec : null;
+  return locateInTrack(follower.store.getState().timeline, timeSec + delaySec);
 }
 
 /** Stages that subtract the track, read from its stored copy, before tracking pitch. */
@@ -33,14 +35,19 @@ export function createCancellingStageFactory(
   dependencies: StageDependencies,
   { trackId, expectsLeak, onStatusChange, onReadError }: CancellingOptions,
 ): FrameStageFactory {
-  const readSamples = createSampleCache({
+  const { readSamples, prefetchSamples } = createSampleCache({
     loadSamples: (startIndex, sampleCount) =>
       readSampleCopy(dependencies.services.files, trackId, startIndex, sampleCount),
     onError: onReadError,
   });
   return (options) => {
-    const getPositionSec = (timeSec: number): number | null =>
-      getPlayerPositionSec(dependencies, options.startTimeSec + timeSec);
+    const getPositionSec = (timeSec: number): number | null => {
+      const point = locatePlayer(dependencies, options.startTimeSec + timeSec);
+      if (point === null) return null;
+      if (point.rate > 0) return point.trackSec;
+      prefetchSamples(point.trackSec);
+      return null;
+    };
     const track = { getPositionSec, readSamples };
     return createLeakCancellingTracker({ ...options, track, expectsLeak, onStatusChange });
   };
@@ -50,7 +57,7 @@ export function createCancellingStageFactory(
 export function createMutingStageFactory(dependencies: StageDependencies): FrameStageFactory {
   return (options) => {
     const wasPlaying = (timeSec: number): boolean =>
-      getPlayerPositionSec(dependencies, options.startTimeSec + timeSec) !== null;
+      (locatePlayer(dependencies, options.startTimeSec + timeSec)?.rate ?? 0) > 0;
     return createPitchTracker({
       ...options,
       onFrame(frame) {

@@ -6,14 +6,14 @@ function createCache() {
     new Float32Array(sampleCount).map((_, index) => startIndex + index),
   );
   const onError = jest.fn();
-  const readSamples = createSampleCache({ loadSamples, onError });
+  const { readSamples, prefetchSamples } = createSampleCache({ loadSamples, onError });
   async function readThree(startIndex: number) {
     const output = Float32Array.of(-1, -1, -1);
     readSamples(startIndex, output);
     await new Promise(setImmediate);
     return [...output];
   }
-  return { loadSamples, onError, readThree };
+  return { loadSamples, onError, readThree, prefetchSamples };
 }
 
 test('reads zeros until the samples have loaded', async () => {
@@ -46,4 +46,11 @@ test('reports a failed read', async () => {
   loadSamples.mockRejectedValueOnce(new Error('I/O error'));
   await readThree(0);
   expect(onError).toHaveBeenCalledTimes(1);
+});
+
+test('has a prefetched position ready for the first read', async () => {
+  const { readThree, prefetchSamples } = createCache();
+  prefetchSamples(42.5);
+  await new Promise(setImmediate);
+  expect(await readThree(340_000)).toEqual([340_000, 340_001, 340_002]);
 });

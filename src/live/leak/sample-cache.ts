@@ -15,13 +15,17 @@ interface Page {
   samples?: Float32Array;
 }
 
+interface SampleCache extends Pick<TrackReference, 'readSamples'> {
+  prefetchSamples: (positionSec: number) => void;
+}
+
 interface SampleCacheOptions {
   loadSamples: (startIndex: number, sampleCount: number) => Promise<Float32Array>;
   onError: () => void;
 }
 
 /** Gives synchronous reads of a track on disk. Samples that are still loading read as zeros. */
-export function createSampleCache({ loadSamples, onError }: SampleCacheOptions): TrackReference['readSamples'] {
+export function createSampleCache({ loadSamples, onError }: SampleCacheOptions): SampleCache {
   // In order of last use.
   const pages = new Map<number, Page>();
 
@@ -44,7 +48,7 @@ export function createSampleCache({ loadSamples, onError }: SampleCacheOptions):
     return page.samples;
   }
 
-  return (startIndex, output) => {
+  function readSamples(startIndex: number, output: Float32Array): void {
     output.fill(0);
     const firstPage = Math.floor(startIndex / PAGE_LENGTH);
     const lastPage = Math.floor((startIndex + output.length) / PAGE_LENGTH) + PREFETCH_PAGE_COUNT;
@@ -52,5 +56,14 @@ export function createSampleCache({ loadSamples, onError }: SampleCacheOptions):
       const samples = getPageSamples(pageIndex);
       if (samples) copyOverlap(samples, startIndex - pageIndex * PAGE_LENGTH, output);
     }
+  }
+
+  return {
+    readSamples,
+    prefetchSamples(positionSec) {
+      const pageIndex = Math.floor((positionSec * TRACK_COPY_RATE_HZ) / PAGE_LENGTH);
+      getPageSamples(pageIndex);
+      getPageSamples(pageIndex + 1);
+    },
   };
 }

@@ -31,7 +31,11 @@ export interface LeakCancelling {
   clearResult: () => void;
 }
 
-function getUnavailableReason(track: Track, rate: number, hasReadFailed: boolean): UnavailableReason | null {
+function getUnavailableReason(
+  track: Track,
+  rate: number,
+  hasReadFailed: boolean,
+): UnavailableReason | null {
   if (isTooLongToAnalyze(track)) return 'too-long';
   if (hasReadFailed || !hasSampleCopy(track)) return 'no-copy';
   // The player's time stretching changes the waveform, so the stored copy no longer matches it.
@@ -39,7 +43,12 @@ function getUnavailableReason(track: Track, rate: number, hasReadFailed: boolean
 }
 
 /** While the screen has focus, `listening` produces frames of the singer without the track. */
-export function useLeakCancelling({ track, playback, follower, output }: LeakCancellingOptions): LeakCancelling {
+export function useLeakCancelling({
+  track,
+  playback,
+  follower,
+  output,
+}: LeakCancellingOptions): LeakCancelling {
   const { listening, services, storage } = useRuntime();
   const rate = useStore(playback.store, (state) => state.rate);
   const isPlaying = useStore(playback.store, (state) => state.status === 'playing');
@@ -63,7 +72,8 @@ export function useLeakCancelling({ track, playback, follower, output }: LeakCan
           expectsLeak: output !== 'headphones',
           onReadError: () => setHasReadFailed(true),
           onStatusChange(status) {
-            if (status === 'cancelling' || status === 'no-leak') setLatest({ output, result: status });
+            if (status === 'cancelling' || status === 'no-leak')
+              setLatest({ output, result: status });
           },
         }),
       );
