@@ -19,7 +19,7 @@ async function launchApp(durable = {}) {
   database.write = (entries) => (files.isKilled() ? new Promise(() => undefined) : write(entries));
   microphone.sampleRate = RATE_HZ;
   const trackLibrary = createTrackLibrary(harness);
-  const takes = await harness.takeLibrary.loadTable();
+  const takes = await harness.loadTakeTable();
   const tracks = await harness.storage.loadTable(tracksTable);
   await jest.advanceTimersByTimeAsync(0);
   return { ...harness, trackLibrary, takes, tracks };

@@ -7,6 +7,7 @@ import { createRecorder, type TakeSource } from '../../src/live/takes/recorder';
 import type { RecorderState } from '../../src/live/takes/recorder-state';
 import { createTakeLibrary } from '../../src/live/takes/take-library';
 import type { Services } from '../../src/ports/services';
+import { recordingsTable } from '../../src/storage/recordings';
 import { openStorage } from '../../src/storage/storage';
 import { createFakeDatabase } from '../stand-ins/fake-database';
 import { createFakeFiles } from '../stand-ins/fake-files';
@@ -74,6 +75,11 @@ export async function launchTakeHarness<Overrides extends Partial<Services> = ob
     return waitForTake();
   }
 
+  async function loadTakeTable() {
+    await takeLibrary.reconcileRows();
+    return storage.loadTable(recordingsTable);
+  }
+
   /** Decodes with a library that shares no code with the app. */
   async function decodeTake({ fileUri }: Recording) {
     const wav = new WaveFile(await services.files.read(fileUri));
@@ -95,7 +101,8 @@ export async function launchTakeHarness<Overrides extends Partial<Services> = ob
     waitForTake,
     recordTake,
     decodeTake,
-    listTakes: async () => (await takeLibrary.loadTable()).getRows(),
+    loadTakeTable,
+    listTakes: async () => (await loadTakeTable()).getRows(),
     /** For long takes whose pitch line does not matter to the test. */
     disableTracker: () =>
       listening.overrideFrameStage(() => ({ pushSamples() {}, flushFrames() {} })),

@@ -33,7 +33,7 @@ export function RecordingsScreen(): ReactNode {
       <TakePlaybackError playback={playback} />
       {feedback}
       {takes.status === 'ready' ? (
-        <TakeList takes={takes.value} playback={playback} openDialog={openDialog} />
+        <TakeList takes={takes.rows} playback={playback} openDialog={openDialog} />
       ) : (
         <TakesPlaceholder state={takes} />
       )}

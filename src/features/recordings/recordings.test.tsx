@@ -15,7 +15,7 @@ const MELODY = [
 async function renderWithTake(url: string, changeServices = (_services) => {}) {
   const harness = await launchTakeHarness();
   const take = await harness.recordTake(MELODY);
-  (await harness.takeLibrary.loadTable()).updateRow(take.id, { name: 'Étude' });
+  (await harness.loadTakeTable()).updateRow(take.id, { name: 'Étude' });
   await harness.storage.flush();
   const services = { ...createFakeServices(), ...killProcess(harness.services) };
   changeServices(services);

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { MAX_TAKE_NAME_LENGTH, type Recording } from '../../core/model/recording';
 import type { Playback } from '../../live/playback/playback';
 import { useRuntime } from '../../live/runtime-context';
+import { recordingsTable } from '../../storage/recordings';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { MenuSheet } from '../../ui/menu-sheet';
 import { Notice } from '../../ui/notice';
@@ -24,7 +25,7 @@ interface TakeActions {
 
 /** Rename, delete and export. `playback` is unloaded before the file that it plays is deleted. */
 export function useTakeActions(playback: Playback, onDeleted?: () => void): TakeActions {
-  const { takeLibrary, recorder } = useRuntime();
+  const { storage, takeLibrary, recorder } = useRuntime();
   const [dialog, setDialog] = useState<TakeDialog | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const exportTake = useTakeExport(() => setErrorMessage(EXPORT_ERROR));
@@ -32,7 +33,7 @@ export function useTakeActions(playback: Playback, onDeleted?: () => void): Take
 
   async function renameTake(take: Recording, name: string): Promise<void> {
     closeDialog();
-    (await takeLibrary.loadTable()).updateRow(take.id, { name });
+    (await storage.loadTable(recordingsTable)).updateRow(take.id, { name });
   }
 
   function deleteTake(take: Recording): void {

@@ -1,16 +1,13 @@
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 
 import type { Recording } from '../../core/model/recording';
 import { useRuntime } from '../../live/runtime-context';
-import { type Query, type QueryState, useQuery } from '../../live/storage/use-query';
+import { type TableState, useTable } from '../../live/storage/use-table';
+import { recordingsTable } from '../../storage/recordings';
 
-/** Every take, once the rows have been checked against the files. */
-export function useTakes(): QueryState<readonly Recording[]> {
+/** Every take. The rows show at once, and are checked against the files in the background. */
+export function useTakes(): TableState<Recording> {
   const { takeLibrary } = useRuntime();
-  return useQuery(
-    useCallback<Query<readonly Recording[]>>(
-      async (_storage, watchTable) => watchTable(await takeLibrary.loadTable()).getRows(),
-      [takeLibrary],
-    ),
-  );
+  useEffect(() => void takeLibrary.reconcileRows(), [takeLibrary]);
+  return useTable(recordingsTable);
 }

@@ -4,6 +4,7 @@ import { StorageFullError } from '../../core/errors/storage-full-error';
 import type { Recording, SourceTool } from '../../core/model/recording';
 import { getTakeLimitSec } from '../../core/model/tier-limits';
 import type { TakeMetadata } from '../../core/takes/take-paths';
+import { recordingsTable } from '../../storage/recordings';
 import type { Dependencies } from '../dependencies';
 import type { Listening } from '../listening/listening';
 import { IDLE_RECORDER_STATE, type RecorderState, type TakeEndReason } from './recorder-state';
@@ -81,7 +82,8 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   async function recordTake(metadata: TakeMetadata, limitSec: number): Promise<Recording | null> {
-    const table = await takeLibrary.loadTable();
+    takeLibrary.excludeFromRecovery(metadata.id);
+    const table = await storage.loadTable(recordingsTable);
     activeWriter = await openTakeWriter(services.files, metadata, handleStorageError);
     if (store.getState().status === 'starting') await captureUntilEnd(activeWriter, limitSec);
     const take = await activeWriter.finishTake();

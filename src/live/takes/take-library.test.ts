@@ -1,3 +1,4 @@
+import { createFakeFiles } from '../../../test/stand-ins/fake-files';
 import { killProcess, launchTakeHarness } from '../../../test/support/take-harness';
 import { getPitchLinePath, getSummaryPath } from '../../core/takes/take-paths';
 import { unlinkTrack } from '../../storage/recordings';
@@ -44,6 +45,35 @@ test('an ordinary launch does not load the rows', async () => {
   await new Promise(setImmediate);
 
   expect(readStore.mock.calls).toEqual([['launch']]);
+});
+
+describe('while launch is still listing the files', () => {
+  async function launchWithPendingList() {
+    const files = createFakeFiles();
+    let resolveList = (_paths: string[]) => {};
+    const pendingList = new Promise<string[]>((resolve) => (resolveList = resolve));
+    const app = await launchTakeHarness({ files: { ...files, list: () => pendingList } });
+    return { app, files, resolveList };
+  }
+
+  test('a take under way is not recovered', async () => {
+    const { app, files, resolveList } = await launchWithPendingList();
+    await app.startTake();
+    await app.singFor(1);
+
+    resolveList(await files.list('takes'));
+
+    expect(await app.listTakes()).toEqual([]);
+  });
+
+  test('a new take that the listing missed keeps its row', async () => {
+    const { app, resolveList } = await launchWithPendingList();
+    const take = await app.recordTake();
+
+    resolveList([]);
+
+    expect(await app.listTakes()).toEqual([take]);
+  });
 });
 
 test('deleting a take leaves no file', async () => {

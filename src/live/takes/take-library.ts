@@ -5,7 +5,6 @@ import { getExportFileName } from '../../core/takes/export-file-name';
 import { TAKES_DIRECTORY } from '../../core/takes/take-paths';
 import type { TakeSummary } from '../../core/takes/take-summary';
 import { recordingsTable } from '../../storage/recordings';
-import type { Table } from '../../storage/table';
 import type { Dependencies } from '../dependencies';
 import type { SlicedJob } from '../jobs/sliced-job';
 import type { Listening } from '../listening/listening';
@@ -25,8 +24,10 @@ export interface TakeLibrary {
   /** The takes that were recovered since launch, until the user dismisses the notice. */
   recoveryStore: StoreApi<{ recoveredTakes: Recording[] }>;
   dismissRecovery(): void;
-  /** Resolves once the rows agree with the files. If it rejects, the next call tries again. */
-  loadTable(): Promise<Table<Recording>>;
+  /** Makes the rows agree with the files, once. Never rejects: after a failure, the next call retries. */
+  reconcileRows(): Promise<void>;
+  /** Keeps a take that is about to be recorded from being mistaken for an unfinished one. */
+  excludeFromRecovery(takeId: string): void;
   /** Resolves at once from the stored summary, or analyzes the take. Cancels any earlier request. */
   requestSummary(take: TakeReference, onProgress: SlicedJob['onProgress']): SummaryRequest;
   /** If it rejects, the take is still listed and still plays. */
@@ -40,36 +41,37 @@ export function createTakeLibrary(
   const { services, storage, listening } = dependencies;
   const { files, sharing } = services;
   const recoveryStore = createStore(() => ({ recoveredTakes: [] as Recording[] }));
-  let tableLoad: Promise<Table<Recording>> | null = null;
-  let lastRequest: SummaryRequest | null = null;
-  // Stays valid until `loadTable` succeeds, because every change to the files waits for that.
+  const excludedTakeIds = new Set<string>();
   let launchPaths: string[] | undefined;
+  let reconciliation: Promise<void> | null = null;
+  let lastRequest: SummaryRequest | null = null;
 
   async function listLaunchPaths(): Promise<string[]> {
     return (launchPaths ??= await files.list(TAKES_DIRECTORY));
   }
 
-  async function loadReconciledTable(): Promise<Table<Recording>> {
+  async function recoverTakes(): Promise<void> {
     await launchCleanup;
-    const table = await storage.loadTable(recordingsTable);
-    const recoveredTakes = await reconcileTakes(dependencies, table, await listLaunchPaths());
+    const recoveredTakes = await reconcileTakes(
+      dependencies,
+      await listLaunchPaths(),
+      excludedTakeIds,
+    );
     if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
-    return table;
   }
 
-  function loadTable(): Promise<Table<Recording>> {
-    tableLoad ??= loadReconciledTable().catch((error: unknown) => {
-      tableLoad = null;
-      throw error;
+  function reconcileRows(): Promise<void> {
+    reconciliation ??= recoverTakes().catch(() => {
+      reconciliation = null;
     });
-    return tableLoad;
+    return reconciliation;
   }
 
   /** Compares counts first, so that an ordinary launch does not load the table. */
   async function recoverAtLaunch(): Promise<void> {
-    await launchCleanup;
     const rowCount = storage.getSummary(recordingsTable).get() ?? 0;
-    if ((await listLaunchPaths()).length !== rowCount) await loadTable();
+    await launchCleanup;
+    if (launchPaths?.length !== rowCount) await reconcileRows();
   }
 
   /** Resolves when no analysis has a file open. */
@@ -83,13 +85,13 @@ export function createTakeLibrary(
     releaseSpace(files),
     sharing.deleteCopies(),
   ]);
-  // The next `loadTable` retries after a failure here, and its caller reports it.
-  void Promise.allSettled([recoverAtLaunch()]);
+  void recoverAtLaunch();
 
   return {
     recoveryStore,
     dismissRecovery: () => recoveryStore.setState({ recoveredTakes: [] }),
-    loadTable,
+    reconcileRows,
+    excludeFromRecovery: (takeId) => void excludedTakeIds.add(takeId),
     requestSummary(take, onProgress) {
       const controller = new AbortController();
       const options = {
@@ -106,7 +108,7 @@ export function createTakeLibrary(
       return lastRequest;
     },
     async deleteTake(take) {
-      const table = await loadTable();
+      const table = await storage.loadTable(recordingsTable);
       await cancelLastRequest();
       await sharing.deleteCopies();
       await deleteTakeFiles(files, take);

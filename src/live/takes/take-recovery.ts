@@ -1,6 +1,6 @@
 import type { Recording } from '../../core/model/recording';
 import { parseAudioPath, type TakeMetadata } from '../../core/takes/take-paths';
-import type { Table } from '../../storage/table';
+import { recordingsTable } from '../../storage/recordings';
 import { tracksTable } from '../../storage/tracks';
 import type { Dependencies } from '../dependencies';
 import { repairTake } from './take-files';
@@ -20,23 +20,25 @@ async function recoverTake(
 }
 
 /**
- * Makes the rows agree with `audioPaths`, the files that exist, and returns the recovered takes.
+ * Makes the rows agree with `audioPaths`, the files found at launch, and returns the recovered takes.
  * A file without a row is an unfinished take; a row without a file is an unfinished deletion.
  */
 export async function reconcileTakes(
   dependencies: Dependencies,
-  table: Table<Recording>,
   audioPaths: string[],
+  excludedTakeIds: ReadonlySet<string>,
 ): Promise<Recording[]> {
+  const table = await dependencies.storage.loadTable(recordingsTable);
   const unlistedPaths = new Set(audioPaths);
   for (const { id, fileUri } of table.getRows()) {
-    if (!unlistedPaths.delete(fileUri)) table.deleteRow(id);
+    if (!unlistedPaths.delete(fileUri) && !excludedTakeIds.has(id)) table.deleteRow(id);
   }
 
   const results = await Promise.all(
     [...unlistedPaths]
       .map(parseAudioPath)
       .filter((metadata) => metadata !== null)
+      .filter(({ id }) => !excludedTakeIds.has(id))
       // A file that cannot be read now stays where it is, for the next launch to try again.
       .map((metadata) => recoverTake(dependencies, metadata).catch(() => null)),
   );

@@ -11,7 +11,7 @@ import { TakeReview } from './take-review';
 export function ReviewScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const takes = useTakes();
-  const take = takes.status === 'ready' ? takes.value.find((row) => row.id === id) : undefined;
+  const take = takes.status === 'ready' ? takes.rows.find((row) => row.id === id) : undefined;
   if (take !== undefined) return <TakeReview key={take.id} take={take} />;
   return (
     <StackScreen title="Take" parentHref="/recordings">
