@@ -24,6 +24,7 @@ test.each([
   [null, 'no steady note'],
   [4, 'started in tune, +4 cents'],
   [-32, 'started 32 cents flat'],
+  [490, 'started 5 semitones sharp'],
   [-1190, 'started an octave lower'],
 ])('settling at %j cents reads "%s"', (settledCents, expected) => {
   expect(describeSettling(settledCents, 20)).toBe(expected);

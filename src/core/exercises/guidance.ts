@@ -25,11 +25,16 @@ export function getGuidance(cents: number, toleranceCents: number): string {
   return cents < 0 ? 'A little higher' : 'A little lower';
 }
 
+/** Null for a distance that reads better in cents. */
+function formatSemitones(cents: number): string | null {
+  const semitoneCount = Math.round(Math.abs(cents) / CENTS_PER_SEMITONE);
+  return semitoneCount < 2 ? null : formatCount(semitoneCount, 'semitone');
+}
+
 /** The figure shown beside the guidance; null when the guidance already names the octave. */
 export function formatDistance(cents: number): string | null {
   if (getOctaveOffset(cents) !== 0) return null;
-  const semitoneCount = Math.round(Math.abs(cents) / CENTS_PER_SEMITONE);
-  return semitoneCount < 2 ? formatCents(cents) : formatCount(semitoneCount, 'semitone');
+  return formatSemitones(cents) ?? formatCents(cents);
 }
 
 /** Says where the voice first settled, such as `started 32 cents flat`. */
@@ -39,5 +44,6 @@ export function describeSettling(settledCents: number | null, toleranceCents: nu
   if (octaveOffset !== 0) return `started ${formatOctaveOffset(octaveOffset)}`;
   const intonation = classifyIntonation(settledCents, toleranceCents);
   if (intonation === 'in-tune') return `started in tune, ${formatCents(settledCents)}`;
-  return `started ${Math.abs(settledCents)} cents ${intonation}`;
+  const distance = formatSemitones(settledCents) ?? `${Math.abs(settledCents)} cents`;
+  return `started ${distance} ${intonation}`;
 }

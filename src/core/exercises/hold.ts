@@ -18,3 +18,8 @@ export function advanceHold({ heldFrames, gapFrames }: Hold, isConditionMet: boo
   if (heldFrames === 0 || gapFrames === MAX_GAP_FRAMES) return NO_HOLD;
   return { heldFrames, gapFrames: gapFrames + 1 };
 }
+
+/** Rounds down to 0.1 s, so that an incomplete hold never shows its goal. */
+export function getDisplayedHoldSec(heldFrames: number): number {
+  return Math.floor(heldFrames / convertSecToFrames(0.1)) / 10;
+}

@@ -25,7 +25,7 @@ interface TargetLock {
 
 /** One breath. */
 export interface LongToneRun {
-  breath: Hold;
+  voicedHold: Hold;
   noteWindow: NoteWindow;
   frames: FrameList | null;
   /** Null until a note has been steady, which speech never is. */
@@ -35,7 +35,7 @@ export interface LongToneRun {
 const LOCK_RULE = { durationSec: 0.5, maxStdCents: 20 };
 
 export const EMPTY_RUN: LongToneRun = {
-  breath: NO_HOLD,
+  voicedHold: NO_HOLD,
   noteWindow: EMPTY_NOTE_WINDOW,
   frames: null,
   lock: null,
@@ -69,7 +69,7 @@ export function advanceRun(
 ): LongToneRun {
   const noteWindow = advanceNoteWindow(run.noteWindow, frame.pitch);
   return {
-    breath: advanceHold(run.breath, frame.pitch !== null),
+    voicedHold: advanceHold(run.voicedHold, frame.pitch !== null),
     noteWindow,
     frames: { frame, previous: run.frames },
     lock: run.lock === null ? findLock(noteWindow, chosenMidi) : advanceLock(run.lock, noteWindow),
@@ -77,12 +77,12 @@ export function advanceRun(
 }
 
 export function getDurationSec(run: LongToneRun): number {
-  return convertFramesToSec(run.breath.heldFrames);
+  return convertFramesToSec(run.voicedHold.heldFrames);
 }
 
 /** Returns the run's frames, oldest first, without the trailing silence. */
 export function listFrames(run: LongToneRun): PitchFrame[] {
   const frames: PitchFrame[] = [];
   for (let node = run.frames; node !== null; node = node.previous) frames.push(node.frame);
-  return frames.reverse().slice(0, run.breath.heldFrames);
+  return frames.reverse().slice(0, run.voicedHold.heldFrames);
 }

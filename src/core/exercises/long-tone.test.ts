@@ -132,5 +132,15 @@ test('a wrong note is measured from the chosen target', async () => {
 test('the reference tone leaking into the microphone is not a run', async () => {
   const longTone = await startLongTone(57, LOUDSPEAKER_LEAK);
   await longTone.sing(createRest(4));
-  expect(longTone.getState()).toMatchObject({ phase: 'active', hasDroppedRun: false });
+  expect(longTone.getState()).toMatchObject({ phase: 'active', dropReason: null });
+});
+
+test.each([
+  ['too-short', { midi: 57, durationSec: 0.8 }],
+  ['unsteady', { midi: 50, endMidi: 60, durationSec: 2 }],
+  [null, { midi: 50, endMidi: 55, durationSec: 0.3 }],
+])('the drop reason is %j after %j', async (dropReason, segment) => {
+  const longTone = await startLongTone();
+  await longTone.sing(segment, BREATH);
+  expect(longTone.getState()).toMatchObject({ dropReason });
 });

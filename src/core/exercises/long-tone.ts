@@ -23,14 +23,16 @@ const MIN_DURATION_SEC = 1;
 
 export type LongToneDraft = ResultDraft<LongToneResult>;
 
+type DropReason = 'too-short' | 'unsteady';
+
 export interface ActiveLongTone {
   phase: 'active';
   /** Null for auto-lock. */
   chosenMidi: number | null;
   ownSoundPhase: OwnSoundPhase;
   run: LongToneRun;
-  /** True once a sung note has been dropped for being too short. */
-  hasDroppedRun: boolean;
+  /** Why the latest sung run was not kept. */
+  dropReason: DropReason | null;
 }
 
 export type LongToneState =
@@ -52,7 +54,7 @@ export function getTargetMidi({ run, chosenMidi }: ActiveLongTone): number | nul
 function startWaiting(chosenMidi: number | null): Step {
   const ownSoundPhase = chosenMidi === null ? 'silent' : 'playing';
   return {
-    state: { phase: 'active', chosenMidi, ownSoundPhase, run: EMPTY_RUN, hasDroppedRun: false },
+    state: { phase: 'active', chosenMidi, ownSoundPhase, run: EMPTY_RUN, dropReason: null },
     effects:
       chosenMidi === null ? [] : [{ type: 'play-tone', midi: chosenMidi, durationSec: TONE_SEC }],
   };
@@ -79,11 +81,17 @@ function finishRun({ run, chosenMidi }: ActiveLongTone): Step | null {
   };
 }
 
+/** Returns null for a sound that was both short and unsteady, such as a spoken word. */
+function getDropReason(run: LongToneRun): DropReason | null {
+  if (run.lock !== null) return 'too-short';
+  return getDurationSec(run) >= MIN_DURATION_SEC ? 'unsteady' : null;
+}
+
 function advanceLongTone(state: ActiveLongTone, { frame, ownSoundPhase }: FrameEvent): Step {
   const run = advanceRun(state.run, frame, state.chosenMidi);
-  if (run.breath.heldFrames > 0) return { state: { ...state, ownSoundPhase, run } };
-  const hasDroppedRun = state.hasDroppedRun || state.run.lock !== null;
-  return finishRun(state) ?? { state: { ...state, ownSoundPhase, run: EMPTY_RUN, hasDroppedRun } };
+  if (run.voicedHold.heldFrames > 0) return { state: { ...state, ownSoundPhase, run } };
+  const dropReason = getDropReason(state.run) ?? state.dropReason;
+  return finishRun(state) ?? { state: { ...state, ownSoundPhase, run: EMPTY_RUN, dropReason } };
 }
 
 function stepLongTone(state: LongToneState, event: ExerciseEvent | LongToneCommand): Step {

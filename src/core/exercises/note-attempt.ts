@@ -27,13 +27,18 @@ export interface NoteAttempt extends Target {
   inTuneHold: Hold;
   bestHeldFrames: number;
   noteWindow: NoteWindow;
+  /** Offset of the first settled note. */
   settledCents: number | null;
+  latestSettledCents: number | null;
   /** Octaves from the target to the latest settled note, if that was the right pitch class. */
   octaveOffset: number;
 }
 
 /** A slide faster than about 1.4 semitones a second has not settled. */
 const SETTLING_RULE = { durationSec: 0.3, maxStdCents: 12 };
+
+/** Rejects the same slides, but accepts a voice that wavers around one pitch. */
+const WAVERING_RULE = { durationSec: 0.8, maxStdCents: 32 };
 
 export function classifyAgainstTarget({ centerMidi }: Pitch, target: Target): Intonation {
   return classifyIntonation(getCentsOffset(centerMidi, target.targetMidi), target.toleranceCents);
@@ -50,6 +55,7 @@ export function createNoteAttempt(targetMidi: number, toleranceCents: number): N
     bestHeldFrames: 0,
     noteWindow: EMPTY_NOTE_WINDOW,
     settledCents: null,
+    latestSettledCents: null,
     octaveOffset: 0,
   };
 }
@@ -63,7 +69,8 @@ export function advanceNoteAttempt(
   const isInTune = pitch !== null && classifyAgainstTarget(pitch, attempt) === 'in-tune';
   const inTuneHold = advanceHold(attempt.inTuneHold, isInTune);
   const noteWindow = advanceNoteWindow(attempt.noteWindow, pitch);
-  const steadyMidi = getSteadyMidi(noteWindow, SETTLING_RULE);
+  const steadyMidi =
+    getSteadyMidi(noteWindow, SETTLING_RULE) ?? getSteadyMidi(noteWindow, WAVERING_RULE);
   const steadyCents = steadyMidi === null ? null : getCentsOffset(steadyMidi, targetMidi);
   return {
     targetMidi,
@@ -75,6 +82,7 @@ export function advanceNoteAttempt(
     bestHeldFrames: Math.max(attempt.bestHeldFrames, inTuneHold.heldFrames),
     noteWindow,
     settledCents: attempt.settledCents ?? steadyCents,
+    latestSettledCents: steadyCents ?? attempt.latestSettledCents,
     octaveOffset: steadyCents === null ? attempt.octaveOffset : getOctaveOffset(steadyCents),
   };
 }

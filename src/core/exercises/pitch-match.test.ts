@@ -6,6 +6,7 @@ import {
 } from '../../../test/support/run-exercise';
 import type { Leak } from '../../../test/support/simulated-room';
 import { getGuidance } from './guidance';
+import { describeMatchOutcome } from './match-outcome';
 import { pitchMatchExercise } from './pitch-match';
 
 const A4 = 69;
@@ -150,4 +151,25 @@ test('stopping before singing saves nothing', async () => {
   await match.sing(createRest(4));
   match.stopRun();
   expect(match.results).toEqual([]);
+});
+
+test('a voice that wavers around one pitch settles at its mean', async () => {
+  const match = await startMatch();
+  const rise = { midi: A4 - 12.5, endMidi: A4 - 11.5, durationSec: 0.2 };
+  const fall = { midi: rise.endMidi, endMidi: rise.midi, durationSec: 0.2 };
+  await match.sing(WAIT_FOR_TONE, rise, fall, rise, fall, rise, fall);
+  expect(match.getAttempt().octaveOffset).toBe(-1);
+});
+
+test.each([
+  [A4 - 0.4, 1, 'Not yet. Aim higher'],
+  [A4 + 3, 1, 'Not yet. Aim lower'],
+  [A4 - 12, 1, 'Right note, an octave lower'],
+  [A4, 0.4, 'Not yet. Hold it longer'],
+  [A4, 1.25, 'Nearly: you held it for 1.2 s'],
+  [null, 1, 'No steady note heard. Try again'],
+])('MIDI %j sung for %d s ends with "%s"', async (midi, durationSec, expected) => {
+  const match = await startMatch();
+  await match.sing(WAIT_FOR_TONE, { midi, durationSec }, createRest(0.5));
+  expect(describeMatchOutcome(match.getAttempt())).toBe(expected);
 });

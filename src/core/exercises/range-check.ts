@@ -9,6 +9,7 @@ import {
   type ExerciseEvent,
   type ExerciseStep,
 } from './exercise';
+import { convertFramesToSec } from './frame-count';
 import {
   advanceNoteWindow,
   getSteadyMidi,
@@ -47,6 +48,12 @@ export function isSearching(state: RangeCheckState): state is RangeSearchState {
   return state.phase === 'low' || state.phase === 'high';
 }
 
+/** True while a note has lasted long enough, but deviates too much to be accepted. */
+export function isNoteUnsteady({ noteWindow }: RangeSearchState): boolean {
+  const heldSec = convertFramesToSec(noteWindow.hold.heldFrames);
+  return heldSec >= RANGE_HOLD_SEC && getSteadyMidi(noteWindow, ACCEPTANCE_RULE) === null;
+}
+
 function isFurther({ phase, furthestNote }: RangeSearchState, midi: number): boolean {
   if (furthestNote === null) return true;
   return phase === 'low' ? midi < furthestNote.targetMidi : midi > furthestNote.targetMidi;
@@ -67,13 +74,18 @@ function advanceSearch(previous: RangeSearchState, pitch: Pitch | null): Step {
   };
 }
 
-function finishCheck(lowNote: NoteResult, highNote: NoteResult): Step {
+/** Returns null when `lowNote` is above `highNote`. */
+function createResult(lowNote: NoteResult, highNote: NoteResult): RangeDraft | null {
   const range = { lowMidi: lowNote.targetMidi, highMidi: highNote.targetMidi };
   const voiceType = estimateVoiceType(range);
-  if (voiceType === null) {
+  return voiceType === null ? null : { ...range, voiceType, notes: [lowNote, highNote] };
+}
+
+function finishCheck(lowNote: NoteResult, highNote: NoteResult): Step {
+  const result = createResult(lowNote, highNote);
+  if (result === null) {
     return { state: { phase: 'rejected' }, effects: [{ type: 'stop-listening' }] };
   }
-  const result = { ...range, voiceType, notes: [lowNote, highNote] };
   return { state: { phase: 'finished', result }, effects: createFinishEffects(result) };
 }
 
@@ -89,14 +101,16 @@ function retryStep(state: RangeCheckState): RangeCheckState {
   return hasHighNote ? { ...state, ...EMPTY_SEARCH } : INITIAL_STATE;
 }
 
-/** A low note that was merely held into the second step must not replace the saved range. */
-function stopSearch(state: RangeSearchState): Step {
-  const hasBothNotes =
-    state.phase === 'high' &&
-    state.furthestNote !== null &&
-    state.furthestNote.targetMidi > state.lowNote.targetMidi;
-  if (hasBothNotes) return finishStep(state);
-  return { state: { ...state, noteWindow: EMPTY_NOTE_WINDOW, sungMidi: null } };
+/**
+ * Saves the range so far and stays in the step, so that the check can continue. A span too small
+ * for a voice type means that the second step had barely begun: it must not replace the saved range.
+ */
+function stopSearch(previous: RangeSearchState): Step {
+  const state = { ...previous, noteWindow: EMPTY_NOTE_WINDOW, sungMidi: null };
+  if (state.phase === 'low' || state.furthestNote === null) return { state };
+  const result = createResult(state.lowNote, state.furthestNote);
+  if (result === null || result.voiceType === 'unknown') return { state };
+  return { state, effects: [{ type: 'save-result', result }] };
 }
 
 function stepRangeCheck(state: RangeCheckState, event: ExerciseEvent | RangeCheckCommand): Step {

@@ -10,16 +10,17 @@ import { getScaleMidis } from './scale-notes';
 
 const A_MAJOR = { root: 9, mode: 'major' } as const;
 const TARGET_MIDIS = getScaleMidis(A_MAJOR, 4, 'up');
-const WAIT_FOR_TONE = createRest(1.2);
+const START_COMMAND = {
+  type: 'start',
+  key: A_MAJOR,
+  targetMidis: TARGET_MIDIS,
+  toleranceCents: 20,
+} as const;
+const WAIT_FOR_TONE = createRest(1.6);
 
 async function startScale(leak?: Leak) {
   const scale = await runExercise(scaleExercise, leak);
-  scale.dispatchCommand({
-    type: 'start',
-    key: A_MAJOR,
-    targetMidis: TARGET_MIDIS,
-    toleranceCents: 20,
-  });
+  scale.dispatchCommand(START_COMMAND);
   return scale;
 }
 
@@ -83,4 +84,25 @@ test('stopping before singing saves nothing', async () => {
   await scale.sing(createRest(2));
   scale.stopRun();
   expect(scale.results).toEqual([]);
+});
+
+test('the next tone waits for the singer to stop after a hit', async () => {
+  const scale = await startScale();
+  await scale.sing(WAIT_FOR_TONE, { midi: 69, durationSec: 1.5 });
+  expect(scale.services.speaker.getPlayedSounds()).toHaveLength(1);
+  await scale.sing(createRest(0.4));
+  expect(scale.services.speaker.getPlayedSounds()).toHaveLength(2);
+});
+
+test('a stopped scale continues at its current note, which keeps its settled cents', async () => {
+  const scale = await startScale();
+  await scale.sing(WAIT_FOR_TONE, { midi: 69, durationSec: 1.3 });
+  await scale.sing(WAIT_FOR_TONE, { midi: 70, durationSec: 0.8 });
+  scale.stopRun();
+  scale.startRun();
+  scale.dispatchCommand(START_COMMAND);
+  await scale.sing(WAIT_FOR_TONE, { midi: 71, durationSec: 1.3 });
+  expect(scale.getState()).toMatchObject({
+    run: { notes: [{ isHit: true }, { isHit: true, settledCents: -100 }] },
+  });
 });

@@ -7,8 +7,9 @@ import {
   type Exercise,
   type ExerciseEvent,
   type ExerciseStep,
+  type FrameEvent,
 } from './exercise';
-import { convertFramesToSec } from './frame-count';
+import { convertFramesToSec, convertSecToFrames } from './frame-count';
 import {
   advanceNoteAttempt,
   createNoteAttempt,
@@ -21,6 +22,9 @@ export const SCALE_HOLD_SEC = 1;
 const TONE_SEC = 1;
 const SKIP_DELAY_SEC = 10;
 
+/** Time for the singer to stop after a hit, or their own voice would cover the next tone. */
+const TONE_DELAY_FRAMES = convertSecToFrames(0.6);
+
 export type ScaleDraft = ResultDraft<ScaleResult>;
 
 export interface ScaleRun {
@@ -30,12 +34,18 @@ export interface ScaleRun {
   /** The finished notes. Its length is the index of the current one. */
   notes: NoteResult[];
   attempt: NoteAttempt;
+  /** Frames until the tone of `attempt` plays. Positive only just after a hit. */
+  toneDelayFrames: number;
 }
 
-export type ScaleState =
-  | { phase: 'idle' }
-  | { phase: 'active'; run: ScaleRun }
-  | { phase: 'finished'; result: ScaleDraft };
+/** A `stopped` run has notes left, and `start` continues it. */
+export interface EndedScale {
+  phase: 'stopped' | 'finished';
+  run: ScaleRun;
+  result: ScaleDraft;
+}
+
+export type ScaleState = { phase: 'idle' } | { phase: 'active'; run: ScaleRun } | EndedScale;
 
 export type ScaleCommand =
   | { type: 'start'; key: MusicalKey; targetMidis: readonly number[]; toleranceCents: number }
@@ -52,73 +62,89 @@ export function canSkipNote({ attempt }: ScaleRun): boolean {
   return convertFramesToSec(attempt.listenedFrames) >= SKIP_DELAY_SEC;
 }
 
-function playTarget(run: ScaleRun): Required<Step> {
+function playTarget(run: ScaleRun): Step {
   return {
-    state: { phase: 'active', run },
+    state: { phase: 'active', run: { ...run, toneDelayFrames: 0 } },
     effects: [{ type: 'play-tone', midi: run.attempt.targetMidi, durationSec: TONE_SEC }],
   };
 }
 
-function startNote(run: Omit<ScaleRun, 'attempt'>, toleranceCents: number): Required<Step> {
-  const attempt = createNoteAttempt(run.targetMidis[run.notes.length], toleranceCents);
-  return playTarget({ ...run, attempt });
+/** Gives the current note a new attempt. */
+function resetAttempt(run: ScaleRun): ScaleRun {
+  const targetMidi = run.targetMidis[run.notes.length];
+  return { ...run, attempt: createNoteAttempt(targetMidi, run.attempt.toleranceCents) };
 }
 
-function finishScale(run: ScaleRun): Required<Step> {
+function endRun(phase: EndedScale['phase'], run: ScaleRun, notes: NoteResult[]): Step {
   const result = {
     keyRoot: run.key.root,
     scaleType: run.key.mode,
-    notesHit: run.notes.filter((note) => note.isHit).length,
+    notesHit: notes.filter((note) => note.isHit).length,
     toleranceCents: run.attempt.toleranceCents,
-    notes: run.notes,
+    notes,
   };
-  return { state: { phase: 'finished', result }, effects: createFinishEffects(result) };
+  return { state: { phase, run, result }, effects: createFinishEffects(result) };
 }
 
-function appendNoteResult(run: ScaleRun, isHit: boolean): ScaleRun {
-  return { ...run, notes: [...run.notes, getNoteResult(run.attempt, isHit)] };
+function finishNote(previousRun: ScaleRun, isHit: boolean): Step {
+  const notes = [...previousRun.notes, getNoteResult(previousRun.attempt, isHit)];
+  const run = { ...previousRun, notes };
+  if (notes.length === run.targetMidis.length) return endRun('finished', run, notes);
+  const nextRun = resetAttempt(run);
+  if (!isHit) return playTarget(nextRun);
+  return { state: { phase: 'active', run: { ...nextRun, toneDelayFrames: TONE_DELAY_FRAMES } } };
 }
 
-function continueScale(run: ScaleRun): Required<Step> {
-  if (run.notes.length === run.targetMidis.length) return finishScale(run);
-  return startNote(run, run.attempt.toleranceCents);
-}
-
-function judgeNote(run: ScaleRun): Step {
+function advanceRun(previousRun: ScaleRun, event: FrameEvent): Step {
+  if (previousRun.toneDelayFrames > 0) {
+    const run = { ...previousRun, toneDelayFrames: previousRun.toneDelayFrames - 1 };
+    return run.toneDelayFrames === 0 ? playTarget(run) : { state: { phase: 'active', run } };
+  }
+  const run = { ...previousRun, attempt: advanceNoteAttempt(previousRun.attempt, event) };
   if (convertFramesToSec(run.attempt.bestHeldFrames) < SCALE_HOLD_SEC) {
     return { state: { phase: 'active', run } };
   }
-  const { state, effects } = continueScale(appendNoteResult(run, true));
+  const { state, effects = [] } = finishNote(run, true);
   return { state, effects: [{ type: 'signal-success' }, ...effects] };
 }
 
-function stopScale(run: ScaleRun): Step {
-  if (hasSung(run.attempt)) return finishScale(appendNoteResult(run, false));
-  return run.notes.length > 0 ? finishScale(run) : { state: INITIAL_STATE };
+function stopRun(run: ScaleRun): Step {
+  const notes = hasSung(run.attempt)
+    ? [...run.notes, getNoteResult(run.attempt, false)]
+    : run.notes;
+  return notes.length > 0 ? endRun('stopped', run, notes) : { state: INITIAL_STATE };
+}
+
+function resumeRun(stoppedRun: ScaleRun): Step {
+  const { attempt } = resetAttempt(stoppedRun);
+  const { settledCents } = stoppedRun.attempt;
+  return playTarget({ ...stoppedRun, attempt: { ...attempt, settledCents } });
 }
 
 function stepScale(state: ScaleState, event: ExerciseEvent | ScaleCommand): Step {
   if (event.type === 'start') {
+    if (state.phase === 'stopped') return resumeRun(state.run);
     const { key, targetMidis, toleranceCents } = event;
-    return startNote({ key, targetMidis, notes: [] }, toleranceCents);
+    const attempt = createNoteAttempt(targetMidis[0], toleranceCents);
+    return playTarget({ key, targetMidis, notes: [], attempt, toneDelayFrames: 0 });
   }
   if (event.type === 'reset') return { state: INITIAL_STATE };
   if (state.phase !== 'active') return { state };
   const { run } = state;
   switch (event.type) {
     case 'frame':
-      return judgeNote({ ...run, attempt: advanceNoteAttempt(run.attempt, event) });
+      return advanceRun(run, event);
     case 'replay-tone':
       return playTarget(run);
     case 'skip-note':
-      return canSkipNote(run) ? continueScale(appendNoteResult(run, false)) : { state };
+      return canSkipNote(run) ? finishNote(run, false) : { state };
     case 'move-octave': {
       const semitones = SEMITONES_PER_OCTAVE * event.octaveOffset;
       const targetMidis = run.targetMidis.map((midi) => midi + semitones);
-      return startNote({ ...run, targetMidis }, run.attempt.toleranceCents);
+      return playTarget(resetAttempt({ ...run, targetMidis }));
     }
     case 'stop':
-      return stopScale(run);
+      return stopRun(run);
   }
 }
 

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
-import { getTargetMidi, type LongToneState } from '../../core/exercises/long-tone';
+import {
+  type ActiveLongTone,
+  getTargetMidi,
+  type LongToneState,
+} from '../../core/exercises/long-tone';
 import { getCurrentCents, getDurationSec } from '../../core/exercises/long-tone-run';
 import { getStdCents } from '../../core/exercises/offset-statistics';
 import { DEFAULT_TOLERANCE_CENTS } from '../../core/model/exercise-setups';
@@ -16,10 +20,21 @@ interface LongToneLiveProps {
   isOwnSoundAudible: () => boolean;
 }
 
+const PROMPT_BY_DROP_REASON = {
+  'too-short': 'Again, a little longer',
+  unsteady: 'Again, on one steady note',
+};
+
+function getPrompt({ run, dropReason, chosenMidi }: ActiveLongTone): string {
+  if (getDurationSec(run) > 0) return 'Keep it steady…';
+  if (dropReason !== null) return PROMPT_BY_DROP_REASON[dropReason];
+  return chosenMidi === null ? 'Breathe in, then hold a note' : 'Breathe in, then hold that note';
+}
+
 function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
   const state = useStore(store);
   if (state.phase !== 'active') return null;
-  const { run, ownSoundPhase, hasDroppedRun } = state;
+  const { run, ownSoundPhase } = state;
   const targetMidi = getTargetMidi(state);
   return (
     <>
@@ -32,7 +47,7 @@ function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
         cents={targetMidi === null ? null : getCurrentCents(run.noteWindow, targetMidi)}
         toleranceCents={DEFAULT_TOLERANCE_CENTS}
         ownSoundPhase={ownSoundPhase}
-        silenceText={hasDroppedRun ? 'Again, a little longer' : 'Breathe in, then hold a note'}
+        silenceText={getPrompt(state)}
       />
     </>
   );

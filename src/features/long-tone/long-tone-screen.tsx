@@ -61,6 +61,7 @@ export function LongToneScreen(): ReactNode {
       tool="longtone"
       title="Long Tone"
       buttons={buttonsByPhase[phase]}
+      isShowingResult={phase === 'finished'}
     >
       <Announcement
         message={

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatOctaveOffset, getOctaveOffset } from '../../core/exercises/guidance';
 import type { LongToneDraft } from '../../core/exercises/long-tone';
 import { getEndDriftCents, getTypicalVibrato } from '../../core/exercises/long-tone-analysis';
 import { classifyAgainstTarget } from '../../core/exercises/note-attempt';
@@ -80,10 +81,15 @@ export function LongToneSummary(props: LongToneSummaryProps): ReactNode {
   const { result, frames, previousBestSec = 0 } = props;
   const { formatName } = useNoteNames();
   const isBest = result.durationSec > previousBestSec;
+  const octaveOffset = getOctaveOffset(result.notes[0].settledCents ?? 0);
+  const octaveSuffix = octaveOffset === 0 ? '' : `, sung ${formatOctaveOffset(octaveOffset)}`;
   const summary = (
     <>
       <Column gap="none" align="center">
-        <Text color="textMuted">{`Your long tone on ${formatName(result.targetMidi)}`}</Text>
+        <Text
+          color="textMuted"
+          align="center"
+        >{`Your long tone on ${formatName(result.targetMidi)}${octaveSuffix}`}</Text>
         <Text variant="hero">{formatSeconds(result.durationSec)}</Text>
         <Text variant="subheading" color={isBest ? 'inTune' : 'textMuted'}>
           {isBest ? 'A new personal best!' : `Personal best: ${formatSeconds(previousBestSec)}`}

@@ -1,30 +1,18 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { MATCH_HOLD_SEC, type PitchMatchDraft } from '../../core/exercises/pitch-match';
-import { formatSeconds } from '../../core/text/quantities';
+import { describeMatchOutcome } from '../../core/exercises/match-outcome';
+import { MATCH_HOLD_SEC } from '../../core/exercises/pitch-match';
 import { Announcement } from '../../ui/announcement';
 import { AttemptReadout } from '../../widgets/exercise/attempt-readout';
 import { NoteAndRing } from '../../widgets/exercise/note-and-ring';
 import { PromptText } from '../../widgets/exercise/prompt-text';
 import type { PitchMatch } from './use-pitch-match';
 
-/** A shorter hold is only the voice passing through the note. */
-const MIN_MENTIONED_HOLD_SEC = 0.5;
-
-function describeOutcome({ success, bestHoldSec, notes }: PitchMatchDraft): string {
-  if (success) return 'Matched. Well done!';
-  if (bestHoldSec >= MIN_MENTIONED_HOLD_SEC)
-    return `Nearly: you held it for ${formatSeconds(bestHoldSec)}`;
-  return notes[0].settledCents === null
-    ? 'No steady note heard. Try again'
-    : 'Not yet. Listen and try again';
-}
-
 export function MatchReadout({ match: { runner, setup } }: { match: PitchMatch }): ReactNode {
   const state = useStore(runner.store);
   const targetProps = { caption: 'Target', goalSec: MATCH_HOLD_SEC };
-  const outcome = state.phase === 'finished' ? describeOutcome(state.result) : '';
+  const outcome = state.phase === 'finished' ? describeMatchOutcome(state.attempt) : '';
   return (
     <>
       {state.phase === 'idle' && (

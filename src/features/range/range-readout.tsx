@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import {
+  isNoteUnsteady,
   isSearching,
   RANGE_HOLD_SEC,
   type RangeCheckState,
+  type RangeSearchState,
 } from '../../core/exercises/range-check';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -13,11 +15,23 @@ import { PromptText } from '../../widgets/exercise/prompt-text';
 import { useNoteNames } from '../../widgets/use-note-names';
 import { STEP_TEXTS } from './step-texts';
 
-export function RangeReadout({ store }: { store: StoreApi<RangeCheckState> }): ReactNode {
+interface RangeReadoutProps {
+  store: StoreApi<RangeCheckState>;
+  /** Label of the button that opens the microphone; null while it is open. */
+  startLabel: string | null;
+}
+
+function getHint(state: RangeSearchState, startLabel: string | null): string {
+  if (startLabel !== null) return `Tap ${startLabel} when you are ready.`;
+  if (isNoteUnsteady(state)) return 'Keep the note steadier.';
+  return STEP_TEXTS[state.phase].hint;
+}
+
+export function RangeReadout({ store, startLabel }: RangeReadoutProps): ReactNode {
   const state = useStore(store);
   const { formatName } = useNoteNames();
   if (!isSearching(state)) return null;
-  const { caption, prompt, hint, describeFurthest } = STEP_TEXTS[state.phase];
+  const { caption, prompt, describeFurthest } = STEP_TEXTS[state.phase];
   const { sungMidi, noteWindow, furthestNote } = state;
   return (
     <>
@@ -29,13 +43,13 @@ export function RangeReadout({ store }: { store: StoreApi<RangeCheckState> }): R
       />
       <Column gap="xs">
         <PromptText>{prompt}</PromptText>
-        {furthestNote ? (
+        {furthestNote && startLabel === null && !isNoteUnsteady(state) ? (
           <Text variant="label" color="inTune" align="center">
             {describeFurthest(formatName(furthestNote.targetMidi))}
           </Text>
         ) : (
           <Text color="textMuted" align="center">
-            {hint}
+            {getHint(state, startLabel)}
           </Text>
         )}
       </Column>

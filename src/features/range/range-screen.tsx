@@ -26,10 +26,14 @@ export function RangeScreen(): ReactNode {
     exercise: rangeCheckExercise,
     table: rangeResultsTable,
     createStartCommand: (): RangeCheckCommand => ({ type: 'start' }),
+    isResumable: (state) => state.phase === 'high',
   });
   const { store, dispatchCommand } = runner;
   const phase = useStore(store, (state) => state.phase);
   const hasNote = useStore(store, (state) => isSearching(state) && state.furthestNote !== null);
+  const hasProgress = hasNote || phase === 'high';
+  const startLabel = hasProgress ? 'Continue' : 'Start';
+  const hasEnded = phase === 'finished' || phase === 'rejected';
 
   function retryCheck(): void {
     dispatchCommand({ type: 'retry' });
@@ -38,14 +42,11 @@ export function RangeScreen(): ReactNode {
 
   function getButtons(): ExerciseButtons {
     const retry = { label: 'Retry', onPress: retryCheck };
-    const hasProgress = hasNote || phase === 'high';
     if (phase === 'rejected') return { primary: retry };
     if (phase === 'finished')
       return { secondary: retry, primary: { label: 'Done', onPress: () => navigateBack() } };
     if (!session.isListening) {
-      return {
-        primary: { label: hasProgress ? 'Continue' : 'Start', icon: Play, onPress: startExercise },
-      };
+      return { primary: { label: startLabel, icon: Play, onPress: startExercise } };
     }
     return {
       secondary: { ...retry, isDisabled: !hasProgress },
@@ -58,10 +59,20 @@ export function RangeScreen(): ReactNode {
   }
 
   return (
-    <ExerciseScreen session={session} tool="range" title="Range Check" buttons={getButtons()}>
+    <ExerciseScreen
+      session={session}
+      tool="range"
+      title="Range Check"
+      buttons={getButtons()}
+      isShowingResult={hasEnded}
+    >
       <RangeAnnouncement store={store} />
-      {(phase === 'low' || phase === 'high') && (
-        <SplitLayout summary={<RangeReadout store={store} />}>
+      {!hasEnded && (
+        <SplitLayout
+          summary={
+            <RangeReadout store={store} startLabel={session.isListening ? null : startLabel} />
+          }
+        >
           <LivePitchGraph />
           <Text variant="caption" color="textMuted" align="center">
             Never strain. If a note feels tight or scratchy, stop there.

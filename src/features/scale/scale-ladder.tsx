@@ -26,7 +26,7 @@ const APPEARANCE_BY_STATUS = {
   pending: { fill: 'line', Icon: null, description: 'not sung yet' },
   current: { fill: 'accent', Icon: null, description: 'now' },
   hit: { fill: 'inTune', Icon: Check, description: 'in tune' },
-  missed: { fill: 'textMuted', Icon: X, description: 'missed' },
+  skipped: { fill: 'textMuted', Icon: X, description: 'skipped' },
 } as const;
 
 function getStatus(
@@ -34,7 +34,7 @@ function getStatus(
   isCurrent: boolean,
 ): keyof typeof APPEARANCE_BY_STATUS {
   if (note === undefined) return isCurrent ? 'current' : 'pending';
-  return note.isHit ? 'hit' : 'missed';
+  return note.isHit ? 'hit' : 'skipped';
 }
 
 /** The eight notes as steps whose heights follow their pitch, so that semitones look smaller. */

@@ -1,44 +1,68 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
+import { convertSecToFrames } from '../../core/exercises/frame-count';
 import {
   SCALE_HOLD_SEC,
   type ScaleCommand,
   type ScaleDraft,
+  type ScaleRun,
   type ScaleState,
 } from '../../core/exercises/scale';
 import type { ExerciseRunner } from '../../live/exercises/exercise-runner';
 import { SplitLayout } from '../../ui/split-layout';
 import { AttemptReadout } from '../../widgets/exercise/attempt-readout';
+import { NoteAndRing } from '../../widgets/exercise/note-and-ring';
+import { PromptText } from '../../widgets/exercise/prompt-text';
 import { TargetGraph } from '../../widgets/exercise/target-graph';
 import { ScaleLadder } from './scale-ladder';
-import { useScaleSetup } from './use-scale-setup';
 
 export interface ScaleRunnerProps {
   runner: ExerciseRunner<ScaleState, ScaleCommand, ScaleDraft>;
 }
 
+/** A note that was hit stays on the screen until the next tone plays. */
+function getDisplayedIndex({ notes, toneDelayFrames }: ScaleRun): number {
+  return toneDelayFrames > 0 ? notes.length - 1 : notes.length;
+}
+
 function Readout({ runner }: ScaleRunnerProps): ReactNode {
   const state = useStore(runner.store);
   if (state.phase !== 'active') return null;
-  const { attempt, key, notes, targetMidis } = state.run;
+  const { attempt, key, targetMidis, toneDelayFrames } = state.run;
+  const index = getDisplayedIndex(state.run);
+  const noteProps = {
+    caption: `Note ${index + 1} of ${targetMidis.length}`,
+    goalSec: SCALE_HOLD_SEC,
+    musicalKey: key,
+  };
+  if (toneDelayFrames === 0) return <AttemptReadout {...noteProps} attempt={attempt} />;
   return (
-    <AttemptReadout
-      attempt={attempt}
-      caption={`Note ${notes.length + 1} of ${targetMidis.length}`}
-      goalSec={SCALE_HOLD_SEC}
-      musicalKey={key}
-    />
+    <>
+      <NoteAndRing
+        {...noteProps}
+        midi={targetMidis[index]}
+        heldFrames={convertSecToFrames(SCALE_HOLD_SEC)}
+      />
+      <PromptText color="inTune">That’s it!</PromptText>
+    </>
   );
 }
 
 export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
-  const { key, targetMidis, toleranceCents } = useScaleSetup();
-  const notes = useStore(runner.store, (state) =>
-    state.phase === 'active' ? state.run.notes : null,
+  const progress = useStore(
+    runner.store,
+    useShallow((state) => {
+      if (state.phase !== 'active') return null;
+      const { key, targetMidis, notes, attempt } = state.run;
+      const index = getDisplayedIndex(state.run);
+      return { key, targetMidis, notes, index, toleranceCents: attempt.toleranceCents };
+    }),
   );
-  if (notes === null) return null;
+  if (progress === null) return null;
+  const { key, targetMidis, notes, index, toleranceCents } = progress;
   const summary = (
     <>
       <Readout runner={runner} />
@@ -47,7 +71,7 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
           musicalKey={key}
           targetMidis={targetMidis}
           notes={notes}
-          currentIndex={notes.length}
+          currentIndex={index}
         />
       </View>
     </>
@@ -55,7 +79,7 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
   return (
     <SplitLayout summary={summary}>
       <TargetGraph
-        target={{ targetMidi: targetMidis[notes.length], toleranceCents }}
+        target={{ targetMidi: targetMidis[index], toleranceCents }}
         musicalKey={key}
         isOwnSoundAudible={runner.isOwnSoundAudible}
       />

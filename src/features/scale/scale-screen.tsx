@@ -23,11 +23,13 @@ export function ScaleScreen(): ReactNode {
     exercise: scaleExercise,
     table: scaleResultsTable,
     createStartCommand: (): ScaleCommand => ({ type: 'start', key, targetMidis, toleranceCents }),
+    isResumable: (state) => state.phase === 'stopped',
   });
   const { store, dispatchCommand } = runner;
   const phase = useStore(store, (state) => state.phase);
-  const result = useStore(store, (state) => (state.phase === 'finished' ? state.result : null));
+  const ended = useStore(store, (state) => ('result' in state ? state : null));
 
+  const newScaleButton = { label: 'New scale', onPress: () => dispatchCommand({ type: 'reset' }) };
   const buttonsByPhase: Record<typeof phase, ExerciseButtons> = {
     idle: { primary: { label: 'Start', icon: Play, onPress: startExercise } },
     active: {
@@ -43,8 +45,12 @@ export function ScaleScreen(): ReactNode {
         onPress: session.stopListening,
       },
     },
+    stopped: {
+      secondary: newScaleButton,
+      primary: { label: 'Continue', icon: Play, onPress: startExercise },
+    },
     finished: {
-      secondary: { label: 'New scale', onPress: () => dispatchCommand({ type: 'reset' }) },
+      secondary: newScaleButton,
       primary: { label: 'Sing again', icon: RotateCcw, onPress: startExercise },
     },
   };
@@ -55,14 +61,15 @@ export function ScaleScreen(): ReactNode {
       tool="scale"
       title="Scale"
       buttons={buttonsByPhase[phase]}
+      isShowingResult={ended !== null}
       offers={<ScaleOffers runner={runner} />}
     >
       <Announcement
-        message={result ? `${result.notesHit} of ${SCALE_NOTE_COUNT} notes in tune` : ''}
+        message={ended ? `${ended.result.notesHit} of ${SCALE_NOTE_COUNT} notes in tune` : ''}
       />
       {phase === 'idle' && <ScaleSetupForm />}
       {phase === 'active' && <ScaleLive runner={runner} />}
-      {result && <ScaleSummary result={result} />}
+      {ended && <ScaleSummary scale={ended} />}
     </ExerciseScreen>
   );
 }

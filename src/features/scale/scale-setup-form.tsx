@@ -21,7 +21,7 @@ const DIRECTION_OPTIONS = [
 
 export function ScaleSetupForm(): ReactNode {
   const { tonePlayer } = useRuntime();
-  const { updateSetup, ...setup } = useScaleSetup();
+  const { selectKey, updateSetup, ...setup } = useScaleSetup();
   const { formatAbsoluteName } = useNoteNames(setup.key);
   const octaveOptions = setup.availableOctaves.map((octave) => ({
     value: octave,
@@ -30,7 +30,7 @@ export function ScaleSetupForm(): ReactNode {
   const fields = (
     <>
       <LabeledRow label="Key">
-        <KeyPicker value={setup.key} onChange={(key) => updateSetup({ key, octave: null })} />
+        <KeyPicker value={setup.key} onChange={selectKey} />
       </LabeledRow>
       <LabeledRow label="Direction">
         <ChipGroup

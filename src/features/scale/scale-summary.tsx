@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeSettling } from '../../core/exercises/guidance';
-import type { ScaleDraft } from '../../core/exercises/scale';
+import type { EndedScale } from '../../core/exercises/scale';
 import { SCALE_NOTE_COUNT } from '../../core/model/exercise-results';
 import type { NoteResult } from '../../core/model/note-result';
 import { formatKey } from '../../core/music/note-names';
@@ -17,14 +17,13 @@ import { useColors } from '../../ui/theme';
 import { PromptText } from '../../widgets/exercise/prompt-text';
 import { useNoteNames } from '../../widgets/use-note-names';
 import { ScaleLadder } from './scale-ladder';
-import { useScaleSetup } from './use-scale-setup';
 
-function describeOutcome({ notesHit, notes }: ScaleDraft): string {
+function describeOutcome({ phase, result: { notesHit } }: EndedScale): string {
   if (notesHit === SCALE_NOTE_COUNT) return 'Every note in tune. Well done!';
-  if (notes.length < SCALE_NOTE_COUNT) return 'Saved as far as you sang';
+  if (phase === 'stopped') return 'Saved as far as you sang';
   return notesHit >= SCALE_NOTE_COUNT / 2
     ? 'Good work. Once more?'
-    : 'Try another octave, or Relaxed';
+    : 'A tricky one. Try another octave?';
 }
 
 interface NoteRowProps {
@@ -44,7 +43,7 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
       </Text>
       <Icon size={18} color={colors[color]} />
       <Text variant="label" color={color}>
-        {isHit ? 'Held' : 'Missed'}
+        {isHit ? 'Held' : 'Skipped'}
       </Text>
       <Text variant="caption" color="textMuted" align="right" style={styles.detail}>
         {describeSettling(settledCents, toleranceCents)}
@@ -53,34 +52,42 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
   );
 }
 
-export function ScaleSummary({ result }: { result: ScaleDraft }): ReactNode {
+export function ScaleSummary({ scale }: { scale: EndedScale }): ReactNode {
   const { naming } = useSettings();
-  const { key, targetMidis } = useScaleSetup();
+  const { result } = scale;
+  const { key, targetMidis, notes } = scale.run;
   const { formatName } = useNoteNames(key);
   const summary = (
     <Column gap="none" align="center">
       <Text color="textMuted">{`${formatKey(key, naming)} · ±${result.toleranceCents} cents`}</Text>
       <Text variant="hero">{`${result.notesHit} of ${SCALE_NOTE_COUNT}`}</Text>
       <PromptText color={result.notesHit === SCALE_NOTE_COUNT ? 'inTune' : 'text'}>
-        {describeOutcome(result)}
+        {describeOutcome(scale)}
       </PromptText>
     </Column>
   );
   return (
     <SplitLayout summary={summary}>
-      <ScaleLadder musicalKey={key} targetMidis={targetMidis} notes={result.notes} />
-      <Card title="Note by note">
-        <Column role="list" gap="lg">
-          {result.notes.map((note, index) => (
-            <NoteRow
-              key={index}
-              name={formatName(note.targetMidi)}
-              note={note}
-              toleranceCents={result.toleranceCents}
-            />
-          ))}
-        </Column>
-      </Card>
+      <ScaleLadder
+        musicalKey={key}
+        targetMidis={targetMidis}
+        notes={notes}
+        currentIndex={notes.length}
+      />
+      {notes.length > 0 && (
+        <Card title="Note by note">
+          <Column role="list" gap="lg">
+            {notes.map((note, index) => (
+              <NoteRow
+                key={index}
+                name={formatName(note.targetMidi)}
+                note={note}
+                toleranceCents={result.toleranceCents}
+              />
+            ))}
+          </Column>
+        </Card>
+      )}
     </SplitLayout>
   );
 }

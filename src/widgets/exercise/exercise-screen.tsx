@@ -4,6 +4,7 @@ import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { VoiceToolScreen } from '../voice-tool/voice-tool-screen';
 import { ToneFailureNotice } from './tone-failure-notice';
+import { TouchGuard } from './touch-guard';
 import { useIsNarrow } from './use-is-narrow';
 
 export interface ExerciseButtons {
@@ -16,11 +17,14 @@ interface ExerciseScreenProps extends Omit<ComponentProps<typeof VoiceToolScreen
   buttons: ExerciseButtons;
   /** Notices with an action, shown above the buttons. */
   offers?: ReactNode;
+  /** A result can appear just before a tap meant for Stop, which must not discard or close it. */
+  isShowingResult?: boolean;
 }
 
 export function ExerciseScreen({
   buttons: { secondary, primary },
   offers,
+  isShowingResult = false,
   children,
   ...screenProps
 }: ExerciseScreenProps): ReactNode {
@@ -28,10 +32,12 @@ export function ExerciseScreen({
   const footer = (
     <>
       {offers}
-      <ButtonRow>
-        {secondary && <Button variant="secondary" {...secondary} {...iconOverride} />}
-        <Button {...primary} {...iconOverride} />
-      </ButtonRow>
+      <TouchGuard isTriggered={isShowingResult}>
+        <ButtonRow>
+          {secondary && <Button variant="secondary" {...secondary} {...iconOverride} />}
+          <Button {...primary} {...iconOverride} />
+        </ButtonRow>
+      </TouchGuard>
     </>
   );
   return (

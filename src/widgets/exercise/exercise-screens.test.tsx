@@ -8,7 +8,13 @@ import { createFakeServices } from '../../../test/stand-ins/fake-services';
 import { createRest } from '../../../test/support/run-exercise';
 import { singInRoom } from '../../../test/support/simulated-room';
 import { formatDayKey, getMonthKey } from '../../core/model/dates';
-import { longToneResultsTable, pitchMatchResultsTable } from '../../storage/results';
+import { practiceDaysTable } from '../../storage/practice-days';
+import {
+  longToneResultsTable,
+  pitchMatchResultsTable,
+  rangeResultsTable,
+  scaleResultsTable,
+} from '../../storage/results';
 
 async function openTool(url: string) {
   const services = createFakeServices();
@@ -18,7 +24,8 @@ async function openTool(url: string) {
   return {
     services,
     sing: (...segments: VoiceSegment[]) => act(() => singInRoom(services, segments)),
-    async loadResults(table: typeof longToneResultsTable | typeof pitchMatchResultsTable) {
+    interruptCapture: () => act(() => services.microphone.interruptCapture()),
+    async loadRows(table) {
       const rows = storage.getMonthlyTable(table).loadRows(monthKey);
       await advanceTime();
       return rows;
@@ -46,17 +53,36 @@ describe('Long Tone', () => {
     ['Save', 1],
     ['Discard', 0],
   ])('%s leaves %d stored results', async (label, expectedCount) => {
-    const { sing, loadResults } = await startTool('/long-tone');
+    const { sing, loadRows } = await startTool('/long-tone');
     await sing(NOTE, createRest(0.4));
+    await advanceTime(1000);
     await pressButton(label);
-    expect(await loadResults(longToneResultsTable)).toHaveLength(expectedCount);
+    expect(await loadRows(longToneResultsTable)).toHaveLength(expectedCount);
+  });
+
+  test('a late tap meant for Stop does not discard the result', async () => {
+    const { sing, loadRows } = await startTool('/long-tone');
+    await sing(NOTE, createRest(0.4));
+    await advanceTime(500);
+    await pressButton('Discard');
+    expect(await loadRows(longToneResultsTable)).toHaveLength(1);
+  });
+
+  test('counts the time spent listening as practice, but not the set-up', async () => {
+    const { loadRows } = await openTool('/long-tone');
+    await advanceTime(60_000);
+    await pressButton('Start');
+    await advanceTime(30_000);
+    expect(await loadRows(practiceDaysTable)).toMatchObject([
+      { minutes: 0.5, tools: ['longtone'] },
+    ]);
   });
 
   test('leaving in the middle of a note saves the run', async () => {
-    const { sing, loadResults } = await startTool('/long-tone');
+    const { sing, loadRows } = await startTool('/long-tone');
     await sing(NOTE);
     await pressButton('Back');
-    expect(await loadResults(longToneResultsTable)).toMatchObject([{ targetMidi: 57 }]);
+    expect(await loadRows(longToneResultsTable)).toMatchObject([{ targetMidi: 57 }]);
   });
 });
 
@@ -72,6 +98,18 @@ describe('Range Check', () => {
   test('asks for a retry when the low note is above the high note', async () => {
     await singRange(64, 45);
     expect(screen.getByText('Your low note was above your high note')).toBeOnTheScreen();
+  });
+
+  test('a check that is interrupted and resumed leaves one result', async () => {
+    const { sing, interruptCapture, loadRows } = await startTool('/range');
+    await sing({ midi: 45, durationSec: 1.2 }, createRest(0.2));
+    await pressButton('Next');
+    await sing({ midi: 60, durationSec: 1.2 });
+    interruptCapture();
+    await pressButton('Resume');
+    await sing({ midi: 64, durationSec: 1.3 });
+    await pressButton('Next');
+    expect(await loadRows(rangeResultsTable)).toMatchObject([{ lowMidi: 45, highMidi: 64 }]);
   });
 
   test('calls a span under 5 semitones a rough estimate', async () => {
@@ -102,10 +140,10 @@ describe('Pitch Match', () => {
   });
 
   test('Next note saves the sung attempt and moves to another note', async () => {
-    const { sing, loadResults } = await startTool('/match?note=69');
+    const { sing, loadRows } = await startTool('/match?note=69');
     await sing(createRest(2.2), { midi: 68, durationSec: 0.6 });
     await pressButton('Next note');
-    expect(await loadResults(pitchMatchResultsTable)).toMatchObject([
+    expect(await loadRows(pitchMatchResultsTable)).toMatchObject([
       { targetMidi: 69, success: false },
     ]);
     expect(screen.queryByText('A4')).not.toBeOnTheScreen();
@@ -124,6 +162,37 @@ describe('Pitch Match', () => {
 });
 
 describe('Scale', () => {
+  async function interruptAfterFirstNote() {
+    const tool = await startTool('/scale');
+    await tool.sing(createRest(1.2), { midi: 60, durationSec: 1.3 });
+    tool.interruptCapture();
+    await advanceTime(1000);
+    return tool;
+  }
+
+  test('Resume continues at the interrupted note', async () => {
+    await interruptAfterFirstNote();
+    await pressButton('Resume');
+    expect(screen.getByText('Note 2 of 8')).toBeOnTheScreen();
+  });
+
+  test('a resumed scale updates its one result', async () => {
+    const { sing, loadRows } = await interruptAfterFirstNote();
+    await pressButton('Continue');
+    await sing(createRest(1.2), { midi: 62, durationSec: 1.3 });
+    await pressButton('Stop');
+    expect(await loadRows(scaleResultsTable)).toMatchObject([{ notesHit: 2 }]);
+  });
+
+  test('a new scale after an interrupted one adds a result', async () => {
+    const { sing, loadRows } = await interruptAfterFirstNote();
+    await pressButton('New scale');
+    await pressButton('Start');
+    await sing(createRest(1.2), { midi: 60, durationSec: 1.3 });
+    await pressButton('Stop');
+    expect(await loadRows(scaleResultsTable)).toHaveLength(2);
+  });
+
   test('Skip appears after 10 s and moves to the next note', async () => {
     const { sing } = await startTool('/scale');
     await sing(createRest(10.5));

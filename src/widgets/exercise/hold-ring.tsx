@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { convertFramesToSec } from '../../core/exercises/frame-count';
+import { getDisplayedHoldSec } from '../../core/exercises/hold';
 import { ProgressRing } from '../../ui/progress-ring';
 import { Text } from '../../ui/text';
 import { useWindowLayout } from '../../ui/use-window-layout';
@@ -16,11 +17,11 @@ export function HoldRing({
   goalSec: number;
 }): ReactNode {
   const { isCompact } = useWindowLayout();
-  const heldSec = Math.min(goalSec, convertFramesToSec(heldFrames));
+  const fraction = Math.min(1, convertFramesToSec(heldFrames) / goalSec);
   return (
-    <ProgressRing label="Time held" fraction={heldSec / goalSec} size={isCompact ? 88 : 112}>
+    <ProgressRing label="Time held" fraction={fraction} size={isCompact ? 88 : 112}>
       <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {heldSec.toFixed(1)}
+        {Math.min(goalSec, getDisplayedHoldSec(heldFrames)).toFixed(1)}
       </Text>
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {`of ${goalSec} s`}

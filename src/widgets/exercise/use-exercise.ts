@@ -1,18 +1,21 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import type { Exercise } from '../../core/exercises/exercise';
 import type { ResultIdentity } from '../../core/model/exercise-results';
 import { createExerciseRunner, type ExerciseRunner } from '../../live/exercises/exercise-runner';
-import { saveResult } from '../../live/exercises/save-result';
 import { useRuntime } from '../../live/runtime-context';
 import type { MonthlyTableDefinition } from '../../storage/monthly-table';
 import { useVoiceSession, type VoiceSession } from '../voice-tool/use-voice-session';
+import { createResultSaver, type SavedResult } from './result-saver';
 
 interface ExerciseOptions<State, Command, Draft, Summary> {
   exercise: Exercise<State, Command, Draft>;
   table: MonthlyTableDefinition<NoInfer<Draft> & ResultIdentity, Summary>;
   /** Called each time a run starts, once the microphone is open. */
   createStartCommand: () => NoInfer<Command>;
+  /** Whether the start command continues the run in `state`, which then keeps its one row. */
+  isResumable?: (state: NoInfer<State>) => boolean;
 }
 
 interface ExerciseControls<State, Command, Draft, Summary> {
@@ -20,8 +23,8 @@ interface ExerciseControls<State, Command, Draft, Summary> {
   runner: ExerciseRunner<State, Command, Draft>;
   /** Opens the microphone if necessary, and starts a run. */
   startExercise: () => void;
-  /** The latest result, and the table's summary from just before it was saved. */
-  saved: { row: Draft & ResultIdentity; previousSummary: Summary | null } | null;
+  /** The latest result. */
+  saved: SavedResult<Draft, Summary> | null;
 }
 
 /** Connects an exercise to the screen's microphone session and to its result table. */
@@ -29,6 +32,7 @@ export function useExercise<State, Command, Draft, Summary>({
   exercise,
   table,
   createStartCommand,
+  isResumable,
 }: ExerciseOptions<State, Command, Draft, Summary>): ExerciseControls<
   State,
   Command,
@@ -36,19 +40,17 @@ export function useExercise<State, Command, Draft, Summary>({
   Summary
 > {
   const runtime = useRuntime();
-  const [saved, setSaved] =
-    useState<ExerciseControls<State, Command, Draft, Summary>['saved']>(null);
+  const [saver] = useState(() => createResultSaver<Draft, Summary>(runtime, table));
+  const saved = useStore(saver.store);
   const [runner] = useState(() => {
     const newRunner = createExerciseRunner(runtime, exercise);
     // Not an effect: leaving the screen produces a result while its effects are being cleaned up.
-    newRunner.subscribeToResults((draft) => {
-      const previousSummary = runtime.storage.getSummary(table).get();
-      setSaved({ row: saveResult(runtime, table, draft), previousSummary });
-    });
+    newRunner.subscribeToResults(saver.saveDraft);
     return newRunner;
   });
 
   function startRun(): void {
+    saver.startRun(isResumable?.(runner.store.getState()) ?? false);
     runner.startRun();
     runner.dispatchCommand(createStartCommand());
   }
