@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from './features/shell/app-providers';
@@ -15,5 +16,7 @@ export function startApp(services: Services): void {
       </AppProviders>
     );
   }
+  // `StorageGate` hides the splash screen.
+  void preventAutoHideAsync();
   registerRootComponent(App);
 }

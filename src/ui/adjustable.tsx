@@ -20,6 +20,8 @@ export interface AdjustableValue {
 interface AdjustableProps extends AdjustableValue {
   /** Called after `onChange` with the last value of a drag, tap or key press. */
   onChangeEnd?: (value: number) => void;
+  /** Distance from each side of the view to the position of `min` or `max`. */
+  edgeInset?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -37,13 +39,14 @@ export function Adjustable({
   step,
   onChange,
   onChangeEnd,
+  edgeInset = 0,
   style,
   children,
 }: AdjustableProps): ReactNode {
   const [{ width }, handleLayout] = useLayoutSize();
 
   function getValueAt(x: number): number {
-    return min + clamp(x / width, 0, 1) * (max - min);
+    return min + clamp((x - edgeInset) / (width - 2 * edgeInset), 0, 1) * (max - min);
   }
 
   function commitValue(nextValue: number): void {

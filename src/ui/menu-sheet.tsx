@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import type { Action } from './button';
 import { Sheet } from './sheet';
@@ -20,15 +20,26 @@ interface MenuSheetProps {
 
 export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactNode {
   const colors = useColors();
+  const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
 
-  function renderAction({ label, icon: Icon, isDestructive, onPress }: MenuAction): ReactNode {
+  function runAction(action: MenuAction): void {
+    onClose();
+    action.onPress();
+  }
+
+  // iOS refuses to present a dialog or the share sheet until this sheet's dismissal has finished.
+  const selectAction = Platform.OS === 'ios' ? setPendingAction : runAction;
+
+  function renderAction(action: MenuAction): ReactNode {
+    const { label, icon: Icon, isDestructive } = action;
     const color = isDestructive ? 'record' : 'text';
-    function handlePress(): void {
-      onClose();
-      onPress();
-    }
     return (
-      <Touchable key={label} label={label} style={styles.action} onPress={handlePress}>
+      <Touchable
+        key={label}
+        label={label}
+        style={styles.action}
+        onPress={() => selectAction(action)}
+      >
         <Icon size={22} color={colors[color]} />
         <Text variant="label" color={color} style={styles.label}>
           {label}
@@ -38,7 +49,12 @@ export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactNod
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet
+      title={title}
+      isVisible={pendingAction === null}
+      onClose={onClose}
+      onDismiss={() => pendingAction && runAction(pendingAction)}
+    >
       <View>{actions.map(renderAction)}</View>
     </Sheet>
   );

@@ -16,6 +16,10 @@ export interface ModalProps {
   onClose: () => void;
   /** Ignores taps on the backdrop, so that a stray one cannot discard typed text. */
   hasUnsavedInput?: boolean;
+  /** Set it to false, instead of unmounting, to receive `onDismiss`. */
+  isVisible?: boolean;
+  /** Called when iOS has removed the panel's view controller. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -29,6 +33,8 @@ export function ModalPanel({
   title,
   onClose,
   hasUnsavedInput = false,
+  isVisible = true,
+  onDismiss,
   placement,
   maxWidth,
   children,
@@ -43,7 +49,9 @@ export function ModalPanel({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      visible={isVisible}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.backdrop }]}>

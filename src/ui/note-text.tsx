@@ -10,7 +10,7 @@ interface NoteTextProps {
   /** Null shows the dash that stands for silence. */
   note: NoteLabel | null;
   /** By default, the largest size that suits the window's height. */
-  variant?: 'display' | 'hero' | 'title';
+  variant?: 'poster' | 'display' | 'hero' | 'title';
 }
 
 /** A large note name with a smaller octave number. */

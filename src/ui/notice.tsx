@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePhoneAnnouncement } from './announcement';
 import { type Action, Button } from './button';
@@ -20,6 +20,9 @@ const APPEARANCE_BY_SEVERITY = {
   error: { Icon: CircleAlert, color: 'record' },
 } as const;
 
+/** With less room than this for the message, the action moves under it. */
+const MIN_MESSAGE_WIDTH = 140;
+
 export type NoticeSeverity = keyof typeof APPEARANCE_BY_SEVERITY;
 
 interface NoticeProps {
@@ -32,6 +35,7 @@ interface NoticeProps {
 export function Notice({ message, severity = 'info', action, onDismiss }: NoticeProps): ReactNode {
   const colors = useColors();
   const { Icon, color } = APPEARANCE_BY_SEVERITY[severity];
+  const { fontScale } = useWindowDimensions();
   usePhoneAnnouncement(message);
   return (
     <Row
@@ -39,16 +43,16 @@ export function Notice({ message, severity = 'info', action, onDismiss }: Notice
       style={[styles.notice, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
       <Icon size={20} color={colors[color]} />
-      <Row flex={1} gap="none" canWrap style={styles.content}>
+      <View style={styles.content}>
         <Text
           role={severity === 'error' ? 'alert' : 'status'}
           variant="caption"
-          style={styles.message}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
         >
           {message}
         </Text>
         {action && <Button {...action} variant="text" />}
-      </Row>
+      </View>
       {onDismiss && <IconButton label="Dismiss" icon={X} color="textMuted" onPress={onDismiss} />}
     </Row>
   );
@@ -56,6 +60,13 @@ export function Notice({ message, severity = 'info', action, onDismiss }: Notice
 
 const styles = StyleSheet.create({
   notice: { paddingLeft: SPACING.md, borderRadius: RADIUS.small, borderWidth: 1 },
-  content: { paddingHorizontal: SPACING.md, columnGap: SPACING.md },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: SPACING.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    columnGap: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
 });

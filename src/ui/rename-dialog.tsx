@@ -40,6 +40,7 @@ export function RenameDialog({
         onSubmitEditing={submitName}
         errorMessage={hasSubmitted && !result.isValid ? result.message : undefined}
         returnKeyType="done"
+        submitBehavior="submit"
         autoFocus
         selectTextOnFocus
       />

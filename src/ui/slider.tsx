@@ -18,7 +18,7 @@ export function Slider(props: AdjustableValue): ReactNode {
   }
 
   return (
-    <Adjustable {...props} onChange={handleChange} style={styles.slider}>
+    <Adjustable {...props} onChange={handleChange} edgeInset={THUMB_SIZE / 2} style={styles.slider}>
       <View style={[styles.track, { backgroundColor: colors.line }]}>
         <View style={[styles.track, { width: position, backgroundColor: colors.accent }]} />
         <View style={[styles.thumb, { left: position, backgroundColor: colors.accent }]} />

@@ -8,6 +8,7 @@ export function Spinner({ label }: { label: string }): ReactNode {
   const colors = useColors();
   return (
     <ActivityIndicator
+      accessible
       aria-label={label}
       size="large"
       color={colors.accent}

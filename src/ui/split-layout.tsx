@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from './layout';
-import { SPACING } from './theme';
 import { useWindowLayout } from './use-window-layout';
 
 interface SplitLayoutProps {
@@ -15,7 +14,10 @@ interface SplitLayoutProps {
 export function SplitLayout({ summary, children }: SplitLayoutProps): ReactNode {
   const { isLandscape } = useWindowLayout();
   return (
-    <Column style={[styles.growing, isLandscape && styles.landscape]}>
+    <Column
+      gap={isLandscape ? 'xl' : 'md'}
+      style={[styles.growing, isLandscape && styles.landscape]}
+    >
       <Column style={isLandscape && styles.landscapeSummary}>{summary}</Column>
       <Column style={isLandscape ? styles.landscapeMain : styles.growing}>{children}</Column>
     </Column>
@@ -24,7 +26,7 @@ export function SplitLayout({ summary, children }: SplitLayoutProps): ReactNode 
 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
-  landscape: { flexDirection: 'row', columnGap: SPACING.xl },
+  landscape: { flexDirection: 'row' },
   landscapeSummary: { flex: 2, justifyContent: 'center' },
   landscapeMain: { flex: 3 },
 });

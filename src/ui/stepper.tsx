@@ -1,10 +1,11 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { clamp } from '../core/math/numbers';
 import type { AdjustableValue } from './adjustable';
+import { usePhoneAnnouncement } from './announcement';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -18,6 +19,16 @@ export function Stepper({
   step,
   onChange,
 }: AdjustableValue): ReactNode {
+  const [requestedValue, setRequestedValue] = useState<number | null>(null);
+  // iOS has no live regions.
+  usePhoneAnnouncement(value === requestedValue ? valueText : '');
+
+  function changeValue(delta: number): void {
+    const nextValue = clamp(value + delta, min, max);
+    setRequestedValue(nextValue);
+    onChange(nextValue);
+  }
+
   return (
     <Row role="group" aria-label={label} justify="space-between" canWrap>
       <Text variant="label">{label}</Text>
@@ -27,9 +38,14 @@ export function Stepper({
           icon={Minus}
           variant="secondary"
           isDisabled={value <= min}
-          onPress={() => onChange(clamp(value - step, min, max))}
+          onPress={() => changeValue(-step)}
         />
-        <Text variant="subheading" align="center" aria-live="polite" style={styles.value}>
+        <Text
+          variant="subheading"
+          align="center"
+          aria-live={Platform.OS === 'web' ? 'polite' : 'off'}
+          style={styles.value}
+        >
           {valueText}
         </Text>
         <IconButton
@@ -37,7 +53,7 @@ export function Stepper({
           icon={Plus}
           variant="secondary"
           isDisabled={value >= max}
-          onPress={() => onChange(clamp(value + step, min, max))}
+          onPress={() => changeValue(step)}
         />
       </Row>
     </Row>

@@ -1,10 +1,10 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { usePhoneAnnouncement } from './announcement';
 import { Column } from './layout';
 import { Text } from './text';
 import { FONTS, RADIUS, SPACING, useColors } from './theme';
-import { usePhoneAnnouncement } from './announcement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;

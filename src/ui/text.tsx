@@ -11,6 +11,7 @@ interface TextProps extends NativeTextProps {
 
 /** Large type and labels inside drawings grow less with the system's text size. */
 const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
+  poster: 1,
   display: 1.1,
   hero: 1.2,
   title: 1.5,

@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { COLORS_BY_SCHEME, type ColorScheme, ColorsContext } from './theme';
+import { applySystemTheme } from './apply-system-theme';
+import { COLORS_BY_SCHEME, ColorsContext, type ThemePreference } from './theme';
 
 interface ThemeProviderProps {
-  theme: ColorScheme | 'system';
+  theme: ThemePreference;
   children: ReactNode;
 }
 
@@ -13,6 +14,7 @@ export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactNod
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const colors = COLORS_BY_SCHEME[scheme];
+  useEffect(() => applySystemTheme(theme, colors.background), [theme, colors]);
   return (
     <ColorsContext value={colors}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

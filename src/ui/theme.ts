@@ -37,7 +37,7 @@ const LIGHT_COLORS: Colors = {
 };
 
 export const COLORS_BY_SCHEME = { dark: DARK_COLORS, light: LIGHT_COLORS };
-export type ColorScheme = keyof typeof COLORS_BY_SCHEME;
+export type ThemePreference = keyof typeof COLORS_BY_SCHEME | 'system';
 
 export const INTONATION_COLORS = { flat: 'flat', 'in-tune': 'inTune', sharp: 'sharp' } as const;
 
@@ -55,6 +55,7 @@ export const FONTS = {
 } as const;
 
 export const TYPOGRAPHY = {
+  poster: { fontFamily: FONTS.bold, fontSize: 128, lineHeight: 148 },
   display: { fontFamily: FONTS.bold, fontSize: 88, lineHeight: 100 },
   hero: { fontFamily: FONTS.bold, fontSize: 56, lineHeight: 66 },
   title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 36 },

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
 import { useRuntime } from '../live/runtime-context';
 import { useSettings } from '../live/storage/use-settings';
@@ -9,11 +10,9 @@ import { SPACING, useColors } from '../ui/theme';
 function CollapsingAd({ adSlot }: { adSlot: AdSlot }): ReactNode {
   const colors = useColors();
   const [isLoaded, setIsLoaded] = useState(false);
-  useEffect(() => {
-    const unsubscribe = adSlot.subscribe((event) => setIsLoaded(event === 'loaded'));
-    adSlot.load();
-    return unsubscribe;
-  }, [adSlot]);
+  useEffect(() => adSlot.subscribe((event) => setIsLoaded(event === 'loaded')), [adSlot]);
+  // Home stays mounted, so a load on mount alone would never be retried.
+  useFocusEffect(useCallback(() => void adSlot.load(), [adSlot]));
 
   if (!isLoaded) return null;
   return (

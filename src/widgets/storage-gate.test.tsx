@@ -1,10 +1,13 @@
 import { screen } from 'expo-router/testing-library';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { advanceTime, pressButton, renderApp } from '../../test/render-app';
 import { createFakeDatabase } from '../../test/stand-ins/fake-database';
 import { createFakeServices } from '../../test/stand-ins/fake-services';
 import { editStore } from '../../test/support/stored-data';
 import { InsecureContextError } from '../core/errors/insecure-context-error';
+
+jest.mock('expo-splash-screen');
 
 const launchApp = (database) => renderApp('/', { ...createFakeServices(), database });
 
@@ -42,4 +45,14 @@ it('reads nothing until another tab releases the lock', async () => {
   releaseLock();
   await advanceTime();
   expect(screen.getByText('Pitch Monitor')).toBeOnTheScreen();
+});
+
+it.each([
+  ['stays while the first read is pending', () => new Promise(() => undefined), 0],
+  ['is hidden after the first read succeeds', () => Promise.resolve(null), 1],
+  ['is hidden after the first read fails', () => Promise.reject(new Error('I/O error')), 1],
+])('the splash screen %s', async (_, read, expectedCallCount) => {
+  jest.mocked(hideSplashScreen).mockClear();
+  await launchApp({ ...createFakeDatabase(), read });
+  expect(hideSplashScreen).toHaveBeenCalledTimes(expectedCallCount);
 });

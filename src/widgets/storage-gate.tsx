@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
@@ -64,6 +65,11 @@ export function StorageGate({ database, children }: StorageGateProps): ReactNode
       .then(() => openStorage(database))
       .then(setStorage, (error: unknown) => setProblem(classifyError(error)));
   }, [database, retryCount]);
+
+  const isOpening = storage === null && problem === null;
+  useEffect(() => {
+    if (!isOpening) hideSplashScreen();
+  }, [isOpening]);
 
   function retryOpening(): void {
     setProblem(null);

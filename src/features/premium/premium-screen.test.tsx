@@ -73,6 +73,15 @@ describe('banner', () => {
     expect(screen.queryByLabelText('Advertisement')).toBeNull();
   });
 
+  test('is requested again on return to Home', async () => {
+    const adSlot = createFakeAdSlot('loaded');
+    adSlot.load.mockImplementationOnce(() => adSlot.emitEvent('failed'));
+    await renderApp('/', createServices({}, adSlot));
+    await pressButton('Settings');
+    await pressButton('Back');
+    expect(screen.getByText('Test banner')).toBeOnTheScreen();
+  });
+
   test('is hidden from a Premium user', async () => {
     await renderApp(
       '/',

@@ -6,37 +6,35 @@ import { useSettings } from '../../live/storage/use-settings';
 import { EmptyState } from '../../ui/empty-state';
 import { Column } from '../../ui/layout';
 import { SplitLayout } from '../../ui/split-layout';
-import { useWindowLayout } from '../../ui/use-window-layout';
 import { StackScreen } from '../../widgets/stack-screen';
 import { BenefitList } from './benefit-list';
 import { PurchaseControls } from './purchase-controls';
 
 export function PremiumScreen(): ReactNode {
   const { isPremium } = useSettings();
-  const { isLandscape } = useWindowLayout();
   return (
     <StackScreen title="Premium" footer={<PurchaseControls />}>
-      <SplitLayout
-        summary={
-          isPremium ? (
-            <EmptyState
-              icon={BadgeCheck}
-              title="You have Premium"
-              message="All of this is yours."
-            />
-          ) : (
-            <EmptyState
-              icon={Sparkles}
-              title="More room to practise"
-              message="Every practice tool stays free. One purchase adds the rest."
-            />
-          )
-        }
-      >
-        <Column justify={isLandscape ? 'center' : 'flex-start'} style={{ flexGrow: 1 }}>
+      <Column style={{ marginVertical: 'auto' }}>
+        <SplitLayout
+          summary={
+            isPremium ? (
+              <EmptyState
+                icon={BadgeCheck}
+                title="You have Premium"
+                message="All of this is yours."
+              />
+            ) : (
+              <EmptyState
+                icon={Sparkles}
+                title="More room to practise"
+                message="Every practice tool stays free. One purchase adds the rest."
+              />
+            )
+          }
+        >
           <BenefitList />
-        </Column>
-      </SplitLayout>
+        </SplitLayout>
+      </Column>
     </StackScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
-import { advanceTime, renderApp } from '../../../test/render-app';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 
 it.each([
   ['Decrease Tuning (A4)', { a4Hz: 439 }],
@@ -11,6 +12,23 @@ it.each([
   const { storage } = await renderApp('/settings');
   fireEvent.press(screen.getByLabelText(label));
   expect(storage.settings.get()).toMatchObject(expectedSettings);
+});
+
+it.each([
+  ['Light', 'light'],
+  ['System', 'unspecified'],
+])('passes the %s theme to the system as "%s"', async (label, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderApp('/settings');
+  await pressButton('Dark');
+  await pressButton(label);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+it('announces a stepped value to a screen reader', async () => {
+  await renderApp('/settings');
+  await pressButton('Increase Tuning (A4)');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('441 Hz');
 });
 
 it('limits A4 to 450 Hz', async () => {

@@ -1,12 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeAdSlot } from '../../../test/stand-ins/fake-ad-slot';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
 
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 test.each(['Piano', 'History'])('the %s tab opens its screen', async (name) => {
   await renderApp('/');
-  fireEvent.press(screen.getByRole('tab', { name }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name }));
   await advanceTime();
   expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
 });
@@ -40,7 +43,7 @@ describe('when a screen throws', () => {
 
   test('the other screens still open', async () => {
     expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('tab', { name: 'History' }));
+    fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'History' }));
     await advanceTime();
     expect(screen.getByRole('heading', { name: 'History' })).toBeOnTheScreen();
   });

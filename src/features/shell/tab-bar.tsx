@@ -3,13 +3,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Piano from 'lucide-react-native/icons/piano';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { FONTS, MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useWindowLayout } from '../../ui/use-window-layout';
+import { useDocumentTitle } from '../../widgets/use-document-title';
 
 const TABS = [
   { routeName: 'index', label: 'Voice', Icon: MicVocal },
@@ -17,17 +18,25 @@ const TABS = [
   { routeName: 'history', label: 'History', Icon: CalendarDays },
 ];
 
+// iOS has no traits for the ARIA tab roles. VoiceOver expects buttons inside a tab bar.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const { isLandscape } = useWindowLayout();
+  const currentTab =
+    TABS.find((tab) => tab.routeName === state.routes[state.index].name) ?? TABS[0];
+  useDocumentTitle(currentTab.label);
 
   function renderTab({ routeName, label, Icon }: (typeof TABS)[number]): ReactNode {
-    const isCurrent = state.routes[state.index].name === routeName;
+    const isCurrent = routeName === currentTab.routeName;
     const color = isCurrent ? 'accent' : 'textMuted';
     return (
       <Touchable
         key={routeName}
-        role="tab"
+        role={TAB_ROLE}
         label={label}
         aria-selected={isCurrent}
         onPress={() => navigation.navigate(routeName)}
@@ -58,7 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         },
       ]}
     >
-      <Row role="tablist" gap="none" justify="center">
+      <Row {...TAB_LIST_PROPS} gap="none" justify="center">
         {TABS.map(renderTab)}
       </Row>
     </View>
