@@ -149,6 +149,15 @@ describe('Pitch Match', () => {
     expect(screen.queryByText('A4')).not.toBeOnTheScreen();
   });
 
+  test('an abandoned attempt and the next one are separate results', async () => {
+    const { sing, loadRows } = await startTool('/match');
+    for (let attemptIndex = 0; attemptIndex < 2; attemptIndex++) {
+      await sing(createRest(2.2), { midi: 68, durationSec: 0.6 });
+      await pressButton('Next note');
+    }
+    expect(await loadRows(pitchMatchResultsTable)).toHaveLength(2);
+  });
+
   test('a screen reader hears lasting guidance once, and then the success', async () => {
     const { sing } = await startTool('/match');
     const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();

@@ -14,9 +14,9 @@ export interface SavedResult<Draft, Summary> {
 interface ResultSaver<Draft, Summary> {
   /** Holds the latest saved result. */
   store: StoreApi<SavedResult<Draft, Summary> | null>;
-  /** A resumed run updates the row that it saved when it stopped, instead of adding another. */
-  startRun: (isResumed: boolean) => void;
+  /** Each result of a run replaces the previous one, so that a run has one row. */
   saveDraft: (draft: Draft) => void;
+  startNewRun: () => void;
 }
 
 export function createResultSaver<Draft, Summary>(
@@ -26,7 +26,6 @@ export function createResultSaver<Draft, Summary>(
   const { storage } = dependencies;
   const store = createStore<SavedResult<Draft, Summary> | null>(() => null);
   let hasRunSaved = false;
-  let shouldUpdateRow = false;
 
   function insertRow(draft: Draft): SavedResult<Draft, Summary> {
     const previousSummary = storage.getSummary(table).get();
@@ -44,14 +43,13 @@ export function createResultSaver<Draft, Summary>(
 
   return {
     store,
-    startRun(isResumed) {
-      if (!isResumed) hasRunSaved = false;
-      shouldUpdateRow = hasRunSaved;
-    },
     saveDraft(draft) {
       const saved = store.getState();
+      store.setState(saved && hasRunSaved ? updateRow(saved, draft) : insertRow(draft), true);
       hasRunSaved = true;
-      store.setState(saved && shouldUpdateRow ? updateRow(saved, draft) : insertRow(draft), true);
+    },
+    startNewRun() {
+      hasRunSaved = false;
     },
   };
 }

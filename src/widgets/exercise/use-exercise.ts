@@ -16,6 +16,8 @@ interface ExerciseOptions<State, Command, Draft, Summary> {
   createStartCommand: () => NoInfer<Command>;
   /** Whether the start command continues the run in `state`, which then keeps its one row. */
   isResumable?: (state: NoInfer<State>) => boolean;
+  /** Whether a run starts when the screen gains focus. Defaults to false. */
+  startsAutomatically?: boolean;
 }
 
 interface ExerciseControls<State, Command, Draft, Summary> {
@@ -33,6 +35,7 @@ export function useExercise<State, Command, Draft, Summary>({
   table,
   createStartCommand,
   isResumable,
+  startsAutomatically = false,
 }: ExerciseOptions<State, Command, Draft, Summary>): ExerciseControls<
   State,
   Command,
@@ -50,13 +53,15 @@ export function useExercise<State, Command, Draft, Summary>({
   });
 
   function startRun(): void {
-    saver.startRun(isResumable?.(runner.store.getState()) ?? false);
+    const isResumed = isResumable?.(runner.store.getState());
     runner.startRun();
     runner.dispatchCommand(createStartCommand());
+    // After the command, which may save the run that it abandons.
+    if (!isResumed) saver.startNewRun();
   }
 
   const session = useVoiceSession({
-    startsAutomatically: false,
+    startsAutomatically,
     onOpen: startRun,
     onEnd: runner.stopRun,
   });
