@@ -119,6 +119,19 @@ describe('inside a tool that is already listening', () => {
   });
 });
 
+test('the summary ignores a note that was the app’s own sound', async () => {
+  const app = await launchTakeHarness();
+  app.recorder.excludeOwnSound(() => app.recorder.getElapsedSec() < 1.2);
+
+  const take = await app.recordTake([
+    { midi: 72, durationSec: 1 },
+    { midi: 57, durationSec: 1 },
+  ]);
+
+  const { singing } = await app.takeLibrary.requestSummary(take, jest.fn()).summary;
+  expect(singing).toMatchObject({ lowMidi: 57, highMidi: 57 });
+});
+
 describe('double taps', () => {
   async function launchWithStoppedClock() {
     return launchTakeHarness({ clock: { getDate: () => new Date(2027, 0, 1) } });

@@ -29,6 +29,11 @@ export interface Recorder {
   toggle(source: TakeSource): void;
   /** Exact duration of the take under way, counted in samples. */
   getElapsedSec(): number;
+  /**
+   * Leaves the pitch line empty whenever `isAudible` holds, so that review does not score the app's
+   * own sound. Applies until the returned function is called.
+   */
+  excludeOwnSound(isAudible: () => boolean): () => void;
   dismissOutcome(): void;
 }
 
@@ -40,12 +45,14 @@ interface RecorderDependencies extends Dependencies {
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const { services, storage, listening, takeLibrary } = dependencies;
   const store = createStore(() => IDLE_RECORDER_STATE);
+  const ownSoundChecks = new Set<() => boolean>();
   let activeWriter: TakeWriter | null = null;
   let stopCapture: (() => void) | null = null;
   let endReason: TakeEndReason = 'stopped';
   let lastToggleSec = -Infinity;
 
   const getElapsedSec = (): number => activeWriter?.getDurationSec() ?? 0;
+  const isOwnSoundAudible = (): boolean => [...ownSoundChecks].some((isAudible) => isAudible());
 
   function endTake(reason: TakeEndReason = 'stopped'): void {
     const { status } = store.getState();
@@ -70,7 +77,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
   function captureUntilEnd(writer: TakeWriter, limitSec: number): Promise<void> {
     return new Promise((resolve) => {
-      const options = { limitSec, onProgress: publishProgress, onEnd: endTake };
+      const options = { limitSec, isOwnSoundAudible, onProgress: publishProgress, onEnd: endTake };
       const releaseCapture = captureTake(listening, writer, options);
       stopCapture = () => {
         releaseCapture();
@@ -121,6 +128,10 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       else endTake();
     },
     getElapsedSec,
+    excludeOwnSound(isAudible) {
+      ownSoundChecks.add(isAudible);
+      return () => void ownSoundChecks.delete(isAudible);
+    },
     dismissOutcome: () => store.setState({ outcome: null }),
   };
 }

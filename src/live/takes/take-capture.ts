@@ -4,6 +4,7 @@ import type { TakeWriter } from './take-writer';
 
 interface TakeCaptureOptions {
   limitSec: number;
+  isOwnSoundAudible: () => boolean;
   /** Called when the microphone is open, and after each chunk. */
   onProgress: () => void;
   onEnd: (reason: CaptureEndReason | 'limit') => void;
@@ -13,7 +14,7 @@ interface TakeCaptureOptions {
 export function captureTake(
   listening: Listening,
   writer: TakeWriter,
-  { limitSec, onProgress, onEnd }: TakeCaptureOptions,
+  { limitSec, isOwnSoundAudible, onProgress, onEnd }: TakeCaptureOptions,
 ): () => void {
   let unsubscribers: (() => void)[] = [];
 
@@ -21,7 +22,10 @@ export function captureTake(
     const startTimeSec = listening.getTimeSec();
     let remainingSampleCount = Math.round(limitSec * rateHz);
     unsubscribers = [
-      listening.subscribeToFrames((frame) => writer.pushFrame(frame, frame.timeSec - startTimeSec)),
+      listening.subscribeToFrames((frame) => {
+        const sungFrame = isOwnSoundAudible() ? { ...frame, pitch: null } : frame;
+        writer.pushFrame(sungFrame, frame.timeSec - startTimeSec);
+      }),
       listening.subscribeToSamples((chunk) => {
         const samples = chunk.subarray(0, remainingSampleCount);
         remainingSampleCount -= samples.length;

@@ -60,7 +60,8 @@ export async function openTakeWriter(
       await wavStream?.flushSamples();
       await audioWriter.close().catch(handleAudioError);
       await releaseSpace(files);
-      await Promise.allSettled([pitchLine?.finishLine().finally(pitchLine.close)]);
+      await Promise.allSettled([pitchLine?.finishLine()]);
+      await Promise.allSettled([pitchLine?.close()]);
       const isComplete = sampleCount > 0 && !hasFailed;
       return isComplete ? createRecording(metadata, durationSec) : repairTake(files, metadata);
     },
