@@ -6,6 +6,8 @@ function createInitialState() {
     status: 'granted' as MicrophonePermission,
     promptAnswer: 'granted' as MicrophonePermission,
     promptCount: 0,
+    /** Expo's Android module caches this after a request, and the system never resets it. */
+    isMarkedBlocked: false,
   };
 }
 
@@ -17,8 +19,12 @@ beforeEach(() => {
 });
 
 export async function getRecordingPermissionsAsync() {
-  const { status } = nativePermission;
-  return { status, granted: status === 'granted', canAskAgain: status !== 'denied' };
+  const { status, isMarkedBlocked } = nativePermission;
+  return {
+    status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied' && !isMarkedBlocked,
+  };
 }
 
 export function requestRecordingPermissionsAsync() {

@@ -23,8 +23,22 @@ it('gives no hint for a note that fades through the silence gate', () => {
   expect(detectHint({ durationSec: 3, rms: 0.1 }, { durationSec: 0.5, rms: 0.007 })).toBeNull();
 });
 
-it('reports sound that stays just under the silence gate', () => {
-  expect(detectHint({ durationSec: 2, rms: 0.007 })).toBe('too-quiet');
+it('reports sound that rises above the room but stays under the silence gate', () => {
+  expect(detectHint({ durationSec: 1, rms: 0.001 }, { durationSec: 2, rms: 0.007 })).toBe(
+    'too-quiet',
+  );
+});
+
+it('gives no hint for steady noise just under the silence gate', () => {
+  expect(detectHint({ durationSec: 5, rms: 0.007 })).toBeNull();
+});
+
+it('does not take the zeros of a starting device for the noise floor', () => {
+  expect(detectHint({ durationSec: 0.3, rms: 0 }, { durationSec: 5, rms: 0.007 })).toBeNull();
+});
+
+it('adapts to steady noise that starts later', () => {
+  expect(detectHint({ durationSec: 1, rms: 0.001 }, { durationSec: 18, rms: 0.007 })).toBeNull();
 });
 
 it('ignores a single clipped consonant', () => {

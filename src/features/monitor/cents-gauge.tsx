@@ -21,15 +21,17 @@ function Needle({ scaleWidth }: { scaleWidth: number }): ReactNode {
   const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   useEffect(() => {
-    const targetX = ((cents ?? 0) / MAX_DISPLAYED_CENTS) * (scaleWidth / 2);
+    if (cents === null) return;
+    const targetX = (cents / MAX_DISPLAYED_CENTS) * (scaleWidth / 2);
     offsetX.set(withTiming(targetX, { duration: NEEDLE_ANIMATION_MS }));
   }, [cents, offsetX, scaleWidth]);
 
-  const color =
-    cents === null ? 'line' : INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)];
-  return (
-    <Animated.View style={[styles.needle, { backgroundColor: colors[color] }, positionStyle]} />
-  );
+  // Hidden in silence, because a centered needle would read as in tune.
+  const backgroundColor =
+    cents === null
+      ? 'transparent'
+      : colors[INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)]];
+  return <Animated.View style={[styles.needle, { backgroundColor }, positionStyle]} />;
 }
 
 /** Hidden from screen readers, because the text above it gives the same reading. */

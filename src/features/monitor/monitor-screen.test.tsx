@@ -24,7 +24,7 @@ describe('microphone gate', () => {
 
   it('starts listening once access is allowed', async () => {
     await openMonitor({ permission: 'undetermined' });
-    await pressButton('Allow microphone');
+    await pressButton('Continue');
     expect(screen.getByText('Sing a note')).toBeOnTheScreen();
   });
 
@@ -33,7 +33,7 @@ describe('microphone gate', () => {
       permission: 'undetermined',
       promptAnswer: 'denied',
     });
-    await pressButton('Allow microphone');
+    await pressButton('Continue');
     expect(screen.getByText('Microphone access is off')).toBeOnTheScreen();
     await pressButton('Open settings');
     expect(microphone.systemSettingsOpenCount).toBe(1);
@@ -98,7 +98,7 @@ describe('readout', () => {
     [0.9, /^Too loud/],
   ])('gives a hint at a level of %f', async (rms, hint) => {
     const { singSegments } = await openMonitor();
-    singSegments({ midi: 57, durationSec: 2, rms });
+    singSegments({ midi: null, durationSec: 1 }, { midi: 57, durationSec: 2, rms });
     expect(screen.getByText(hint)).toBeOnTheScreen();
   });
 });
@@ -130,6 +130,13 @@ describe('listening', () => {
     act(() => router.push('/premium'));
     await advanceTime();
     expect(microphone.isOpen()).toBe(false);
+  });
+
+  it('clears the pause notice when a take starts', async () => {
+    const { microphone } = await openMonitor();
+    act(() => microphone.interruptCapture());
+    await pressButton('Record');
+    expect(screen.queryByText(/^Paused/)).toBeNull();
   });
 
   it('offers to resume after a call', async () => {

@@ -1,12 +1,13 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../live/runtime-context';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { SplitLayout } from '../../ui/split-layout';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { LivePitchGraph } from '../../widgets/live-pitch-graph';
 import { LiveIntonation } from '../../widgets/live-readout/live-intonation';
 import { LiveNote } from '../../widgets/live-readout/live-note';
@@ -19,8 +20,16 @@ import { PitchDetails } from './pitch-details';
 export function MonitorScreen(): ReactNode {
   const { listening, recorder } = useRuntime();
   const session = useVoiceSession();
-  // Also true while the microphone is opening, and while only a take holds it.
+  const { startListening } = session;
+  const { isLarge } = useWindowLayout();
+  const isRecording = useStore(recorder.store, ({ status }) => status === 'recording');
+  // Also true while the microphone is opening.
   const isListening = useStore(listening.statusStore, (status) => status.phase !== 'closed');
+
+  // Starting a take after Stop or an interruption also restarts the monitor.
+  useEffect(() => {
+    if (isRecording) startListening();
+  }, [isRecording, startListening]);
 
   function handleStop(): void {
     // A take in progress would otherwise keep the microphone open.
@@ -31,12 +40,12 @@ export function MonitorScreen(): ReactNode {
   const footer = isListening ? (
     <Button label="Stop" icon={Square} variant="secondary" onPress={handleStop} />
   ) : (
-    <Button label="Start" icon={Mic} onPress={session.startListening} />
+    <Button label="Start" icon={Mic} onPress={startListening} />
   );
   const readout = (
     <>
       <Column gap="none" align="center">
-        <LiveNote />
+        <LiveNote variant={isLarge ? 'poster' : undefined} />
         <LiveIntonation silenceText={isListening ? 'Sing a note' : 'Not listening'} />
         <PitchDetails
           silenceText={isListening ? 'Any vowel will do' : 'Tap Start when you are ready'}

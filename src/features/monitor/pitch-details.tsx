@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { convertMidiToHz } from '../../core/music/tuning';
 import type { Pitch } from '../../core/pitch/pitch-frame';
 import { useSettings } from '../../live/storage/use-settings';
 import { Text } from '../../ui/text';
+import { TYPOGRAPHY } from '../../ui/theme';
 import { useLivePitch } from '../../widgets/live-readout/use-live-pitch';
+
+/** With larger text, the line wraps when it includes a vibrato. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 function formatDetails({ centerMidi, vibrato }: Pitch, a4Hz: number): string {
   const frequency = `${convertMidiToHz(centerMidi, a4Hz).toFixed(1)} Hz`;
@@ -16,8 +21,12 @@ function formatDetails({ centerMidi, vibrato }: Pitch, a4Hz: number): string {
 export function PitchDetails({ silenceText }: { silenceText: string }): ReactNode {
   const { a4Hz } = useSettings();
   const details = useLivePitch((pitch) => formatDetails(pitch, a4Hz));
+  const { fontScale } = useWindowDimensions();
+  // The height is reserved so that the graph does not move when a vibrato starts.
+  const lineCount = fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 2 : 1;
+  const minHeight = lineCount * TYPOGRAPHY.caption.lineHeight * fontScale;
   return (
-    <Text variant="caption" color="textMuted" align="center">
+    <Text variant="caption" color="textMuted" align="center" style={{ minHeight }}>
       {details ?? silenceText}
     </Text>
   );

@@ -6,6 +6,7 @@ import { useRuntime } from '../../live/runtime-context';
 import { useSettings } from '../../live/storage/use-settings';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
 import { Slider } from '../../ui/slider';
 import { Text } from '../../ui/text';
 import { LevelMeter } from '../../widgets/live-readout/level-meter';
@@ -23,7 +24,12 @@ function MicrophoneTest(): ReactNode {
   }
   return (
     <>
-      <LevelMeter />
+      <Column gap="xs">
+        <Text variant="caption" aria-hidden>
+          Microphone level
+        </Text>
+        <LevelMeter />
+      </Column>
       <Text variant="caption" color="textMuted">
         Sound below the mark counts as silence. Set it so that your softest singing passes the mark
         and the room does not.

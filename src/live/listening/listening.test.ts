@@ -1,10 +1,9 @@
 import { synthesizeVoice } from '../../../dev/synthetic-voice';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { flushPromises } from '../../../test/support/flush-promises';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import { openStorage } from '../../storage/storage';
 import { createListening } from './listening';
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function setUpListening() {
   const services = createFakeServices();
@@ -197,4 +196,17 @@ describe('readout', () => {
     release();
     expect(listening.readoutStore.getState().frame).toBeNull();
   });
+});
+
+it('delivers a chunk although a frame listener throws', async () => {
+  const { listening, microphone, acquireLease, singNote } = await setUpListening();
+  await acquireLease();
+  singNote(57, 0.5);
+  const onSamples = jest.fn();
+  listening.subscribeToSamples(onSamples);
+  listening.subscribeToFrames(() => {
+    throw new Error('Listener failure');
+  });
+  expect(() => microphone.pushSamples(new Float32Array(1024))).toThrow('Listener failure');
+  expect(onSamples).toHaveBeenCalledTimes(1);
 });

@@ -80,8 +80,12 @@ export function createListening({ services, storage }: Dependencies): Listening 
     },
     pushSamples(samples) {
       if (pipeline === null) return;
-      pipeline.pushSamples(samples);
-      chunks.emit(samples);
+      try {
+        pipeline.pushSamples(samples);
+      } finally {
+        // An exception in a frame listener must not leave a gap in a take.
+        chunks.emit(samples);
+      }
     },
     flushFrames: () => pipeline?.flushFrames(),
     finishCapture() {

@@ -20,7 +20,7 @@ interface LeaseHandlers {
 interface CaptureSink {
   startCapture: (sampleRate: number) => void;
   pushSamples: (samples: Float32Array) => void;
-  /** Called before an unrequested end, while the leases still want the last frames. */
+  /** Called before an unrequested end, so that the leases receive the last frames. */
   flushFrames: () => void;
   finishCapture: () => void;
 }

@@ -1,10 +1,9 @@
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { flushPromises } from '../../../test/support/flush-promises';
 import type { MicrophonePermission } from '../../ports/microphone';
 import { openStorage } from '../../storage/storage';
 import { createListening } from './listening';
 import { createVoiceSession } from './voice-session';
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function setUpSession(permission: MicrophonePermission) {
   const services = createFakeServices();
@@ -41,6 +40,16 @@ it('waits for the user to resume after the app returns from the background', asy
   appLifecycle.setState('foreground');
   await flushPromises();
   expect(session.store.getState()).toEqual({ isListening: false, problem: 'background' });
+});
+
+it('does not request a denied permission again on return to the foreground', async () => {
+  const { session, microphone, appLifecycle } = await setUpSession('denied');
+  session.enterTool({ startsAutomatically: true });
+  await flushPromises();
+  const openCapture = jest.spyOn(microphone, 'openCapture');
+  appLifecycle.setState('foreground');
+  await flushPromises();
+  expect(openCapture).not.toHaveBeenCalled();
 });
 
 describe('a tool that starts on request', () => {

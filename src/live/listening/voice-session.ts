@@ -84,7 +84,7 @@ export function createVoiceSession(
     else probeMicrophone();
   }
 
-  /** The system prompt must follow the app's own explanation, so this never triggers it. */
+  /** The first system prompt must follow the app's own explanation, so this never triggers it. */
   async function checkPermission(): Promise<void> {
     const permission = await microphone.getPermission();
     if (!isFocused || releaseLease !== null) return;
@@ -95,6 +95,13 @@ export function createVoiceSession(
     } else {
       requestAccess();
     }
+  }
+
+  async function recheckPermission(): Promise<void> {
+    const { problem } = store.getState();
+    if (problem !== 'needs-permission' && problem !== 'permission-denied') return;
+    // On Android a refused request also causes a foreground event, so requesting here would loop.
+    if ((await microphone.getPermission()) === 'granted') await checkPermission();
   }
 
   return {
@@ -110,9 +117,7 @@ export function createVoiceSession(
       isListeningRequested = startsAutomatically;
       void checkPermission();
       const unsubscribe = appLifecycle.subscribeToState((state) => {
-        const { problem } = store.getState();
-        const lacksPermission = problem === 'needs-permission' || problem === 'permission-denied';
-        if (state === 'foreground' && lacksPermission) void checkPermission();
+        if (state === 'foreground') void recheckPermission();
       });
       return () => {
         isFocused = false;

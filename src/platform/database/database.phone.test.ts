@@ -1,7 +1,7 @@
 import { dirname } from 'node:path/posix';
 
 import { describeDatabaseContract } from '../../../test/contracts/database-contract';
-import { sqliteFiles } from '../../../test/native/expo-sqlite';
+import { ExpoSQLite, sqliteFiles } from '../../../test/native/expo-sqlite';
 import { phoneDisk } from '../../../test/native/phone-disk';
 import { createDatabase } from './database';
 
@@ -33,4 +33,17 @@ it('keeps the database file in a directory that is excluded from backups', async
   await createDatabase().read('launch');
   const [path] = sqliteFiles.keys();
   expect(phoneDisk.directoriesExcludedFromBackup).toContain(dirname(path));
+});
+
+it.each([
+  ['keeps its connection after a failed statement', 'prepareAsync', 1],
+  ['connects again after a failed opening', 'execAsync', 2],
+])('%s', async (_, failingMethod, expectedConnectionCount) => {
+  const { prototype } = ExpoSQLite.NativeDatabase;
+  const initAsync = jest.spyOn(prototype, 'initAsync').mockClear();
+  jest.spyOn(prototype, failingMethod).mockRejectedValueOnce(new Error('disk I/O error'));
+  const database = createDatabase();
+  await expect(database.read('launch')).rejects.toThrow('disk I/O error');
+  await database.read('launch');
+  expect(initAsync).toHaveBeenCalledTimes(expectedConnectionCount);
 });

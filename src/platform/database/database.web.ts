@@ -2,7 +2,6 @@ import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
 
 import { InsecureContextError } from '../../core/errors/insecure-context-error';
 import type { Database } from '../../ports/database';
-import { createConnectionRunner } from './connection-runner';
 
 const DATABASE_NAME = 'vocal-pitch-practice';
 
@@ -34,8 +33,22 @@ function openConnection(): Promise<IDBPDatabase<Schema>> {
 }
 
 export function createDatabase(): Database {
-  const runWithConnection = createConnectionRunner(openConnection);
+  let connectionRequest: Promise<IDBPDatabase<Schema>> | null = null;
   let tabLock: Promise<void> | null = null;
+
+  /** Reconnects after any failure, because Safari closes a hidden tab's connection. */
+  async function runWithConnection<Result>(
+    operation: (connection: IDBPDatabase<Schema>) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      connectionRequest ??= openConnection();
+      return await operation(await connectionRequest);
+    } catch (error) {
+      connectionRequest = null;
+      throw error;
+    }
+  }
+
   return {
     async acquireLock(onBlocked) {
       if (!('locks' in navigator)) throw new InsecureContextError('navigator.locks');

@@ -29,6 +29,16 @@ describeMicrophoneContract(() => ({
   unplugDevice: () => changeDevices({ inputs: [] }),
 }));
 
+it('prompts when the permission is only marked as blocked', async () => {
+  Object.assign(nativePermission, {
+    status: 'undetermined',
+    isMarkedBlocked: true,
+    promptAnswer: 'denied',
+  });
+  await createMicrophone().openCapture({ onSamples: jest.fn(), onInterruption: jest.fn() });
+  expect(nativePermission.promptCount).toBe(1);
+});
+
 describe('an open phone microphone', () => {
   let onInterruption: jest.Mock;
   let closeCapture: () => void;

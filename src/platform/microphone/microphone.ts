@@ -20,8 +20,9 @@ async function getPermission(): Promise<MicrophonePermission> {
 }
 
 async function obtainPermission(): Promise<boolean> {
-  const permission = await getPermission();
-  if (permission !== 'undetermined') return permission === 'granted';
+  if ((await getPermission()) === 'granted') return true;
+  // On Android `canAskAgain` stays false after a dismissed prompt or a change to "Ask every time",
+  // although the system would prompt. A request that is really blocked is refused at once.
   return (await requestRecordingPermissionsAsync()).granted;
 }
 

@@ -1,6 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { useRuntime } from '../../live/runtime-context';
 import { Announcement } from '../../ui/announcement';
@@ -23,7 +24,9 @@ export function MicrophoneGate({ problem, onRequestAccess }: MicrophoneGateProps
     if (problem === 'permission-denied' && openSystemSettings !== null) {
       return { label: 'Open settings', onPress: () => void openSystemSettings() };
     }
-    const label = problem === 'needs-permission' ? 'Allow microphone' : 'Try again';
+    if (problem !== 'needs-permission') return { label: 'Try again', onPress: onRequestAccess };
+    // Apple's guidelines reserve "Allow" for the system's own prompt.
+    const label = Platform.OS === 'web' ? 'Allow microphone' : 'Continue';
     return { label, onPress: onRequestAccess };
   }
 

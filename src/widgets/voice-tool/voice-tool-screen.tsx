@@ -28,7 +28,7 @@ export function VoiceToolScreen(props: VoiceToolScreenProps): ReactNode {
   const recorderStatus = tool !== 'recorder' && <RecorderStatus onPlay={session.stopListening} />;
   if (isAccessProblem(problem)) {
     return (
-      <StackScreen title={props.title} parentHref={props.parentHref}>
+      <StackScreen isWide title={props.title} parentHref={props.parentHref}>
         {recorderStatus}
         <MicrophoneGate problem={problem} onRequestAccess={session.requestAccess} />
       </StackScreen>

@@ -1,0 +1,2 @@
+/** Resolves after every pending promise callback has run. Requires real timers. */
+export const flushPromises = () => new Promise(setImmediate);
