@@ -52,6 +52,7 @@ test('follows a voice that is 20 dB above its accompaniment', () => {
 });
 
 test.each([
+  ['a bass guitar line', [[36, 38, 40, 36, 41, 38]]],
   ['silence', [[null, null]]],
   ['four equal parts', [MELODY, [60, 59, 57, 55, 59, 60], [55, 55, 52, 50, 55, 57], BASS]],
 ])('finds no melody in %s', (_, parts) => {

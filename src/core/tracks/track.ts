@@ -21,7 +21,7 @@ export const trackSchema = v.object({
   importedAt: timestampSchema,
   openedAt: timestampSchema,
   /** `decoded`: the sample copy and the peaks are stored. `done`: so is the guide. */
-  analysis: v.picklist(['pending', 'decoded', 'done']),
+  analysis: v.picklist(['pending', 'decoding', 'decoded', 'done']),
   /** Kept while the loop is switched off. */
   loop: v.nullable(v.object({ startSec: secondsSchema, endSec: secondsSchema })),
   isLoopOn: v.boolean(),
@@ -35,6 +35,6 @@ export function isTooLongToAnalyze({ durationSec }: Track): boolean {
   return Math.floor(durationSec) > MAX_ANALYZED_MINUTES * 60;
 }
 
-export function hasSampleCopy({ analysis }: Track): boolean {
-  return analysis !== 'pending';
+export function hasSampleCopy({ analysis }: Pick<Track, 'analysis'>): boolean {
+  return analysis === 'decoded' || analysis === 'done';
 }

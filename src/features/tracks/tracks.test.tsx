@@ -15,6 +15,13 @@ async function addTrack(file = {}, services = createFakeServices()) {
   return { ...app, player: services.playerFactory.players.at(-1) };
 }
 
+async function relaunchAtTrack(services) {
+  const relaunched = { ...createFakeServices(), ...killProcess(services) };
+  screen.unmount();
+  await renderApp('/tracks/id-1', relaunched);
+  return relaunched;
+}
+
 async function singFor({ microphone }, midi: number, durationSec: number) {
   const { sampleRate } = microphone;
   const voice = createSyntheticVoice([{ midi, durationSec: 60 }], { sampleRate });
@@ -81,6 +88,18 @@ describe('the guide', () => {
     expect(screen.getByText(/^This track has no melody to follow/)).toBeOnTheScreen();
   });
 
+  test('decoding that killed the app is repeated only on request', async () => {
+    const services = createFakeServices();
+    services.audioDecoder.decodeFile = () => new Promise(() => undefined);
+    await addTrack({}, services);
+    const { audioDecoder } = await relaunchAtTrack(services);
+    expect(audioDecoder.decodedUrls).toEqual([]);
+
+    await pressButton('Try again');
+
+    expect(audioDecoder.decodedUrls).toHaveLength(1);
+  });
+
   test('says when a track is too long', async () => {
     const services = createFakeServices();
     services.playerFactory.getDurationSec = () => 3600;
@@ -100,10 +119,8 @@ describe('playback', () => {
     await advanceTime(3000);
     await pressButton('Loop 0:02 to here');
     await act(storage.flush);
-    screen.unmount();
 
-    const relaunched = { ...createFakeServices(), ...killProcess(services) };
-    await renderApp('/tracks/id-1', relaunched);
+    const relaunched = await relaunchAtTrack(services);
     await pressButton('Play');
     await advanceTime(4000);
 

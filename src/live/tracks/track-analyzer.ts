@@ -1,19 +1,15 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { StorageFullError } from '../../core/errors/storage-full-error';
-import { hasSampleCopy, isTooLongToAnalyze, type Track } from '../../core/tracks/track';
+import { isTooLongToAnalyze } from '../../core/tracks/track';
 import { tracksTable } from '../../storage/tracks';
 import type { Dependencies } from '../dependencies';
-import { writeGuide } from './guide-file';
-import { writeSampleCopy, type JobOptions } from './sample-copy';
-
-/** The part of the progress that decoding accounts for. */
-const DECODING_SHARE = 0.2;
+import { runAnalysisStages } from './analysis-stages';
 
 export interface AnalysisState {
   trackId: string | null;
   progress: number;
-  failure: 'storage-full' | 'undecodable' | null;
+  failure: 'storage-full' | 'undecodable' | 'killed' | null;
 }
 
 /** Analyzes one track at a time, since a decoded track takes much memory. */
@@ -25,32 +21,24 @@ export interface TrackAnalyzer {
   cancelAnalysis(trackId: string): Promise<void>;
 }
 
-export function createTrackAnalyzer({ services, storage }: Dependencies): TrackAnalyzer {
+export function createTrackAnalyzer(dependencies: Dependencies): TrackAnalyzer {
   const store = createStore<AnalysisState>(() => ({ trackId: null, progress: 0, failure: null }));
   let job: { trackId: string; controller: AbortController } | null = null;
   let queue = Promise.resolve();
 
-  async function runStages(
+  async function runJob(
     trackId: string,
-    options: Omit<JobOptions, 'onProgress'>,
+    isSinging: () => boolean,
+    signal: AbortSignal,
   ): Promise<void> {
-    const table = await storage.loadTable(tracksTable);
-    const track = table.getRow(trackId);
-    if (!track || !needsAnalysis(track) || options.signal.aborted) return;
-    store.setState({ trackId, progress: 0, failure: null });
-    if (!hasSampleCopy(track)) {
-      await writeSampleCopy(services, track, {
-        ...options,
-        onProgress: (fraction) => store.setState({ progress: DECODING_SHARE * fraction }),
-      });
-      table.updateRow(trackId, { analysis: 'decoded' });
-    }
-    await writeGuide(services.files, trackId, {
-      ...options,
-      onProgress: (fraction) =>
-        store.setState({ progress: DECODING_SHARE + (1 - DECODING_SHARE) * fraction }),
-    });
-    table.updateRow(trackId, { analysis: 'done' });
+    const track = (await dependencies.storage.loadTable(tracksTable)).getRow(trackId);
+    if (!track || track.analysis === 'done' || isTooLongToAnalyze(track) || signal.aborted) return;
+    // Decoding may have exhausted the memory. Repeating it unasked would make the track unplayable.
+    const failure = track.analysis === 'decoding' ? 'killed' : null;
+    store.setState({ trackId, progress: 0, failure });
+    if (failure) return;
+    const onProgress = (progress: number): void => store.setState({ progress });
+    await runAnalysisStages(dependencies, track, { isSinging, signal, onProgress });
   }
 
   return {
@@ -61,7 +49,7 @@ export function createTrackAnalyzer({ services, storage }: Dependencies): TrackA
       const controller = new AbortController();
       job = { trackId, controller };
       queue = queue
-        .then(() => runStages(trackId, { isSinging, signal: controller.signal }))
+        .then(() => runJob(trackId, isSinging, controller.signal))
         .catch((error: unknown) => {
           if (controller.signal.aborted) return;
           const failure = error instanceof StorageFullError ? 'storage-full' : 'undecodable';
@@ -78,8 +66,4 @@ export function createTrackAnalyzer({ services, storage }: Dependencies): TrackA
       await queue;
     },
   };
-}
-
-function needsAnalysis(track: Track): boolean {
-  return track.analysis !== 'done' && !isTooLongToAnalyze(track);
 }

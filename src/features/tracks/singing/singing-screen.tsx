@@ -33,7 +33,7 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
   const playback = useTrackPlayback(track);
   const hasFailed = useStore(playback.store, ({ status }) => status === 'failed');
   const { session, follower, output } = useTrackSession(playback);
-  const { peaks, notes } = useTrackAnalysis(track);
+  const { peaks, notes, retryAnalysis } = useTrackAnalysis({ track, onUpdateTrack });
   const guide = useGuide(track.isGuideOn ? notes : undefined, follower);
   const canHaveGuide = !isTooLongToAnalyze(track);
 
@@ -43,7 +43,7 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
   );
 
   const seekBar = <PlaybackSeekBar playback={playback} peaks={peaks} />;
-  const guideStatus = <GuideStatus track={track} notes={notes} />;
+  const guideStatus = <GuideStatus track={track} notes={notes} retryAnalysis={retryAnalysis} />;
   const chips = (
     <Row canWrap flex={isLandscape ? 1 : undefined}>
       <LoopChip track={track} onUpdateTrack={onUpdateTrack} playback={playback} />
