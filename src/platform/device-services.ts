@@ -5,6 +5,7 @@ import { createAppLifecycle } from './app-lifecycle/app-lifecycle';
 import { createAudioDecoder } from './audio-decoder/audio-decoder';
 import { createAudioRoute } from './audio-route/audio-route';
 import { createClock } from './clock/clock';
+import { createComputerKeyboard } from './computer-keyboard/computer-keyboard';
 import { createDatabase } from './database/database';
 import { createFilePicker } from './file-picker/file-picker';
 import { createFiles } from './files/files';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     audioDecoder: createAudioDecoder(),
     audioRoute: createAudioRoute(),
     clock: createClock(),
+    computerKeyboard: createComputerKeyboard(),
     database: createDatabase(),
     filePicker: createFilePicker(),
     files: createFiles(),

@@ -3,6 +3,7 @@ import type { AppLifecycle } from './app-lifecycle';
 import type { AudioDecoder } from './audio-decoder';
 import type { AudioRoute } from './audio-route';
 import type { Clock } from './clock';
+import type { ComputerKeyboard } from './computer-keyboard';
 import type { Database } from './database';
 import type { FilePicker } from './file-picker';
 import type { Files } from './files';
@@ -20,6 +21,7 @@ export interface Services {
   audioDecoder: AudioDecoder;
   audioRoute: AudioRoute;
   clock: Clock;
+  computerKeyboard: ComputerKeyboard;
   database: Database;
   filePicker: FilePicker;
   files: Files;

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { musicalKeySchema } from '../core/model/progression';
 import { PATTERNS } from '../core/piano/arrangement';
 import { HANDS } from '../core/piano/fingering';
+import { playbackOverridesSchema } from '../core/piano/playback-overrides';
 import { defineDocument } from './document';
 
 export const pianoSetupDocument = defineDocument({
@@ -16,6 +17,7 @@ export const pianoSetupDocument = defineDocument({
     hasBass: v.boolean(),
     hasClick: v.boolean(),
     hasCountIn: v.boolean(),
+    overridesById: v.record(v.string(), playbackOverridesSchema),
   }),
   defaults: {
     key: { root: 0, mode: 'major' },
@@ -26,5 +28,6 @@ export const pianoSetupDocument = defineDocument({
     hasBass: true,
     hasClick: false,
     hasCountIn: false,
+    overridesById: {},
   },
 });

@@ -27,7 +27,7 @@ test('acceptance check 10: a saved progression is listed and plays after a relau
   await page.getByRole('textbox', { name: 'Name' }).fill('Mine');
   await expectAccessiblePage(page);
   await piano.pressButtons('Save');
-  await expect(piano.getButton('Mine, C – F – G')).toBeVisible();
+  await expect(piano.getButton('Mine, C – F – G I–IV–V')).toBeVisible();
 
   await expect(page).toHaveURL('/progressions');
   await page.reload();
@@ -60,6 +60,19 @@ test('computer keys play the keyboard', async ({ page }) => {
   await piano.waitForSoundingNotes([60, 66]);
 });
 
+test('computer keys are silent while a dialog is open', async ({ page }) => {
+  await piano.open('/piano');
+  await piano.pressButtons('Key: C major');
+  await piano.getButton('G major').press('z');
+  expect(await piano.getLatenciesMs()).toEqual([]);
+});
+
+test('Enter plays the focused key', async () => {
+  await piano.open('/piano');
+  await piano.getButton('D4').press('Enter');
+  expect(await piano.getLatenciesMs()).toHaveLength(1);
+});
+
 test('practice mode advances after the right keys are clicked', async ({ page }) => {
   await piano.open('/progressions/pop');
   await piano.pressButtons('Practise');
@@ -84,4 +97,12 @@ test('the browser’s Back button asks before discarding an edit', async ({ page
   await page.goBack();
   await piano.pressButtons('Keep editing');
   await expect(piano.getButton('Change chord 1, C major')).toBeVisible();
+});
+
+test('closing the tab asks before discarding an edit', async ({ page }) => {
+  await piano.open('/progressions/new');
+  await piano.pressButtons('I, C major');
+  const dialog = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  expect((await dialog).type()).toBe('beforeunload');
 });

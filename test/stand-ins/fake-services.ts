@@ -2,6 +2,7 @@ import { createFakeAppLifecycle } from './fake-app-lifecycle';
 import { createFakeAudioDecoder } from './fake-audio-decoder';
 import { createFakeAudioRoute } from './fake-audio-route';
 import { createFakeClock } from './fake-clock';
+import { createFakeComputerKeyboard } from './fake-computer-keyboard';
 import { createFakeDatabase } from './fake-database';
 import { createFakeFilePicker } from './fake-file-picker';
 import { createFakeFiles } from './fake-files';
@@ -19,6 +20,7 @@ export function createFakeServices() {
     audioDecoder: createFakeAudioDecoder(),
     audioRoute: createFakeAudioRoute(),
     clock: createFakeClock(),
+    computerKeyboard: createFakeComputerKeyboard(),
     database: createFakeDatabase(),
     filePicker: createFakeFilePicker(),
     files: createFakeFiles(),

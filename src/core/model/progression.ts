@@ -53,6 +53,13 @@ export function createProgressionDraft(key: MusicalKey): ProgressionDraft {
   };
 }
 
+/** Shortens the name where necessary, so that the copy can be saved unchanged. */
+export function duplicateProgression(source: ProgressionDraft): ProgressionDraft {
+  const suffix = ' copy';
+  const baseName = [...source.name].slice(0, MAX_PROGRESSION_NAME_LENGTH - suffix.length).join('');
+  return { ...source, name: baseName.trimEnd() + suffix };
+}
+
 export function getProgressionKey({ keyRoot, mode }: ProgressionDraft): MusicalKey {
   return { root: keyRoot, mode };
 }

@@ -2,8 +2,11 @@ import { listIntegers } from '../math/numbers';
 import { getPitchClass, isBlackKey, SEMITONES_PER_OCTAVE } from '../music/tuning';
 
 const WHITE_KEYS_PER_OCTAVE = 7;
-/** Indexed by pitch class, in white-key widths from the left edge of C. */
-const KEY_CENTERS = [0.5, 1, 1.5, 2, 2.5, 3.5, 4, 4.5, 5, 5.5, 6, 6.5];
+/**
+ * Indexed by pitch class, in white-key widths from the left edge of C. As on a piano, black keys
+ * are offset so that the white keys between them have similar widths.
+ */
+const KEY_CENTERS = [0.5, 0.9, 1.5, 2.1, 2.5, 3.5, 3.85, 4.5, 5, 5.5, 6.15, 6.5];
 const BLACK_KEY_WIDTH = 0.66;
 const BLACK_KEY_HEIGHT = 0.6;
 

@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { expandAccidentals, formatSpelling } from '../../core/music/note-names';
@@ -9,10 +8,12 @@ import type { Hand } from '../../core/piano/fingering';
 import { KEYBOARD_RANGES, type Voicing } from '../../core/piano/voicing';
 import { useRuntime } from '../../live/runtime-context';
 import { Keyboard } from '../../ui/keyboard/keyboard';
+import type { KeyboardHandle } from '../../ui/keyboard/use-pressed-keys';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, TYPOGRAPHY } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
+import { ComputerKeys } from './computer-keys';
 
 interface ChordKeyboardProps {
   /** Shown above the chord's name in portrait and beside it in landscape. */
@@ -40,7 +41,7 @@ export function ChordKeyboard({
 }: ChordKeyboardProps): ReactNode {
   const { piano } = useRuntime();
   const { isLandscape, isCompact } = useWindowLayout();
-  const isFocused = useIsFocused();
+  const keyboardRef = useRef<KeyboardHandle>(null);
   const chordName = formatChordName(chord, namingOptions);
   const hasLongName = voicing.length > 3;
   const noteNames = voicing.map((note) => formatSpelling(note.spelling, namingOptions));
@@ -72,6 +73,7 @@ export function ChordKeyboard({
       </Column>
       <View style={styles.keyboard}>
         <Keyboard
+          ref={keyboardRef}
           {...KEYBOARD_RANGES[hand]}
           naming={namingOptions.naming}
           musicalKey={namingOptions.key}
@@ -82,11 +84,11 @@ export function ChordKeyboard({
             color: matchedMidis.includes(midi) ? 'inTune' : 'accent',
           }))}
           upcomingMidis={nextVoicing?.map((note) => note.midi)}
-          hasComputerKeys={isFocused}
           onNoteOn={onNoteOn}
           onNoteOff={piano.releaseKey}
         />
       </View>
+      <ComputerKeys keyboardRef={keyboardRef} lowMidi={KEYBOARD_RANGES[hand].lowMidi} />
     </>
   );
 }
@@ -96,5 +98,5 @@ const styles = StyleSheet.create({
   landscapeSelector: { flex: 5 },
   landscapeNames: { flex: 2, flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   tallName: { lineHeight: TYPOGRAPHY.title.lineHeight },
-  keyboard: { flexGrow: 1, minHeight: 150, maxHeight: 340 },
+  keyboard: { flexGrow: 1, minHeight: 140, maxHeight: 440 },
 });

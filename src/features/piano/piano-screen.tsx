@@ -19,6 +19,11 @@ export function PianoScreen(): ReactNode {
   const explorer = useChordExplorer();
   const { key, selection, displayed } = explorer;
   const namingOptions = { key, naming: useSettings().naming };
+  const chords = getKeyChords(key.mode, selection.size);
+  const selectedIndex = chords.findIndex(
+    ({ degree, quality }) =>
+      degree === displayed.chord.degree && quality === displayed.chord.quality,
+  );
 
   return (
     <Screen title="Piano" isWide actions={<KeyPicker value={key} onChange={explorer.changeKey} />}>
@@ -26,9 +31,9 @@ export function PianoScreen(): ReactNode {
       <ChordKeyboard
         chordSelector={
           <ChordGrid
-            chords={getKeyChords(key.mode, selection.size)}
+            chords={chords}
             namingOptions={namingOptions}
-            selectedIndex={displayed.chordIndex}
+            selectedIndex={selectedIndex}
             onSelect={(chordIndex) => explorer.changeSelection({ chordIndex })}
           />
         }

@@ -28,6 +28,15 @@ async function renderSavedCopyOfPop() {
   return { ...app, table: await app.storage.loadTable(progressionsTable) };
 }
 
+/** Lays the keyboard out with white keys 20 points wide. */
+async function renderKeyboard() {
+  const { speaker } = (await renderApp('/piano')).services;
+  const layout = { width: 280, height: 100 };
+  fireEvent(screen.getByLabelText('Piano keyboard'), 'layout', { nativeEvent: { layout } });
+  await advanceTime();
+  return { speaker, handlers: getByGestureTestId('keyboard').handlers };
+}
+
 describe('Piano tab', () => {
   test('shows and plays the left hand’s second inversion', async () => {
     const { services } = await renderApp('/piano');
@@ -49,13 +58,27 @@ describe('Piano tab', () => {
     expect(screen.getByText('Do · Mi · Sol')).toBeVisible();
   });
 
+  test.each([
+    ['rests on the edge of a key plays one note', [21, 19, 22], [60]],
+    ['slides on plays the next key', [21, 26], [60, 62]],
+  ])('a finger that %s', async (_description, xPositions, expected) => {
+    const { speaker, handlers } = await renderKeyboard();
+    act(() => handlers.onTouchesDown({ changedTouches: [{ id: 0, x: 19, y: 90 }] }));
+    for (const x of xPositions) {
+      act(() => handlers.onTouchesMove({ changedTouches: [{ id: 0, x, y: 90 }] }));
+    }
+    expect(getPianoMidis(speaker.getPlayedSounds())).toEqual(expected);
+  });
+
+  test('selects no seventh chip while a triad of a progression plays', async () => {
+    await renderApp('/piano');
+    await pressButtons('Sevenths', 'Play Pop');
+    expect(screen.getByLabelText(/^Imaj7/)).not.toBeSelected();
+  });
+
   test('releases every touched key when the system cancels the gesture', async () => {
-    const { speaker } = (await renderApp('/piano')).services;
-    const layout = { width: 140, height: 100 };
-    fireEvent(screen.getByLabelText('Piano keyboard'), 'layout', { nativeEvent: { layout } });
-    await advanceTime();
-    const { handlers } = getByGestureTestId('keyboard');
-    const changedTouches = [5, 25, 45].map((x, id) => ({ id, x, y: 90 }));
+    const { speaker, handlers } = await renderKeyboard();
+    const changedTouches = [10, 50, 90].map((x, id) => ({ id, x, y: 90 }));
 
     act(() => handlers.onTouchesDown({ changedTouches }));
     expect(getPianoMidis(speaker.getActiveSounds())).toEqual([60, 64, 67]);
@@ -89,6 +112,27 @@ describe('player', () => {
     const { services } = await renderApp('/progressions/pop');
     await pressButtons('Key: C major', 'E flat major', 'Play');
     expect(getPianoMidis(services.speaker.getActiveSounds())).toEqual([63, 67, 70, 39]);
+  });
+
+  test('shows the beat within the chord', async () => {
+    await renderApp('/progressions/pop');
+    await pressButtons('Play');
+    await advanceTime(4000);
+    expect(screen.getByLabelText('Beat 2 of 4')).toBeVisible();
+  });
+
+  test('remembers the key and tempo at the next visit', async () => {
+    await renderApp('/progressions/pop');
+    await pressButtons('Key: C major', 'E flat major', 'Increase Tempo', 'Back', /^Pop,/);
+    expect(screen.getByLabelText('Key: E flat major')).toBeVisible();
+    expect(screen.getByText('81 BPM')).toBeVisible();
+  });
+
+  test('leaves a saved progression unedited by a change of key', async () => {
+    const { table } = await renderSavedCopyOfPop();
+    const expected = table.getRows();
+    await pressButtons('Key: C major', 'D minor');
+    expect(table.getRows()).toEqual(expected);
   });
 
   test('does not restart on a change of tempo', async () => {
@@ -177,6 +221,25 @@ describe('editor', () => {
       { degree: 4, quality: 'maj' },
     ];
     expect(table.getRows()).toEqual([expect.objectContaining({ builtIn: false, chords })]);
+  });
+
+  test('plays the unsaved progression', async () => {
+    const { speaker } = (await renderApp('/progressions/new?sourceId=pop')).services;
+    await pressButtons(/^Remove chord 1/, 'Play');
+    expect(getPianoMidis(speaker.getActiveSounds())).toEqual([67, 71, 74, 43]);
+  });
+
+  test('stops playing when the last chord is removed', async () => {
+    await renderApp('/progressions/new');
+    await pressButtons('I, C major', 'Play', /^Remove chord 1/);
+    expect(screen.getByLabelText('Play')).toBeDisabled();
+  });
+
+  test('a saved tempo replaces the one that the player remembered', async () => {
+    await renderSavedCopyOfPop();
+    await pressButtons('Increase Tempo', 'Edit, duplicate or delete', 'Edit');
+    await pressButtons('Increase Tempo', 'Save');
+    expect(screen.getByText('82 BPM')).toBeVisible();
   });
 
   test('stays open when the save fails', async () => {

@@ -16,17 +16,17 @@ interface ProgressionLoaderProps {
 
 /** Renders `children` with the progression, or a screen that says why it is unavailable. */
 export function ProgressionLoader({ id, children }: ProgressionLoaderProps): ReactNode {
-  const { saved, findProgression } = useProgressions();
+  const { tableState, findProgression } = useProgressions();
   const progression = findProgression(id);
   if (progression) return children(progression);
 
   return (
     <StackScreen title="Progression" parentHref="/progressions">
-      {saved.status === 'loading' && <Spinner label="Loading the progression" />}
-      {saved.status === 'failed' && (
-        <LoadFailureNotice subject="This progression" onRetry={saved.retry} />
+      {tableState.status === 'loading' && <Spinner label="Loading the progression" />}
+      {tableState.status === 'failed' && (
+        <LoadFailureNotice subject="This progression" onRetry={tableState.retry} />
       )}
-      {saved.status === 'ready' && (
+      {tableState.status === 'ready' && (
         <EmptyState
           icon={ListMusic}
           title="This progression isn’t here"

@@ -18,17 +18,17 @@ import { usePianoSession } from './use-piano-session';
 import { useProgressions } from './use-progressions';
 
 export function ProgressionsScreen(): ReactNode {
-  const { builtIns, saved, findProgression } = useProgressions();
+  const { builtIns, saved, tableState, findProgression } = useProgressions();
   const [playingId, setPlayingId] = useState<string | null>(null);
   useProgressionPlayback(findProgression(playingId), () => setPlayingId(null));
   usePianoSession('progressions', playingId !== null);
 
   function renderEmptySection(): ReactElement {
-    switch (saved.status) {
+    switch (tableState.status) {
       case 'loading':
         return <Spinner label="Loading your progressions" />;
       case 'failed':
-        return <LoadFailureNotice subject="Your progressions" onRetry={saved.retry} />;
+        return <LoadFailureNotice subject="Your progressions" onRetry={tableState.retry} />;
       case 'ready':
         return (
           <EmptyState
@@ -56,7 +56,7 @@ export function ProgressionsScreen(): ReactNode {
       <SoundFailureNotice />
       <SectionList
         sections={[
-          { key: 'Yours', data: saved.status === 'ready' ? [...saved.rows].reverse() : [] },
+          { key: 'Yours', data: [...saved].reverse() },
           { key: 'Built in', data: builtIns },
         ]}
         initialNumToRender={16}
@@ -69,6 +69,7 @@ export function ProgressionsScreen(): ReactNode {
         renderItem={({ item }) => (
           <ProgressionRow
             progression={item}
+            hasNumerals
             playingId={playingId}
             onPlayingIdChange={setPlayingId}
           />

@@ -1,8 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Progression } from '../../core/model/progression';
 import type { MusicalKey } from '../../core/music/keys';
-import { getBuiltInProgressions } from '../../core/piano/built-in-progressions';
 import type { ChordRef } from '../../core/piano/chords';
 import { voiceProgression, type Voicing } from '../../core/piano/voicing';
 import { useProgressionPlayback } from '../../live/piano/use-progression-playback';
@@ -10,14 +10,17 @@ import { useDocument } from '../../live/storage/use-document';
 import { pianoSetupDocument } from '../../storage/piano-setup';
 import { resolveSelection, type ChordSelection } from './chord-selection';
 import { usePianoSession } from './use-piano-session';
+import { useProgressions } from './use-progressions';
 
 const FEATURED_PROGRESSION_COUNT = 2;
+/** A window this tall has room for every built-in progression. */
+const MIN_TALL_WINDOW_HEIGHT = 1100;
 
 interface ChordExplorer {
   key: MusicalKey;
   selection: ChordSelection;
   /** The playing progression's current chord, or else the selected chord. */
-  displayed: { chord: ChordRef; voicing: Voicing; chordIndex: number };
+  displayed: { chord: ChordRef; voicing: Voicing };
   progressions: Progression[];
   playingId: string | null;
   setPlayingId: (id: string | null) => void;
@@ -36,24 +39,18 @@ export function useChordExplorer(): ChordExplorer {
   const [playingId, setPlayingId] = useState<string | null>(null);
   const selection = { ...unsavedSelection, hand };
 
-  const progressions = useMemo(
-    () =>
-      getBuiltInProgressions(key)
-        .filter(({ mode }) => mode === key.mode)
-        .slice(0, FEATURED_PROGRESSION_COUNT),
-    [key],
-  );
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const builtIns = useProgressions().builtIns.filter(({ mode }) => mode === key.mode);
+  const progressions = isTallWindow ? builtIns : builtIns.slice(0, FEATURED_PROGRESSION_COUNT);
   const playing = progressions.find(({ id }) => id === playingId) ?? null;
   const position = useProgressionPlayback(playing, () => setPlayingId(null));
   const { pressKey, playVoicing } = usePianoSession('piano', playing !== null);
 
   function getDisplayedChord(): ChordExplorer['displayed'] {
-    if (playing === null || position === null) {
-      return { ...resolveSelection(selection, key), chordIndex: selection.chordIndex };
-    }
+    if (playing === null || position === null) return resolveSelection(selection, key);
     const chord = playing.chords[position.chordIndex];
     const voicings = voiceProgression(playing.chords, { key, hand, isSmooth });
-    return { chord, voicing: voicings[position.chordIndex], chordIndex: chord.degree - 1 };
+    return { chord, voicing: voicings[position.chordIndex] };
   }
 
   return {

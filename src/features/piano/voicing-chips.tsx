@@ -21,22 +21,26 @@ export function VoicingChips({ selection, onChange }: VoicingChipsProps): ReactN
   }
 
   return (
-    <Row gap="xs" canWrap>
-      {INVERSION_LABELS[selection.size].map((label, inversion) => (
+    <Row gap="xs" justify="space-between" canWrap>
+      <Row role="group" aria-label="Inversion" gap="xs" canWrap>
+        {INVERSION_LABELS[selection.size].map((label, inversion) => (
+          <Chip
+            key={label}
+            label={label}
+            accessibleLabel={`${label} ${inversion === 0 ? 'position' : 'inversion'}`}
+            isSelected={inversion === selection.inversion}
+            onPress={() => onChange({ inversion })}
+          />
+        ))}
+      </Row>
+      <Row gap="xs" canWrap>
+        <Chip label="Sevenths" isSelected={isSeventh} onPress={toggleSevenths} />
         <Chip
-          key={label}
-          label={label}
-          accessibleLabel={`${label} ${inversion === 0 ? 'position' : 'inversion'}`}
-          isSelected={inversion === selection.inversion}
-          onPress={() => onChange({ inversion })}
+          label="Left hand"
+          isSelected={isLeftHand}
+          onPress={() => onChange({ hand: isLeftHand ? 'right' : 'left' })}
         />
-      ))}
-      <Chip label="Sevenths" isSelected={isSeventh} onPress={toggleSevenths} />
-      <Chip
-        label="Left hand"
-        isSelected={isLeftHand}
-        onPress={() => onChange({ hand: isLeftHand ? 'right' : 'left' })}
-      />
+      </Row>
     </Row>
   );
 }

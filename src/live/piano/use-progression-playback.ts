@@ -8,11 +8,12 @@ import { useRuntime } from '../runtime-context';
 import { useDocument } from '../storage/use-document';
 import type { SequencePlayer } from './sequence-player';
 
-interface ProgressionPosition {
+export interface ProgressionPosition {
   /** Index of the chord that is heard now. */
   chordIndex: number;
-  /** 1-based beat of the count-in, or null outside it. */
-  countInBeat: number | null;
+  isCountIn: boolean;
+  /** 1-based beat within the count-in or the chord. */
+  beatNumber: number;
 }
 
 /** Plays `progression` with the stored piano setup for as long as it is not null. */
@@ -66,6 +67,7 @@ export function useProgressionPlayback(
   const beat = Math.max(wholeBeat, firstBeat);
   return {
     chordIndex: getChordIndexAtBeat(progression, beat),
-    countInBeat: beat < 0 ? beat - firstBeat + 1 : null,
+    isCountIn: beat < 0,
+    beatNumber: (beat < 0 ? beat - firstBeat : beat % progression.beatsPerChord) + 1,
   };
 }

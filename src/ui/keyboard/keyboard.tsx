@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useImperativeHandle, useMemo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type GestureTouchEvent } from 'react-native-gesture-handler';
 
@@ -6,14 +6,15 @@ import type { MusicalKey } from '../../core/music/keys';
 import { formatNote, type NoteNaming } from '../../core/music/note-names';
 import { getPitchClass } from '../../core/music/tuning';
 import { findKeyAt, layOutKeys } from '../../core/piano/keyboard-layout';
-import { Column } from '../layout';
 import { useLayoutSize } from '../use-layout-size';
-import { ComputerKeys } from './computer-keys';
 import { PianoKey, type KeyMark } from './piano-key';
-import { usePressedKeys, type NoteHandlers } from './use-pressed-keys';
+import { usePressedKeys, type KeyboardHandle, type NoteHandlers } from './use-pressed-keys';
 
 /** A screen reader's activation has no release event. */
 const ACTIVATION_DURATION_MS = 500;
+/** A touch must move this far past a key's edge to leave it, so a resting finger plays one note. */
+const SLIDE_HYSTERESIS = 4;
+const MIN_SIZE_FOR_LARGE_MARKS = { width: 600, height: 240 };
 
 interface KeyboardProps extends NoteHandlers {
   lowMidi: number;
@@ -23,8 +24,7 @@ interface KeyboardProps extends NoteHandlers {
   marks?: KeyMark[];
   /** Keys that show a ring. */
   upcomingMidis?: number[];
-  /** Listens to the whole browser window, so enable it only on the focused screen. */
-  hasComputerKeys?: boolean;
+  ref?: Ref<KeyboardHandle>;
 }
 
 /** Fills its parent. Supports multi-touch and slides. */
@@ -35,20 +35,35 @@ export function Keyboard({
   musicalKey,
   marks = [],
   upcomingMidis = [],
-  hasComputerKeys = false,
+  ref,
   ...noteHandlers
 }: KeyboardProps): ReactNode {
   const [{ width, height }, handleLayout] = useLayoutSize();
-  const { pressedMidis, setInputKey, releaseTouches } = usePressedKeys(noteHandlers);
+  const { pressedMidisStore, getInputKey, setInputKey, releaseTouches } =
+    usePressedKeys(noteHandlers);
+  useImperativeHandle(ref, () => ({ setInputKey }));
+  const hasLargeMarks =
+    width >= MIN_SIZE_FOR_LARGE_MARKS.width && height >= MIN_SIZE_FOR_LARGE_MARKS.height;
   const keys = useMemo(() => layOutKeys(lowMidi, highMidi), [lowMidi, highMidi]);
   const names = useMemo(
     () => keys.map(({ midi }) => formatNote(midi, { naming, key: musicalKey })),
     [keys, naming, musicalKey],
   );
 
+  const findKey = (x: number, y: number): number | null => findKeyAt(keys, x / width, y / height);
+
   function pressTouchedKeys({ changedTouches }: GestureTouchEvent): void {
-    for (const { id, x, y } of changedTouches)
-      setInputKey(id, findKeyAt(keys, x / width, y / height));
+    changedTouches.forEach(({ id, x, y }) => setInputKey(id, findKey(x, y)));
+  }
+
+  function slideTouches({ changedTouches }: GestureTouchEvent): void {
+    for (const { id, x, y } of changedTouches) {
+      const nearbyMidis = [-SLIDE_HYSTERESIS, SLIDE_HYSTERESIS].flatMap((offset) => [
+        findKey(x + offset, y),
+        findKey(x, y + offset),
+      ]);
+      if (!nearbyMidis.includes(getInputKey(id))) setInputKey(id, findKey(x, y));
+    }
   }
 
   function activateKey(midi: number): void {
@@ -64,34 +79,30 @@ export function Keyboard({
     .runOnJS(true)
     .minDistance(0)
     .onTouchesDown(pressTouchedKeys)
-    .onTouchesMove(pressTouchedKeys)
+    .onTouchesMove(slideTouches)
     .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => setInputKey(id, null)))
     .onFinalize(releaseTouches);
 
   return (
-    <Column gap="xs" style={styles.fill}>
-      <GestureDetector gesture={gesture}>
-        <View role="group" aria-label="Piano keyboard" style={styles.fill} onLayout={handleLayout}>
-          {keys.map((layout, index) => (
-            <PianoKey
-              key={layout.midi}
-              layout={layout}
-              name={names[index]}
-              octaveLabel={
-                getPitchClass(layout.midi) === 0 ? formatNote(layout.midi, { naming }) : null
-              }
-              mark={marks.find((mark) => mark.midi === layout.midi)}
-              isPressed={pressedMidis.includes(layout.midi)}
-              isUpcoming={upcomingMidis.includes(layout.midi)}
-              onActivate={() => activateKey(layout.midi)}
-            />
-          ))}
-        </View>
-      </GestureDetector>
-      {hasComputerKeys && (
-        <ComputerKeys lowMidi={lowMidi} highMidi={highMidi} setInputKey={setInputKey} />
-      )}
-    </Column>
+    <GestureDetector gesture={gesture}>
+      <View role="group" aria-label="Piano keyboard" style={styles.fill} onLayout={handleLayout}>
+        {keys.map((layout, index) => (
+          <PianoKey
+            key={layout.midi}
+            layout={layout}
+            name={names[index]}
+            octaveLabel={
+              getPitchClass(layout.midi) === 0 ? formatNote(layout.midi, { naming }) : null
+            }
+            mark={marks.find((mark) => mark.midi === layout.midi)}
+            hasLargeMark={hasLargeMarks}
+            pressedMidisStore={pressedMidisStore}
+            isUpcoming={upcomingMidis.includes(layout.midi)}
+            onActivate={() => activateKey(layout.midi)}
+          />
+        ))}
+      </View>
+    </GestureDetector>
   );
 }
 

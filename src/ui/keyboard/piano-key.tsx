@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 
 import { expandAccidentals } from '../../core/music/note-names';
 import { isBlackKey } from '../../core/music/tuning';
 import type { KeyLayout } from '../../core/piano/keyboard-layout';
 import { Text } from '../text';
-import { COLORS_BY_SCHEME, SPACING } from '../theme';
+import { COLORS_BY_SCHEME, RADIUS, SPACING, TYPOGRAPHY } from '../theme';
 
 export interface KeyMark {
   midi: number;
@@ -22,7 +23,8 @@ interface PianoKeyProps {
   /** Printed on each C. */
   octaveLabel: string | null;
   mark: KeyMark | undefined;
-  isPressed: boolean;
+  hasLargeMark: boolean;
+  pressedMidisStore: StoreApi<number[]>;
   isUpcoming: boolean;
   /** Called by a screen reader, Enter or Space. The keyboard's gesture handles touch and mouse. */
   onActivate: () => void;
@@ -51,10 +53,13 @@ export function PianoKey({
   name,
   octaveLabel,
   mark,
-  isPressed,
+  hasLargeMark,
+  pressedMidisStore,
   isUpcoming,
   onActivate,
 }: PianoKeyProps): ReactNode {
+  const isPressed = useStore(pressedMidisStore, (midis) => midis.includes(layout.midi));
+  const markVariant = hasLargeMark ? 'title' : 'label';
   const isBlack = isBlackKey(layout.midi);
   const palette = isBlack ? BLACK_KEY : WHITE_KEY;
   const restingFill = mark ? palette.marks[mark.color ?? 'accent'] : palette.fill;
@@ -77,11 +82,19 @@ export function PianoKey({
       ]}
     >
       <View style={styles.face}>
-        {isUpcoming && <View style={[styles.upcomingRing, { borderColor: palette.text }]} />}
+        {isUpcoming && (
+          <View
+            style={[
+              styles.upcomingRing,
+              hasLargeMark && styles.largeRing,
+              { borderColor: palette.text },
+            ]}
+          />
+        )}
         <Text
-          variant="label"
+          variant={markVariant}
           maxFontSizeMultiplier={1.2}
-          style={[styles.markLabel, { color: palette.text }]}
+          style={{ minHeight: TYPOGRAPHY[markVariant].lineHeight, color: palette.text }}
         >
           {mark?.label}
         </Text>
@@ -107,7 +120,7 @@ const styles = StyleSheet.create({
   blackKey: { zIndex: 1, borderColor: DARK.background },
   // A browser cancels a touch whose target element is removed, as a mark can be.
   face: { alignItems: 'center', paddingBottom: SPACING.xs, pointerEvents: 'none' },
-  upcomingRing: { width: 8, height: 8, borderRadius: 4, borderWidth: 1.5 },
-  markLabel: { minHeight: 21 },
+  upcomingRing: { width: 10, height: 10, borderRadius: RADIUS.pill, borderWidth: 2 },
+  largeRing: { width: 16, height: 16, borderWidth: 3 },
   octaveLabel: { minHeight: 14, width: 30, fontSize: 10, textAlign: 'center', color: LIGHT.text },
 });

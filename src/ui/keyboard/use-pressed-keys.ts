@@ -1,32 +1,35 @@
 import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface NoteHandlers {
   onNoteOn: (midi: number) => void;
   onNoteOff?: (midi: number) => void;
 }
 
-/** Moves one input (a touch or a computer key) to `midi`. Null lifts it. */
-type SetInputKey = (inputId: number | string, midi: number | null) => void;
+/** A number identifies a touch; a string identifies any other input, such as a computer key. */
+type InputId = number | string;
 
-export interface ComputerKeysProps {
-  lowMidi: number;
-  highMidi: number;
-  setInputKey: SetInputKey;
+export interface KeyboardHandle {
+  /** Moves one input to `midi`. Null releases it. */
+  setInputKey: (inputId: InputId, midi: number | null) => void;
 }
 
-interface PressedKeys {
-  pressedMidis: number[];
-  setInputKey: SetInputKey;
+interface PressedKeys extends KeyboardHandle {
+  /** Not React state, so that a press renders one key and does not delay the next note. */
+  pressedMidisStore: StoreApi<number[]>;
+  getInputKey: (inputId: InputId) => number | null;
   releaseTouches: () => void;
 }
 
 /** A key sounds from its first input's press to its last input's release. */
 export function usePressedKeys({ onNoteOn, onNoteOff }: NoteHandlers): PressedKeys {
-  const [midiByInput] = useState(() => new Map<number | string, number>());
-  const [pressedMidis, setPressedMidis] = useState<number[]>([]);
+  const [midiByInput] = useState(() => new Map<InputId, number>());
+  const [pressedMidisStore] = useState(() => createStore<number[]>(() => []));
 
-  const setInputKey: SetInputKey = (inputId, midi) => {
-    const previousMidi = midiByInput.get(inputId) ?? null;
+  const getInputKey = (inputId: InputId): number | null => midiByInput.get(inputId) ?? null;
+
+  function setInputKey(inputId: InputId, midi: number | null): void {
+    const previousMidi = getInputKey(inputId);
     if (midi === previousMidi) return;
     midiByInput.delete(inputId);
     const otherMidis = [...midiByInput.values()];
@@ -34,13 +37,13 @@ export function usePressedKeys({ onNoteOn, onNoteOff }: NoteHandlers): PressedKe
 
     if (previousMidi !== null && !otherMidis.includes(previousMidi)) onNoteOff?.(previousMidi);
     if (midi !== null && !otherMidis.includes(midi)) onNoteOn(midi);
-    setPressedMidis([...midiByInput.values()]);
-  };
+    pressedMidisStore.setState([...midiByInput.values()], true);
+  }
 
   function releaseTouches(): void {
     const touchIds = [...midiByInput.keys()].filter((inputId) => typeof inputId === 'number');
     touchIds.forEach((touchId) => setInputKey(touchId, null));
   }
 
-  return { pressedMidis, setInputKey, releaseTouches };
+  return { pressedMidisStore, getInputKey, setInputKey, releaseTouches };
 }

@@ -17,6 +17,7 @@ const QUALITY_OPTIONS = CHORD_QUALITIES.map((value) => ({ value, label: formatQu
 
 interface ChordListProps {
   chords: DraftChord[];
+  playingIndex: number | null;
   namingOptions: ChordNamingOptions;
   onChange: (chords: DraftChord[]) => void;
   onPlayChord: (chord: ChordRef) => void;
@@ -24,6 +25,7 @@ interface ChordListProps {
 
 export function ChordList({
   chords,
+  playingIndex,
   namingOptions,
   onChange,
   onPlayChord,
@@ -43,7 +45,7 @@ export function ChordList({
   }
 
   if (chords.length === 0) {
-    return <Text color="textMuted">Tap the chords above, in the order you want to play them.</Text>;
+    return <Text color="textMuted">Tap chords in the order you want to play them.</Text>;
   }
   return (
     <View>
@@ -52,6 +54,7 @@ export function ChordList({
           key={chord.rowId}
           chord={chord}
           index={index}
+          isPlaying={index === playingIndex}
           isLast={index === chords.length - 1}
           namingOptions={namingOptions}
           onOpen={() => {

@@ -28,6 +28,7 @@ const DRAG_THRESHOLD = 2;
 interface ChordRowProps {
   chord: ChordRef;
   index: number;
+  isPlaying: boolean;
   isLast: boolean;
   namingOptions: ChordNamingOptions;
   onOpen: () => void;
@@ -39,6 +40,7 @@ interface ChordRowProps {
 export function ChordRow({
   chord,
   index,
+  isPlaying,
   isLast,
   namingOptions,
   onOpen,
@@ -58,13 +60,17 @@ export function ChordRow({
       if (isCompleted) onMove(Math.round(translationY / (height + ROW_GAP)));
     })
     .onFinalize(() => setDragY(0));
+  const surfaceStyle = {
+    backgroundColor: colors.card,
+    borderColor: isPlaying ? colors.accent : 'transparent',
+  };
   const dragStyle = { zIndex: 1, backgroundColor: colors.line, transform: [{ translateY: dragY }] };
 
   return (
     <Row
       gap="none"
       onLayout={handleLayout}
-      style={[styles.row, { backgroundColor: colors.card }, dragY !== 0 && dragStyle]}
+      style={[styles.row, surfaceStyle, dragY !== 0 && dragStyle]}
     >
       <GestureDetector gesture={drag}>
         <View style={styles.handle}>
@@ -98,13 +104,13 @@ export function ChordRow({
 }
 
 const styles = StyleSheet.create({
-  row: { borderRadius: RADIUS.small, marginBottom: ROW_GAP },
+  row: { borderWidth: 2, borderRadius: RADIUS.small, marginBottom: ROW_GAP },
   handle: {
     width: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  chord: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  chord: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   names: { flexShrink: 1, minWidth: 40 },
 });

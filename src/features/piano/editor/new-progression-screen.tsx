@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { createProgressionDraft } from '../../../core/model/progression';
+import { createProgressionDraft, duplicateProgression } from '../../../core/model/progression';
 import { useDocument } from '../../../live/storage/use-document';
 import { pianoSetupDocument } from '../../../storage/piano-setup';
 import { ProgressionLoader } from '../progression-loader';
@@ -11,11 +11,12 @@ import { ProgressionEditor } from './progression-editor';
 export function NewProgressionScreen(): ReactNode {
   const { sourceId } = useLocalSearchParams<{ sourceId?: string }>();
   const [{ key }] = useDocument(pianoSetupDocument);
-  if (sourceId === undefined)
+  if (sourceId === undefined) {
     return <ProgressionEditor initialDraft={createProgressionDraft(key)} />;
+  }
   return (
     <ProgressionLoader id={sourceId}>
-      {(source) => <ProgressionEditor initialDraft={{ ...source, name: `${source.name} copy` }} />}
+      {(source) => <ProgressionEditor initialDraft={duplicateProgression(source)} />}
     </ProgressionLoader>
   );
 }

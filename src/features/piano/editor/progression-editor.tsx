@@ -1,32 +1,33 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import {
   getProgressionKey,
   transposeProgression,
   type ProgressionDraft,
 } from '../../../core/model/progression';
-import { getKeyChords, type ChordRef } from '../../../core/piano/chords';
-import { voiceChord } from '../../../core/piano/voicing';
 import { formatCount } from '../../../core/text/quantities';
 import { useSettings } from '../../../live/storage/use-settings';
 import { Button } from '../../../ui/button';
+import { ButtonRow } from '../../../ui/button-row';
 import { Card } from '../../../ui/card';
-import { Chip } from '../../../ui/chip';
-import { Row } from '../../../ui/layout';
+import { Column } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { SectionHeader } from '../../../ui/section-header';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { KeyPicker } from '../../../widgets/key-picker';
+import { SPACING } from '../../../ui/theme';
+import { useWindowLayout } from '../../../ui/use-window-layout';
 import { navigateBack, StackScreen } from '../../../widgets/stack-screen';
-import { ChordGrid } from '../chord-grid';
 import { SoundFailureNotice } from '../../../widgets/sound-failure-notice';
 import { TimingControls } from '../timing-controls';
-import { usePianoSession } from '../use-piano-session';
 import { ChordList } from './chord-list';
+import { ChordPalette } from './chord-palette';
 import { DiscardGuard } from './discard-guard';
+import { useDraftPreview } from './use-draft-preview';
 import { useProgressionDraft } from './use-progression-draft';
 
 interface ProgressionEditorProps {
@@ -40,12 +41,10 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
     initialDraft,
     existingId,
   );
-  const { playVoicing } = usePianoSession('progressions', false);
-  const [hasSevenths, setHasSevenths] = useState(false);
+  const { playingIndex, togglePlayback, playChord } = useDraftPreview(draft);
+  const { isLandscape } = useWindowLayout();
   const nameInputRef = useRef<TextInput>(null);
-  const key = getProgressionKey(draft);
-  const namingOptions = { key, naming: useSettings().naming };
-  const keyChords = getKeyChords(key.mode, hasSevenths ? 'seventh' : 'triad');
+  const namingOptions = { key: getProgressionKey(draft), naming: useSettings().naming };
   const footerError = errors.chords ?? errors.storage;
 
   // An effect, so that the discard guard has been disabled before the screen is removed.
@@ -54,10 +53,6 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
     if (existingId === undefined) router.dismissTo('/progressions');
     else navigateBack('/progressions');
   }, [isSaved, existingId]);
-
-  function playChord(chord: ChordRef): void {
-    playVoicing(voiceChord(chord, { key, hand: 'right', inversion: 0 }));
-  }
 
   async function handleSave(): Promise<void> {
     const saveErrors = await saveDraft();
@@ -68,59 +63,70 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
     <StackScreen
       title={existingId === undefined ? 'New progression' : 'Edit progression'}
       parentHref="/progressions"
+      isWide={isLandscape}
       footer={
         <>
           {footerError && <Notice severity="error" message={footerError} />}
-          <Button label="Save" onPress={() => void handleSave()} />
+          <ButtonRow>
+            <Button
+              label={playingIndex === null ? 'Play' : 'Stop'}
+              icon={playingIndex === null ? Play : Square}
+              variant="secondary"
+              isDisabled={draft.chords.length === 0}
+              onPress={togglePlayback}
+            />
+            <Button label="Save" onPress={() => void handleSave()} />
+          </ButtonRow>
         </>
       }
     >
       <SoundFailureNotice />
-      <TextField
-        ref={nameInputRef}
-        label="Name"
-        value={draft.name}
-        errorMessage={errors.name}
-        returnKeyType="done"
-        onChangeText={(name) => updateDraft({ name })}
-      />
-      <Row canWrap>
-        <KeyPicker
-          value={key}
-          onChange={(nextKey) => updateDraft(transposeProgression(draft, nextKey))}
-        />
-        <Chip
-          label="Sevenths"
-          isSelected={hasSevenths}
-          onPress={() => setHasSevenths(!hasSevenths)}
-        />
-      </Row>
-      <ChordGrid
-        chords={keyChords}
-        namingOptions={namingOptions}
-        onSelect={(index) => {
-          playChord(keyChords[index]);
-          addChord(keyChords[index]);
-        }}
-      />
-      <SectionHeader
-        title="Your progression"
-        accessory={
-          <Text color="textMuted" aria-live="polite">
-            {formatCount(draft.chords.length, 'chord')}
-          </Text>
-        }
-      />
-      <ChordList
-        chords={draft.chords}
-        namingOptions={namingOptions}
-        onChange={(chords) => updateDraft({ chords })}
-        onPlayChord={playChord}
-      />
-      <Card>
-        <TimingControls timing={draft} onChange={updateDraft} />
-      </Card>
+      <Column style={isLandscape && styles.landscape}>
+        <Column style={isLandscape && styles.landscapeColumn}>
+          <TextField
+            ref={nameInputRef}
+            label="Name"
+            value={draft.name}
+            errorMessage={errors.name}
+            returnKeyType="done"
+            onChangeText={(name) => updateDraft({ name })}
+          />
+          <ChordPalette
+            namingOptions={namingOptions}
+            onKeyChange={(key) => updateDraft(transposeProgression(draft, key))}
+            onSelect={(chord) => {
+              playChord(chord);
+              addChord(chord);
+            }}
+          />
+        </Column>
+        <Column style={isLandscape && styles.landscapeColumn}>
+          <SectionHeader
+            title="Your progression"
+            accessory={
+              <Text color="textMuted" aria-live="polite">
+                {formatCount(draft.chords.length, 'chord')}
+              </Text>
+            }
+          />
+          <ChordList
+            chords={draft.chords}
+            playingIndex={playingIndex}
+            namingOptions={namingOptions}
+            onChange={(chords) => updateDraft({ chords })}
+            onPlayChord={playChord}
+          />
+          <Card>
+            <TimingControls timing={draft} onChange={updateDraft} />
+          </Card>
+        </Column>
+      </Column>
       <DiscardGuard isDirty={isDirty} />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  landscape: { flexDirection: 'row', columnGap: SPACING.xl },
+  landscapeColumn: { flex: 1 },
+});

@@ -9,6 +9,7 @@ import type { ChordRef } from '../../../core/piano/chords';
 import { parseName } from '../../../core/text/names';
 import { useRuntime } from '../../../live/runtime-context';
 import { progressionsTable } from '../../../storage/progressions';
+import { usePlaybackOverrides } from '../use-playback-overrides';
 
 export interface DraftChord extends ChordRef {
   /** Stable across reordering, so that a moved row keeps the keyboard focus. Not stored. */
@@ -40,6 +41,7 @@ export function useProgressionDraft(
   existingId: string | undefined,
 ): ProgressionDraftState {
   const { services, storage } = useRuntime();
+  const { clearOverrides } = usePlaybackOverrides();
   const [id] = useState(() => existingId ?? services.generateId());
   const [originalDraft] = useState<EditorDraft>({
     ...initialDraft,
@@ -73,6 +75,7 @@ export function useProgressionDraft(
     try {
       const table = await storage.loadTable(progressionsTable);
       table.putRow({ ...draft, id, name: parsedName.name, chords, builtIn: false });
+      clearOverrides(id);
       await storage.flush();
     } catch {
       return { storage: 'This progression isn’t saved yet. Free some space, then tap Save again.' };

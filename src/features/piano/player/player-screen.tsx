@@ -1,11 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
-import {
-  getProgressionKey,
-  transposeProgression,
-  type Progression,
-} from '../../../core/model/progression';
+import { getProgressionKey, type Progression } from '../../../core/model/progression';
 import { useSettings } from '../../../live/storage/use-settings';
 import { Column, Row } from '../../../ui/layout';
 import { useWindowLayout } from '../../../ui/use-window-layout';
@@ -14,42 +10,33 @@ import { ChordKeyboard } from '../chord-keyboard';
 import { ProgressionLoader } from '../progression-loader';
 import { SoundFailureNotice } from '../../../widgets/sound-failure-notice';
 import { ChordStrip } from './chord-strip';
-import { PlaybackOptions, type PlaybackOverrides } from './playback-options';
+import { PlaybackOptions } from './playback-options';
 import { PlayerStatus } from './player-status';
 import { ProgressionActions } from './progression-actions';
 import { TransportControls } from './transport-controls';
 import { usePlayer } from './use-player';
 
-function applyOverrides(
-  progression: Progression,
-  { key, ...timing }: PlaybackOverrides,
-): Progression {
-  return transposeProgression({ ...progression, ...timing }, key ?? getProgressionKey(progression));
-}
-
-function ProgressionPlayer({ original }: { original: Progression }): ReactNode {
-  const { isLandscape } = useWindowLayout();
-  const { naming } = useSettings();
-  const [overrides, setOverrides] = useState<PlaybackOverrides>({});
-  const progression = useMemo(() => applyOverrides(original, overrides), [original, overrides]);
-  const namingOptions = useMemo(
-    () => ({ key: getProgressionKey(progression), naming }),
-    [progression, naming],
-  );
+function ProgressionPlayer({ progression }: { progression: Progression }): ReactNode {
+  const { isLandscape, isCompact } = useWindowLayout();
+  const isStatusInFooter = isLandscape && isCompact;
+  const key = useMemo(() => getProgressionKey(progression), [progression]);
+  const namingOptions = { key, naming: useSettings().naming };
   const player = usePlayer(progression);
   const { chords } = progression;
   const { chordIndex, nextChordIndex, voicings } = player;
-  const status = <PlayerStatus player={player} chords={chords} namingOptions={namingOptions} />;
+  const status = (
+    <PlayerStatus player={player} progression={progression} namingOptions={namingOptions} />
+  );
 
   return (
     <StackScreen
-      title={original.name}
+      title={progression.name}
       parentHref="/progressions"
       isWide
-      actions={<ProgressionActions progression={original} />}
+      actions={<ProgressionActions progression={progression} />}
       footer={
         <Row gap="xl">
-          {isLandscape && <Column flex={1}>{status}</Column>}
+          {isStatusInFooter && <Column flex={1}>{status}</Column>}
           <Column flex={1}>
             <TransportControls player={player} />
           </Column>
@@ -74,22 +61,19 @@ function ProgressionPlayer({ original }: { original: Progression }): ReactNode {
         namingOptions={namingOptions}
         onNoteOn={player.pressKey}
       />
-      {!isLandscape && status}
-      <PlaybackOptions
-        progression={progression}
-        onChange={(changes) => setOverrides({ ...overrides, ...changes })}
-      />
+      {!isStatusInFooter && status}
+      <PlaybackOptions progression={progression} />
     </StackScreen>
   );
 }
 
 export function PlayerScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // The key resets the position and the overrides after the progression has been edited.
+  // `key` resets the chord index, which an edit can put out of range.
   return (
     <ProgressionLoader id={id}>
       {(progression) => (
-        <ProgressionPlayer key={JSON.stringify(progression)} original={progression} />
+        <ProgressionPlayer key={progression.chords.length} progression={progression} />
       )}
     </ProgressionLoader>
   );

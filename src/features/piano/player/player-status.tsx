@@ -2,28 +2,29 @@ import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { Progression } from '../../../core/model/progression';
 import { formatNote } from '../../../core/music/note-names';
 import {
   formatChordName,
   formatChordSymbol,
   type ChordNamingOptions,
 } from '../../../core/piano/chord-names';
-import type { ChordRef } from '../../../core/piano/chords';
 import { Announcement } from '../../../ui/announcement';
-import { Row } from '../../../ui/layout';
+import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { TYPOGRAPHY, useColors } from '../../../ui/theme';
+import { BeatDots } from './beat-dots';
 import type { Player } from './use-player';
 
 interface PlayerStatusProps {
   player: Player;
-  chords: ChordRef[];
+  progression: Progression;
   namingOptions: ChordNamingOptions;
 }
 
-function getPrompt({ player, chords, namingOptions }: PlayerStatusProps): string {
-  const { mode, chordIndex, countInBeat, practice } = player;
-  if (countInBeat !== null) return `Get ready… ${countInBeat}`;
+function getPrompt({ player, progression: { chords }, namingOptions }: PlayerStatusProps): string {
+  const { mode, chordIndex, position, practice } = player;
+  if (position?.isCountIn) return `Get ready… ${position.beatNumber}`;
   if (mode !== 'practicing') return `Chord ${chordIndex + 1} of ${chords.length}`;
   if (practice.wrongMidi !== null) {
     return `That was ${formatNote(practice.wrongMidi, namingOptions)}. Try the numbered keys.`;
@@ -35,15 +36,22 @@ function getPrompt({ player, chords, namingOptions }: PlayerStatusProps): string
 }
 
 export function PlayerStatus(props: PlayerStatusProps): ReactNode {
-  const { player, chords, namingOptions } = props;
+  const { player, namingOptions } = props;
+  const { chords, beatsPerChord } = props.progression;
+  const { position } = player;
   const colors = useColors();
   const prompt = getPrompt(props);
   const isPracticing = player.mode === 'practicing';
   return (
     <Row style={styles.row}>
-      <Text variant="label" color={isPracticing ? 'accent' : 'text'} style={styles.prompt}>
-        {prompt}
-      </Text>
+      <Column flex={1} gap="xs">
+        <Text variant="label" color={isPracticing ? 'accent' : 'text'}>
+          {prompt}
+        </Text>
+        {position && !position.isCountIn && (
+          <BeatDots beatNumber={position.beatNumber} beatCount={beatsPerChord} />
+        )}
+      </Column>
       {player.nextChordIndex !== null && (
         <Row gap="xs">
           <Circle size={10} strokeWidth={4} color={colors.textMuted} />
@@ -60,5 +68,4 @@ export function PlayerStatus(props: PlayerStatusProps): ReactNode {
 const styles = StyleSheet.create({
   // Reserves two lines, so that a longer prompt does not resize the keys under the fingers.
   row: { minHeight: 2 * TYPOGRAPHY.label.lineHeight },
-  prompt: { flex: 1 },
 });

@@ -12,10 +12,12 @@ import { ConfirmDialog } from '../../../ui/confirm-dialog';
 import { IconButton } from '../../../ui/icon-button';
 import { MenuSheet, type MenuAction } from '../../../ui/menu-sheet';
 import { navigateBack } from '../../../widgets/stack-screen';
+import { usePlaybackOverrides } from '../use-playback-overrides';
 
 export function ProgressionActions({ progression }: { progression: Progression }): ReactNode {
   const { id, name, builtIn } = progression;
   const saved = useTable(progressionsTable);
+  const { clearOverrides } = usePlaybackOverrides();
   const [openModal, setOpenModal] = useState<'menu' | 'delete' | null>(null);
 
   const duplicateAction: MenuAction = {
@@ -60,6 +62,7 @@ export function ProgressionActions({ progression }: { progression: Progression }
           onConfirm={() => {
             navigateBack('/progressions');
             saved.table.deleteRow(id);
+            clearOverrides(id);
           }}
           onCancel={() => setOpenModal(null)}
         />

@@ -8,7 +8,10 @@ import {
 } from '../../../core/piano/chord-practice';
 import type { Hand } from '../../../core/piano/fingering';
 import { voiceProgression, type Voicing } from '../../../core/piano/voicing';
-import { useProgressionPlayback } from '../../../live/piano/use-progression-playback';
+import {
+  useProgressionPlayback,
+  type ProgressionPosition,
+} from '../../../live/piano/use-progression-playback';
 import { useDocument } from '../../../live/storage/use-document';
 import { pianoSetupDocument } from '../../../storage/piano-setup';
 import { usePianoSession } from '../use-piano-session';
@@ -22,7 +25,8 @@ export interface Player {
   chordIndex: number;
   /** Null on the last chord of a progression that does not repeat. */
   nextChordIndex: number | null;
-  countInBeat: number | null;
+  /** Null unless `mode` is `playing`. */
+  position: ProgressionPosition | null;
   practice: ChordPracticeState;
   /** Enters `mode` at the first chord, or stops if it is the current mode. */
   toggleMode: (mode: PlayerMode) => void;
@@ -53,7 +57,7 @@ export function usePlayer(progression: Progression): Player {
     voicings,
     chordIndex,
     nextChordIndex: hasNextChord ? (chordIndex + 1) % voicings.length : null,
-    countInBeat: position?.countInBeat ?? null,
+    position,
     practice,
     toggleMode(nextMode) {
       setMode(nextMode === mode ? 'stopped' : nextMode);
