@@ -5,9 +5,6 @@ import type { SungNote } from '../pitch/sung-notes';
 
 const MAX_TENDENCY_COUNT = 3;
 
-/** The share of a note's occurrences that must be off in the same direction. */
-const MIN_MISS_FRACTION = 0.5;
-
 export const NoteTendencySchema = v.object({
   noteMidi: v.number(),
   direction: v.picklist(['flat', 'sharp']),
@@ -22,7 +19,7 @@ export type NoteTendency = v.InferOutput<typeof NoteTendencySchema>;
 
 export interface TendencyCounter {
   pushNote(note: SungNote): void;
-  /** The most frequent first. */
+  /** The notes that were off in one direction more than half of the time, most frequent first. */
   getTendencies(): NoteTendency[];
 }
 
@@ -59,9 +56,7 @@ export function createTendencyCounter(): TendencyCounter {
     },
     getTendencies: () =>
       [...tendencies.values()]
-        .filter(
-          ({ noteMidi, missCount }) => missCount / occurrenceCounts[noteMidi] >= MIN_MISS_FRACTION,
-        )
+        .filter(({ noteMidi, missCount }) => missCount > occurrenceCounts[noteMidi] / 2)
         .sort(compareTendencies)
         .slice(0, MAX_TENDENCY_COUNT),
   };

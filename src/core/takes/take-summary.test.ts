@@ -47,10 +47,20 @@ test('a note that is usually in tune is not a tendency', () => {
   expect(summarizeNotes([52, 51.7, 52]).singing?.tendencies).toEqual([]);
 });
 
-test('the example of a tendency is an occurrence that was off', () => {
-  expect(summarizeNotes([52, 51.7]).singing?.tendencies[0].example).toEqual({
+test('a note that is as often flat as sharp is not a tendency', () => {
+  expect(summarizeNotes([51.7, 52.3]).singing?.tendencies).toEqual([]);
+});
+
+test('the example of a tendency is its longest occurrence', () => {
+  const { singing } = summarizeVoice([
+    { midi: 51.7, durationSec: 0.3 },
+    { midi: null, durationSec: 0.3 },
+    { midi: 51.7, durationSec: 0.6 },
+  ]);
+
+  expect(singing?.tendencies[0].example).toEqual({
     startSec: expect.closeTo(0.6, 1),
-    endSec: expect.closeTo(1, 1),
+    endSec: expect.closeTo(1.2, 1),
   });
 });
 

@@ -9,8 +9,11 @@ import { useSettings } from '../../../live/storage/use-settings';
 import { PitchGraph } from '../../../ui/pitch-graph/pitch-graph';
 import { usePitchWindow } from './use-pitch-window';
 
-const PAST_SEC = 3;
-const FUTURE_SEC = 5;
+const PAST_SEC = 2.5;
+const FUTURE_SEC = 3.5;
+
+/** A note is named only if its bar is long enough to hold the name on a narrow screen. */
+const LABEL_SEC_PER_CHARACTER = 0.22;
 
 /** The graph scrolls by itself between renders. */
 const RENDER_INTERVAL_SEC = 0.1;
@@ -37,13 +40,10 @@ export function ReviewGraph({ takeId, playback }: ReviewGraphProps): ReactNode {
     () =>
       pitchWindow.notes.map(({ startSec, endSec, centerMidi }) => {
         const midi = Math.round(centerMidi);
-        return {
-          startSec,
-          endSec,
-          midi,
-          toleranceCents: IN_TUNE_CENTS,
-          label: formatNote(midi, { naming }),
-        };
+        const name = formatNote(midi, { naming });
+        const hasRoom = endSec - startSec >= name.length * LABEL_SEC_PER_CHARACTER;
+        const label = hasRoom ? name : undefined;
+        return { startSec, endSec, midi, toleranceCents: IN_TUNE_CENTS, label };
       }),
     [pitchWindow, naming],
   );
