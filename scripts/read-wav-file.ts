@@ -8,6 +8,17 @@ interface MonoAudio {
   sampleRate: number;
 }
 
+/** The fields used from wavefile's untyped `fmt` chunk. */
+interface WavFormat {
+  audioFormat: number;
+  subformat: number[];
+  bitsPerSample: number;
+  numChannels: number;
+  sampleRate: number;
+}
+
+const FLOAT_FORMAT_CODE = 3;
+
 function averageChannels(interleaved: Float32Array, channelCount: number): Float32Array {
   if (channelCount === 1) return interleaved;
   const samples = new Float32Array(Math.floor(interleaved.length / channelCount));
@@ -17,12 +28,20 @@ function averageChannels(interleaved: Float32Array, channelCount: number): Float
   return samples;
 }
 
+function decodeSamples(wav: WaveFile): Float32Array {
+  const getBytes = (): Uint8Array => new Uint8Array((wav.data as { samples: Uint8Array }).samples);
+  // wavefile mistakes extensible float data for integers, and converts any format far more slowly
+  // than the tracker runs, so the two common formats bypass its conversion.
+  const { audioFormat, subformat, bitsPerSample } = wav.fmt as WavFormat;
+  const isFloat = (subformat[0] ?? audioFormat) === FLOAT_FORMAT_CODE;
+  if (isFloat && bitsPerSample === 32) return new Float32Array(getBytes().buffer);
+  if (wav.bitDepth !== '16') wav.toBitDepth('16');
+  return decodePcm16(getBytes());
+}
+
 /** Reads a WAV file of any bit depth and channel count. */
 export function readWavFile(path: string): MonoAudio {
   const wav = new WaveFile(readFileSync(path));
-  // wavefile converts samples far more slowly than the tracker runs, so 16-bit files bypass it.
-  if (wav.bitDepth !== '16') wav.toBitDepth('16');
-  const { sampleRate, numChannels } = wav.fmt as { sampleRate: number; numChannels: number };
-  const { samples: pcmBytes } = wav.data as { samples: Uint8Array };
-  return { samples: averageChannels(decodePcm16(pcmBytes), numChannels), sampleRate };
+  const { sampleRate, numChannels } = wav.fmt as WavFormat;
+  return { samples: averageChannels(decodeSamples(wav), numChannels), sampleRate };
 }

@@ -31,3 +31,15 @@ export function trackVoice(
   const options = { sampleRate: 16_000, ...overrides };
   return trackPitch(synthesizeVoice(segments, options), options);
 }
+
+/** Lists the displayed notes from `startSec` to `endSec`, without repeats. Null is no note. */
+export function listDisplayedNotes(
+  frames: readonly PitchFrame[],
+  startSec = 0,
+  endSec = Infinity,
+): (number | null)[] {
+  return frames
+    .filter(({ timeSec }) => timeSec >= startSec && timeSec <= endSec)
+    .map(({ pitch }) => pitch?.noteMidi ?? null)
+    .filter((note, index, notes) => note !== notes[index - 1]);
+}

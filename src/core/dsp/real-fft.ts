@@ -1,6 +1,4 @@
-import { createBitReversalTable, createComplexFft } from './complex-fft';
-
-type FloatArray = Float32Array | Float64Array;
+import { createComplexFft, type FloatArray } from './complex-fft';
 
 /** `samples` has `size` elements; `real` and `imaginary` hold bins 0 to `size / 2` inclusive. */
 export interface RealFft {
@@ -26,20 +24,15 @@ export function createRealFft(size: number): RealFft {
     halfSize: size / 2,
     packedRe: new Float64Array(size / 2),
     packedIm: new Float64Array(size / 2),
-    reversed: createBitReversalTable(size / 2),
+    swapped: new Float64Array(size),
     cosines: angles.map(Math.cos),
     sines: angles.map(Math.sin),
   };
   const transformComplex = createComplexFft(size / 2);
 
   function transformForward(samples: FloatArray, real: FloatArray, imaginary: FloatArray): void {
-    const { halfSize, packedRe, packedIm, reversed, cosines, sines } = plan;
-    for (let index = 0; index < halfSize; index++) {
-      const sourceIndex = 2 * reversed[index];
-      packedRe[index] = samples[sourceIndex];
-      packedIm[index] = samples[sourceIndex + 1];
-    }
-    transformComplex(packedRe, packedIm);
+    const { halfSize, packedRe, packedIm, cosines, sines } = plan;
+    transformComplex(samples, packedRe, packedIm);
     real[0] = packedRe[0] + packedIm[0];
     real[halfSize] = packedRe[0] - packedIm[0];
     imaginary[0] = imaginary[halfSize] = 0;
@@ -62,9 +55,10 @@ export function createRealFft(size: number): RealFft {
   }
 
   function transformInverse(real: FloatArray, imaginary: FloatArray, samples: FloatArray): void {
-    const { halfSize, packedRe, packedIm, reversed, cosines, sines } = plan;
-    packedRe[0] = 0.5 * (real[0] + real[halfSize]);
-    packedIm[0] = 0.5 * (real[0] - real[halfSize]);
+    const { halfSize, packedRe, packedIm, swapped, cosines, sines } = plan;
+    // A forward transform with real and imaginary parts swapped is an inverse transform.
+    swapped[1] = 0.5 * (real[0] + real[halfSize]);
+    swapped[0] = 0.5 * (real[0] - real[halfSize]);
     for (let bin = 1, mirror = halfSize - 1; bin <= mirror; bin++, mirror--) {
       const binRe = real[bin];
       const binIm = imaginary[bin];
@@ -76,15 +70,12 @@ export function createRealFft(size: number): RealFft {
       const sin = sines[bin];
       const oddRe = rotatedRe * cos - rotatedIm * sin;
       const oddIm = rotatedIm * cos + rotatedRe * sin;
-      const binIndex = reversed[bin];
-      const mirrorIndex = reversed[mirror];
-      packedRe[binIndex] = evenRe - oddIm;
-      packedIm[binIndex] = evenIm + oddRe;
-      packedRe[mirrorIndex] = evenRe + oddIm;
-      packedIm[mirrorIndex] = oddRe - evenIm;
+      swapped[2 * bin] = evenIm + oddRe;
+      swapped[2 * bin + 1] = evenRe - oddIm;
+      swapped[2 * mirror] = oddRe - evenIm;
+      swapped[2 * mirror + 1] = evenRe + oddIm;
     }
-    // A forward transform with real and imaginary parts swapped is an inverse transform.
-    transformComplex(packedIm, packedRe);
+    transformComplex(swapped, packedIm, packedRe);
     const scale = 1 / halfSize;
     for (let index = 0; index < halfSize; index++) {
       samples[2 * index] = scale * packedRe[index];

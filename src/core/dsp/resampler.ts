@@ -1,18 +1,18 @@
+import { ensureCapacity } from './ensure-capacity';
 import { applyKernel, createSincKernel, UNROLL_FACTOR } from './sinc-kernel';
 
 export interface ResamplerOptions {
   inputRateHz: number;
   outputRateHz: number;
-  /** Kernel half-width in periods of the lower rate. Larger is sharper and slower. Default 4. */
-  zeroCrossingCount?: number;
 }
 
 export interface Resampler {
   /** Returns the output that `samples` completes, as a view that the next call overwrites. */
   resampleChunk: (samples: Float32Array) => Float32Array;
-  /** An output sample is available once the input is this far past its time. */
-  latencySec: number;
 }
+
+/** Kernel half-width, in periods of the lower rate. */
+const ZERO_CROSSING_COUNT = 4;
 
 /** Bounds the kernel table for unusual rate pairs; common pairs need fewer phases and are exact. */
 const MAX_PHASE_COUNT = 512;
@@ -25,35 +25,28 @@ function getGreatestCommonDivisor(a: number, b: number): number {
  * Streaming polyphase resampler. Output sample `n` describes the time `n / outputRateHz`, with no
  * phase shift, however the input is divided into chunks. Equal rates pass through unchanged.
  */
-export function createResampler(options: ResamplerOptions): Resampler {
-  const { inputRateHz, outputRateHz, zeroCrossingCount = 4 } = options;
-  if (inputRateHz === outputRateHz) return { resampleChunk: (samples) => samples, latencySec: 0 };
+export function createResampler({ inputRateHz, outputRateHz }: ResamplerOptions): Resampler {
+  if (inputRateHz === outputRateHz) return { resampleChunk: (samples) => samples };
 
   const zeroSpacing = Math.max(1, inputRateHz / outputRateHz);
   const tapCount =
-    UNROLL_FACTOR * Math.round((2 * zeroCrossingCount * zeroSpacing) / UNROLL_FACTOR);
+    UNROLL_FACTOR * Math.round((2 * ZERO_CROSSING_COUNT * zeroSpacing) / UNROLL_FACTOR);
   const exactPhaseCount = outputRateHz / getGreatestCommonDivisor(inputRateHz, outputRateHz);
   const phaseCount = Math.min(exactPhaseCount, MAX_PHASE_COUNT);
   const kernels = Array.from({ length: phaseCount }, (_, phase) =>
     createSincKernel(tapCount, zeroSpacing, phase / phaseCount),
   );
 
-  let input = new Float32Array(tapCount);
-  let output = new Float32Array(0);
+  let input: Float32Array = new Float32Array(tapCount);
+  let output: Float32Array = new Float32Array(0);
   // Leading zeros center the first kernel on the first sample.
   let inputLength = tapCount / 2 - 1;
   // Start of the next kernel within `input`, in units of 1 / outputRateHz samples: never rounded.
   let position = 0;
 
-  function growBuffers(capacity: number): void {
-    const grownInput = new Float32Array(capacity);
-    grownInput.set(input);
-    input = grownInput;
-    output = new Float32Array(Math.ceil((capacity * outputRateHz) / inputRateHz));
-  }
-
   function resampleChunk(samples: Float32Array): Float32Array {
-    if (tapCount + samples.length > input.length) growBuffers(tapCount + samples.length);
+    input = ensureCapacity(input, inputLength + samples.length);
+    output = ensureCapacity(output, Math.ceil((input.length * outputRateHz) / inputRateHz));
     input.set(samples, inputLength);
     inputLength += samples.length;
 
@@ -72,5 +65,5 @@ export function createResampler(options: ResamplerOptions): Resampler {
     return output.subarray(0, outputLength);
   }
 
-  return { resampleChunk, latencySec: tapCount / 2 / inputRateHz };
+  return { resampleChunk };
 }

@@ -1,8 +1,8 @@
-import { BIN_COUNT, BIN_WIDTH_HZ } from './analysis-constants';
+import { BIN_COUNT, BIN_WIDTH_HZ, MIN_PITCH_HZ } from './analysis-constants';
 import type { VoiceProfile } from './voice-profile';
 
 /** Weights fall 6 dB per octave above this: low harmonics stay sharp in slides and vibrato. */
-const LOW_PASS_HZ = 275;
+const LOW_PASS_HZ = 240;
 
 /** Weights fall below this, where there is only rumble. */
 const HIGH_PASS_HZ = 50;
@@ -11,19 +11,20 @@ const HIGH_PASS_HZ = 50;
 const FADE_BIN_COUNT = 32;
 
 /** A bin's weight halves where the voice is this many times as strong as the noise. */
-const HALF_WEIGHT_VOICE_TO_NOISE_RATIO = 1.4;
+const HALF_WEIGHT_VOICE_TO_NOISE_RATIO = 0.64;
 
 /** Share of its mean magnitude that the voice is assumed to reach in every bin. */
 const MIN_VOICE_SHARE = 0.04;
 
 const BASE_WEIGHTS = Float64Array.from({ length: BIN_COUNT }, (_, bin) => {
   const hz = bin * BIN_WIDTH_HZ;
+  if (hz < MIN_PITCH_HZ / 2) return 0;
   const lowPassGain = LOW_PASS_HZ / Math.hypot(hz, LOW_PASS_HZ);
   const highPassGain = hz / Math.hypot(hz, HIGH_PASS_HZ);
   return lowPassGain * highPassGain * Math.min(1, (BIN_COUNT - bin) / FADE_BIN_COUNT);
 });
 
-export interface BandWeights {
+interface BandWeights {
   weights: Float64Array;
   /** Sum of the noise magnitudes under these weights. */
   weightedNoiseSum: number;

@@ -4,6 +4,7 @@ import { BIN_COUNT } from './analysis-constants';
 export interface FilteredSpectrum {
   /** Power of each bin after noise subtraction. */
   power: Float64Array;
+  maxPower: number;
   /** Level after noise subtraction, in dB relative to full scale. */
   levelDb: number;
   /** Magnitudes after noise subtraction and band weighting. */
@@ -18,13 +19,13 @@ type NoiseFilter = (
 ) => FilteredSpectrum;
 
 /** Noise fluctuates above its mean, so more than the mean is subtracted. */
-const OVERSUBTRACTION_FACTOR = 1.35;
+const OVERSUBTRACTION_FACTOR = 1.4;
 
 /** No bin is attenuated by more than 23 dB: an emptied spectrum makes any residue look tonal. */
-const MIN_GAIN = 0.07;
+const MIN_GAIN = 0.035;
 
 /** Gains follow magnitudes averaged at this rate, which favors harmonics over random peaks. */
-const SMOOTHING_RATE = 0.5;
+const SMOOTHING_RATE = 0.49;
 
 /** Spectral subtraction within the analysis frame, which adds no latency. */
 export function createNoiseFilter(): NoiseFilter {
@@ -37,6 +38,7 @@ export function createNoiseFilter(): NoiseFilter {
   return (magnitudes, noiseMagnitudes, bandWeights) => {
     const { smoothed, power, weighted } = buffers;
     let totalPower = 0;
+    let maxPower = 0;
     let weightedSum = 0;
     for (let bin = 0; bin < BIN_COUNT; bin++) {
       const magnitude = magnitudes[bin];
@@ -44,10 +46,15 @@ export function createNoiseFilter(): NoiseFilter {
       const average = previous + SMOOTHING_RATE * (magnitude - previous);
       const gain = 1 - (OVERSUBTRACTION_FACTOR * noiseMagnitudes[bin]) / average;
       const filtered = magnitude * (gain > MIN_GAIN ? gain : MIN_GAIN);
+      const binPower = filtered * filtered;
+      const binWeighted = filtered * bandWeights[bin];
       smoothed[bin] = average;
-      totalPower += power[bin] = filtered * filtered;
-      weightedSum += weighted[bin] = filtered * bandWeights[bin];
+      power[bin] = binPower;
+      weighted[bin] = binWeighted;
+      totalPower += binPower;
+      weightedSum += binWeighted;
+      if (binPower > maxPower) maxPower = binPower;
     }
-    return { power, levelDb: 10 * Math.log10(totalPower), weighted, weightedSum };
+    return { power, maxPower, levelDb: 10 * Math.log10(totalPower), weighted, weightedSum };
   };
 }

@@ -1,75 +1,92 @@
-import { BIN_COUNT, FFT_SIZE } from './analysis-constants';
+import { clamp } from '../math/numbers';
+import { BIN_COUNT } from './analysis-constants';
+import { maskHarmonics } from './harmonic-mask';
 
-export interface NoiseSpectrum {
+interface NoiseSpectrum {
   /** Mean magnitude of the room's noise in each bin. */
   magnitudes: Float64Array;
   /** `noteLag` is the period of the note that `observed` contains, or null if there is none. */
   updateEstimate: (observed: Float64Array, noteLag: number | null) => void;
 }
 
-/** Weight of one observation once a bin has many: a time constant of 1.6 s. */
-const MIN_UPDATE_RATE = 0.025;
+/** Each bin is a running mean, and then an exponential one over this many updates, about 1 s. */
+const MAX_OBSERVATION_COUNT = 23;
 
 /** Each bin starts as if it had observed silence this often, so one frame cannot define it. */
 const INITIAL_OBSERVATION_COUNT = 1;
 
-/** Half the width of a harmonic's spectral lobe, in bins. */
-const HARMONIC_HALF_WIDTH = 2.3;
+// A spectral line may be a harmonic that the mask misses. It is therefore limited to a multiple of
+// the spectrum just outside its lobe, with the two exceptions below.
+const MAX_LINE_PROMINENCE = 10;
+const VALLEY_DISTANCE = 3;
 
-/** During a note, a bin this many times above the noise is voice, even between the harmonics. */
-const VOICE_TO_NOISE_RATIO = 12;
+/** A line that persists beside a note is a machine's: its limit is this multiple of its estimate. */
+const MAX_GROWTH_RATIO = 3;
 
-/** In steady noise, about this share of the bins is below half of its estimate. */
-const EXPECTED_QUIET_SHARE = 0.12;
+/** A line under this share of the silence gate is too weak to be a note by itself. */
+const INAUDIBLE_LINE_SHARE = 0.15;
+
+/** In steady noise, up to this share of the bins is below half of its estimate. */
+const EXPECTED_QUIET_SHARE = 0.22;
 
 /** Decay per update and per unit of excess quiet share: forgets a noise within 0.2 s of its end. */
-const DECAY_RATE = 0.9;
+const DECAY_RATE = 0.93;
 
-function isNearHarmonic(bin: number, binsPerHarmonic: number): boolean {
-  const distance = (bin + HARMONIC_HALF_WIDTH) % binsPerHarmonic;
-  return bin + HARMONIC_HALF_WIDTH > binsPerHarmonic && distance < 2 * HARMONIC_HALF_WIDTH;
+/** Lowers every bin, including those under a note, when the room has become quieter. */
+function decayBins(magnitudes: Float64Array, observed: Float64Array): void {
+  let quietCount = 0;
+  for (let bin = 0; bin < BIN_COUNT; bin++) {
+    if (observed[bin] < 0.5 * magnitudes[bin]) quietCount++;
+  }
+  const excessShare = quietCount / BIN_COUNT - EXPECTED_QUIET_SHARE;
+  if (excessShare <= 0) return;
+  for (let bin = 0; bin < BIN_COUNT; bin++) magnitudes[bin] *= 1 - DECAY_RATE * excessShare;
+}
+
+function limitLine(observed: Float64Array, bin: number, allowedMagnitude: number): number {
+  const magnitude = observed[bin];
+  if (magnitude <= allowedMagnitude) return magnitude;
+  const valley = Math.min(
+    observed[Math.max(0, bin - VALLEY_DISTANCE)],
+    observed[Math.min(BIN_COUNT - 1, bin + VALLEY_DISTANCE)],
+  );
+  return clamp(MAX_LINE_PROMINENCE * valley, allowedMagnitude, magnitude);
 }
 
 /**
  * Averages each bin only while no note occupies it, so a note is never learned as noise, however
  * long it is held.
  */
-export function createNoiseSpectrum(): NoiseSpectrum {
+export function createNoiseSpectrum(silenceRms: number): NoiseSpectrum {
   const magnitudes = new Float64Array(BIN_COUNT);
-  const observationCounts = new Float64Array(BIN_COUNT);
+  const observationCounts = new Uint8Array(BIN_COUNT).fill(INITIAL_OBSERVATION_COUNT);
+  const harmonicMask = new Uint8Array(BIN_COUNT);
+  const inaudibleMagnitude = INAUDIBLE_LINE_SHARE * silenceRms;
 
-  function averageBins(observed: Float64Array, noteLag: number | null): void {
-    let nearestFreeMagnitude = 0;
+  function averageBins(observed: Float64Array, hasNote: boolean): void {
+    let nearestUnmasked = 0;
     for (let bin = BIN_COUNT - 1; bin >= 0; bin--) {
       const noise = magnitudes[bin];
-      const count = observationCounts[bin];
-      const rate = Math.max(MIN_UPDATE_RATE, 1 / (count + INITIAL_OBSERVATION_COUNT + 1));
-      const isProminent = count > 0 && observed[bin] > VOICE_TO_NOISE_RATIO * noise;
-      if (noteLag === null || !(isProminent || isNearHarmonic(bin, FFT_SIZE / noteLag))) {
-        nearestFreeMagnitude = magnitudes[bin] = noise + rate * (observed[bin] - noise);
-        observationCounts[bin] = count + 1;
-      } else if (nearestFreeMagnitude > noise) {
+      const count = observationCounts[bin] + 1;
+      if (harmonicMask[bin] === 0) {
+        const allowed = hasNote ? MAX_GROWTH_RATIO * noise : Math.max(noise, inaudibleMagnitude);
+        nearestUnmasked = noise + (limitLine(observed, bin, allowed) - noise) / count;
+        magnitudes[bin] = nearestUnmasked;
+        if (count < MAX_OBSERVATION_COUNT) observationCounts[bin] = count;
+      } else if (nearestUnmasked > noise) {
         // Otherwise noise would pass only at the harmonics, and appear periodic itself.
-        magnitudes[bin] = noise + rate * (nearestFreeMagnitude - noise);
+        magnitudes[bin] = noise + (nearestUnmasked - noise) / count;
       }
     }
-  }
-
-  /** Lowers every bin, including those under a note, when the room has become quieter. */
-  function decayBins(observed: Float64Array): void {
-    let quietCount = 0;
-    for (let bin = 0; bin < BIN_COUNT; bin++) {
-      if (observed[bin] < 0.5 * magnitudes[bin]) quietCount++;
-    }
-    const gain = 1 - DECAY_RATE * Math.max(0, quietCount / BIN_COUNT - EXPECTED_QUIET_SHARE);
-    for (let bin = 0; bin < BIN_COUNT; bin++) magnitudes[bin] *= gain;
   }
 
   return {
     magnitudes,
     updateEstimate(observed, noteLag) {
-      averageBins(observed, noteLag);
-      decayBins(observed);
+      harmonicMask.fill(0);
+      if (noteLag !== null) maskHarmonics(harmonicMask, observed, noteLag);
+      averageBins(observed, noteLag !== null);
+      decayBins(magnitudes, observed);
     },
   };
 }

@@ -3,33 +3,49 @@ import { createPeakFinder } from './autocorrelation';
 import { createBackgroundProfile, learnBackground } from './background-profile';
 import { createBandWeights, updateBandWeights } from './band-weights';
 import { type Candidate, rankCandidates } from './candidates';
+import { computeLevelPenalty } from './context-penalties';
 import { createNoiseFilter, type FilteredSpectrum } from './noise-filter';
 import { createNoiseSpectrum } from './noise-spectrum';
 import { createPathSearch } from './path-search';
 import { createPitchSmoother, type PitchEstimate } from './pitch-smoother';
 import type { Spectrum } from './spectrum-analyzer';
 import { createVoiceProfile, decayVoice, learnEnvelope, learnVoice } from './voice-profile';
+import { computeVoicingThreshold } from './voicing-threshold';
 
-export interface PitchEstimator {
+interface PitchEstimator {
   pushSpectrum: (spectrum: Spectrum) => void;
+}
+
+interface AnalyzedFrame extends Spectrum {
+  filtered: FilteredSpectrum;
+  /** The candidate with the highest score. */
+  best: Candidate | undefined;
+  /** The candidate on the best path. */
+  note: Candidate | null;
 }
 
 // Periodicity is normalized as if these shares of the noise and of its usual residue were still
 // present. Otherwise a single peak that survives the subtraction would look like a clear note.
-const NOISE_NORMALIZER_SHARE = 0.22;
-const RESIDUAL_NORMALIZER_SHARE = 0.54;
+const NOISE_NORMALIZER_SHARE = 0.15;
+const RESIDUAL_NORMALIZER_SHARE = 0.5;
 
 /** The recent peak level falls 50 dB per second: slower than reverberation, faster than a fade. */
-const PEAK_DECAY_DB_PER_FRAME = 0.5;
+const PEAK_DECAY_DB_PER_FRAME = 0.39;
 
 /** A note less periodic than this is only bridged by the path, and says nothing about the voice. */
-const MIN_LEARNING_PERIODICITY = 0.2;
+const MIN_LEARNING_PERIODICITY = 0.18;
 
-/** A candidate above this score may be a note's onset, and is kept out of the noise estimate. */
-const ONSET_SCORE = 0.13;
+/** A candidate above this score is kept out of the noise estimate before the path reaches it. */
+const ONSET_SCORE = 0.094;
+
+/** A tone below this share of the silence gate is learned as noise: a hum, not a soft note. */
+const MIN_MASKED_GATE_SHARE = 0.7;
+
+/** Below this share of the silence gate there is nothing worth searching for. */
+const MIN_ANALYZED_GATE_SHARE = 0.1;
 
 /** Spectra are learned from every fourth frame; those in between overlap it and add little. */
-const ADAPTATION_INTERVAL_FRAME_COUNT = 4;
+const UPDATE_INTERVAL_FRAME_COUNT = 4;
 
 /** Earlier windows reach back before the first sample. */
 const FIRST_COMPLETE_FRAME_INDEX = Math.ceil(WINDOW_LENGTH / 2 / HOP_LENGTH);
@@ -39,7 +55,7 @@ export function createPitchEstimator(
   silenceRms: number,
   onEstimate: (estimate: PitchEstimate) => void,
 ): PitchEstimator {
-  const noise = createNoiseSpectrum();
+  const noise = createNoiseSpectrum(silenceRms);
   const voice = createVoiceProfile();
   const background = createBackgroundProfile();
   const band = createBandWeights();
@@ -48,46 +64,61 @@ export function createPitchEstimator(
   const pathSearch = createPathSearch();
   const smoother = createPitchSmoother(silenceRms);
   let peakLevelDb = -Infinity;
-  let framesUntilAdaptation = FIRST_COMPLETE_FRAME_INDEX;
+  let frameIndex = 0;
 
-  function findCandidates({ weighted, weightedSum, levelDb }: FilteredSpectrum): Candidate[] {
+  function findCandidates(filtered: FilteredSpectrum, rms: number): Candidate[] {
+    const { weighted, weightedSum, levelDb, maxPower } = filtered;
     const noiseSum = NOISE_NORMALIZER_SHARE * band.weightedNoiseSum;
     const normalizer = weightedSum + noiseSum + RESIDUAL_NORMALIZER_SHARE * background.residualSum;
     peakLevelDb = Math.max(levelDb, peakLevelDb - PEAK_DECAY_DB_PER_FRAME);
-    return rankCandidates(findPeaks(weighted, normalizer), {
-      voice,
-      levelDb,
-      decayDb: peakLevelDb - levelDb,
-      noiseShare: noiseSum / normalizer,
+    const levelPenalty = computeLevelPenalty(levelDb, peakLevelDb, voice);
+    const threshold = computeVoicingThreshold({
       backgroundPeriodicity: background.periodicity,
+      voiceConfidence: voice.confidence,
+      noiseShare: noiseSum / normalizer,
+      peakShare: maxPower / (rms * rms),
     });
+    return rankCandidates(findPeaks(weighted, normalizer), { voice, threshold, levelPenalty });
+  }
+
+  function isSung(note: Candidate, rms: number): boolean {
+    return rms >= silenceRms && note.periodicity > MIN_LEARNING_PERIODICITY;
+  }
+
+  function updateProfiles({ rms, filtered, best, note }: AnalyzedFrame): void {
+    if (note && isSung(note, rms)) learnVoice(voice, note.midi, filtered.levelDb);
+    else decayVoice(voice);
+    if (note !== null) return;
+    learnBackground(background, {
+      periodicity: rms < silenceRms ? background.periodicity : (best?.periodicity ?? 0),
+      residualSum: Math.min(filtered.weightedSum, band.weightedNoiseSum),
+    });
+  }
+
+  function updateSpectra({ magnitudes, rms, filtered, best, note }: AnalyzedFrame): void {
+    const likelyNote = best && best.score > ONSET_SCORE ? best : note;
+    const isMasked = likelyNote !== null && rms >= MIN_MASKED_GATE_SHARE * silenceRms;
+    noise.updateEstimate(magnitudes, isMasked ? likelyNote.lag : null);
+    if (note && isSung(note, rms)) learnEnvelope(voice, filtered.power);
+    updateBandWeights(band, { voice, noise: noise.magnitudes, observed: magnitudes });
   }
 
   function pushSpectrum({ magnitudes, rms }: Spectrum): void {
     const filtered = filterNoise(magnitudes, noise.magnitudes, band.weights);
-    const candidates = findCandidates(filtered);
+    const candidates =
+      rms <= MIN_ANALYZED_GATE_SHARE * silenceRms ? [] : findCandidates(filtered, rms);
     const path = pathSearch.extendPaths(candidates);
 
-    const note = path[LOOKAHEAD_FRAME_COUNT];
-    const best: Candidate | undefined = candidates[0];
-    const isAudible = rms >= silenceRms;
-    const isSung = isAudible && note !== null && note.periodicity > MIN_LEARNING_PERIODICITY;
-    if (isSung) learnVoice(voice, note.midi, filtered.levelDb);
-    else decayVoice(voice);
-    if (note === null) {
-      learnBackground(background, {
-        periodicity: isAudible ? (best?.periodicity ?? 0) : background.periodicity,
-        residualSum: Math.min(filtered.weightedSum, band.weightedNoiseSum),
-      });
-    }
-
-    if (framesUntilAdaptation-- === 0) {
-      framesUntilAdaptation = ADAPTATION_INTERVAL_FRAME_COUNT - 1;
-      const onsetLag = best && best.score > ONSET_SCORE ? best.lag : null;
-      noise.updateEstimate(magnitudes, note?.lag ?? onsetLag);
-      if (isSung) learnEnvelope(voice, filtered.power);
-      updateBandWeights(band, { voice, noise: noise.magnitudes, observed: magnitudes });
-    }
+    const frame = {
+      magnitudes,
+      rms,
+      filtered,
+      best: candidates[0],
+      note: path[LOOKAHEAD_FRAME_COUNT],
+    };
+    updateProfiles(frame);
+    if (frameIndex++ % UPDATE_INTERVAL_FRAME_COUNT === FIRST_COMPLETE_FRAME_INDEX)
+      updateSpectra(frame);
 
     const estimate = smoother.pushFrame(path, filtered.power, rms);
     if (estimate) onEstimate(estimate);

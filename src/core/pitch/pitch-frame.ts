@@ -23,7 +23,7 @@ export interface PitchFrame {
   timeSec: number;
   /** Null when no note is detected. */
   pitch: Pitch | null;
-  /** Input level, 0 to 1. */
+  /** Level of the voice band, without DC offset: 0 to 1. */
   rms: number;
   isClipping: boolean;
 }

@@ -16,7 +16,7 @@ export interface PitchEstimate {
   rms: number;
 }
 
-export interface PitchSmoother {
+interface PitchSmoother {
   /** Takes the newest frame. Returns the estimate of the path's oldest frame, once there is one. */
   pushFrame: (path: PitchPath, power: Float64Array, rms: number) => PitchEstimate | null;
 }

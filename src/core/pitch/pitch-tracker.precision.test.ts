@@ -7,8 +7,11 @@ import { convertHzToMidi, getCentsOffset, STANDARD_A4_HZ } from '../music/tuning
 
 const SINE = [1];
 
-/** The windows of this many frames at each end extend past the samples. */
-const EDGE_FRAME_COUNT = 3;
+/** The lowest notes take this many frames, 60 ms or under four periods, to be detected. */
+const ONSET_FRAME_COUNT = 6;
+
+/** The windows of this many frames extend past the last sample. */
+const TAIL_FRAME_COUNT = 3;
 
 const convertToMidi = (hz: number) => convertHzToMidi(hz, STANDARD_A4_HZ);
 
@@ -17,7 +20,7 @@ describe.each([16_000, 24_000, 44_100, 48_000])('within 1 cent at %i Hz', (sampl
     synthesizeVoice([{ durationSec: 2, ...note }], { sampleRate });
 
   function measurePreciseShare(samples: Float32Array, expectedMidi: number) {
-    const frames = trackPitch(samples, { sampleRate }).slice(EDGE_FRAME_COUNT, -EDGE_FRAME_COUNT);
+    const frames = trackPitch(samples, { sampleRate }).slice(ONSET_FRAME_COUNT, -TAIL_FRAME_COUNT);
     const preciseFrames = frames.filter(
       ({ pitch }) => pitch && Math.abs(getCentsOffset(pitch.midi, expectedMidi)) <= 1,
     );

@@ -1,7 +1,6 @@
 import { hasClippedSample } from '../dsp/level';
-import { createResampler } from '../dsp/resampler';
 import { convertHzToMidi } from '../music/tuning';
-import { ANALYSIS_RATE_HZ } from './analysis-constants';
+import { createAnalysisResampler } from './analysis-resampler';
 import { createHeldNote } from './held-note';
 import { createPitchEstimator } from './pitch-estimator';
 import { FRAME_INTERVAL_SEC, type PitchFrame } from './pitch-frame';
@@ -23,23 +22,10 @@ export interface PitchTracker {
   flushFrames: () => void;
 }
 
-/** Twice the width of the analyzed band. */
-const MIN_SAMPLE_RATE_HZ = 4000;
-
-/** A short kernel is enough: only content above 6 kHz can alias into the analyzed band. */
-const RESAMPLER_ZERO_CROSSING_COUNT = 3;
-
 /** Streaming pitch tracker. Frame `n` describes the time `n * FRAME_INTERVAL_SEC`. */
 export function createPitchTracker(options: PitchTrackerOptions): PitchTracker {
   const { sampleRate, a4Hz, silenceRms, onFrame } = options;
-  if (!Number.isFinite(sampleRate) || sampleRate < MIN_SAMPLE_RATE_HZ) {
-    throw new RangeError(`sampleRate must be at least ${MIN_SAMPLE_RATE_HZ}, got ${sampleRate}`);
-  }
-  const resampler = createResampler({
-    inputRateHz: sampleRate,
-    outputRateHz: ANALYSIS_RATE_HZ,
-    zeroCrossingCount: RESAMPLER_ZERO_CROSSING_COUNT,
-  });
+  const resampler = createAnalysisResampler(sampleRate);
   const estimator = createPitchEstimator(silenceRms, emitFrame);
   const analyzer = createSpectrumAnalyzer(estimator.pushSpectrum);
   const heldNote = createHeldNote();

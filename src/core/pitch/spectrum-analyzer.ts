@@ -7,7 +7,7 @@ export interface Spectrum {
   rms: number;
 }
 
-export interface SpectrumAnalyzer {
+interface SpectrumAnalyzer {
   /** Takes samples at the analysis rate. */
   pushSamples: (samples: Float32Array) => void;
 }

@@ -1,3 +1,4 @@
+import { getMean } from '../math/statistics';
 import { FRAME_INTERVAL_SEC, type PitchFrame } from './pitch-frame';
 
 export interface SungNote {
@@ -30,11 +31,23 @@ const SAME_NOTE_SEMITONES = 0.5;
 /** Share of the lowest and of the highest frames that the center ignores. */
 const TRIMMED_SHARE = 0.2;
 
-function measureCenter(points: readonly PitchPoint[]): number {
-  const sorted = Float64Array.from(points, ({ midi }) => midi).sort();
+/** The remaining pitch range over the duration. A run that exceeds this is a slide. */
+const MAX_SEMITONES_PER_SEC = 9;
+
+/** Bounds memory during an endless tone. Its parts are merged into one note again. */
+const MAX_RUN_FRAME_COUNT = 1000;
+
+/** Returns null when `points` are too few or move too fast to be a note. */
+function measureNote(points: readonly PitchPoint[]): SungNote | null {
+  if (points.length < MIN_FRAME_COUNT) return null;
+  const startSec = points[0].timeSec;
+  const endSec = points[points.length - 1].timeSec + FRAME_INTERVAL_SEC;
+  const sorted = points.map(({ midi }) => midi).sort((a, b) => a - b);
   const trimmedCount = Math.floor(TRIMMED_SHARE * sorted.length);
-  const kept = sorted.subarray(trimmedCount, sorted.length - trimmedCount);
-  return kept.reduce((sum, midi) => sum + midi) / kept.length;
+  const kept = sorted.slice(trimmedCount, -trimmedCount);
+  const rangeSemitones = kept[kept.length - 1] - kept[0];
+  if (rangeSemitones > MAX_SEMITONES_PER_SEC * (endSec - startSec)) return null;
+  return { startSec, endSec, centerMidi: getMean(kept) };
 }
 
 /** The displayed note lags the voice: finds where `run` last crossed toward `toMidi`. */
@@ -49,7 +62,7 @@ function findTransitionIndex(run: readonly PitchPoint[], fromMidi: number, toMid
 /** Groups frames into clearly heard notes, and emits them in order, without overlap. */
 export function createSungNoteDetector(onNote: (note: SungNote) => void): SungNoteDetector {
   // Consecutive frames with the same displayed note.
-  let run: PitchPoint[] = [];
+  const run: PitchPoint[] = [];
   let runNoteMidi = 0;
   // Held back until it is known that the next run does not continue it.
   let pending: SungNote | null = null;
@@ -75,14 +88,8 @@ export function createSungNoteDetector(onNote: (note: SungNote) => void): SungNo
   }
 
   function endRunAt(endIndex: number): void {
-    const points = run.slice(0, endIndex);
-    run = run.slice(endIndex);
-    if (points.length < MIN_FRAME_COUNT) return;
-    addNote({
-      startSec: points[0].timeSec,
-      endSec: points[endIndex - 1].timeSec + FRAME_INTERVAL_SEC,
-      centerMidi: measureCenter(points),
-    });
+    const note = measureNote(run.splice(0, endIndex));
+    if (note) addNote(note);
   }
 
   function flushNotes(): void {
@@ -97,6 +104,7 @@ export function createSungNoteDetector(onNote: (note: SungNote) => void): SungNo
       endRunAt(findTransitionIndex(run, runNoteMidi, pitch.noteMidi));
       runNoteMidi = pitch.noteMidi;
     }
+    if (run.length === MAX_RUN_FRAME_COUNT) endRunAt(MAX_RUN_FRAME_COUNT / 2);
     run.push({ timeSec, midi: pitch.midi });
   }
 

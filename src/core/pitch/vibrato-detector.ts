@@ -6,7 +6,7 @@ interface Extremum {
   midi: number;
 }
 
-export interface VibratoDetector {
+interface VibratoDetector {
   /** Takes the next frame's pitch and returns the vibrato in progress, if any. */
   pushPitch: (midi: number) => Vibrato | null;
 }
@@ -18,6 +18,9 @@ const MAX_RATE_HZ = 9.2;
 /** An extremum is confirmed once the pitch has reversed by this much; less is jitter. */
 const REVERSAL_SEMITONES = 0.2;
 
+/** Trained singers waver almost this much when they sing a straight tone. */
+const MIN_WIDTH_CENTS = 27;
+
 /** A wider swing between extrema is a leap or a trill. */
 const MAX_SWING_SEMITONES = 3.6;
 
@@ -28,6 +31,14 @@ const MAX_EXTREMUM_COUNT = 9;
 /** Without a new extremum for this long, the vibrato has ended. */
 const TIMEOUT_SEC = 0.3;
 
+/** The analysis window and the median smooth the pitch like a Gaussian of this deviation. */
+const SMOOTHING_SEC = 0.011;
+
+/** Share of a vibrato's width that remains in the pitch line. */
+function getSmoothingGain(rateHz: number): number {
+  return Math.exp(-0.5 * (2 * Math.PI * rateHz * SMOOTHING_SEC) ** 2);
+}
+
 function measureVibrato(extrema: readonly Extremum[]): Vibrato | null {
   if (extrema.length < MIN_EXTREMUM_COUNT) return null;
   const lastIndex = extrema.length - 1;
@@ -36,7 +47,9 @@ function measureVibrato(extrema: readonly Extremum[]): Vibrato | null {
   const swings = extrema.slice(1).map(({ midi }, index) => Math.abs(midi - extrema[index].midi));
   // The median ignores the one swing that includes a step to the next note.
   const swing = swings.sort((a, b) => a - b)[swings.length >> 1];
-  return { rateHz: cycleCount / spanSec, widthCents: (CENTS_PER_SEMITONE * swing) / 2 };
+  const rateHz = cycleCount / spanSec;
+  const widthCents = (CENTS_PER_SEMITONE * swing) / 2 / getSmoothingGain(rateHz);
+  return widthCents < MIN_WIDTH_CENTS ? null : { rateHz, widthCents };
 }
 
 function continuesVibrato(extrema: readonly Extremum[], next: Extremum): boolean {
