@@ -105,7 +105,10 @@ it('summarizes the last ten Pitch Match attempts across months', async () => {
     storage.getMonthlyTable(pitchMatchResultsTable).putRow(attempt);
   }
   await storage.flush();
-  expect(storage.getSummary(pitchMatchResultsTable).get()).toEqual([false, ...Array(9).fill(true)]);
+  expect(storage.getSummary(pitchMatchResultsTable).get().successes).toEqual([
+    false,
+    ...Array(9).fill(true),
+  ]);
 });
 
 it('keeps the total equal to the rows through any puts, deletes and faults', async () => {
@@ -119,7 +122,9 @@ it('keeps the total equal to the rows through any puts, deletes and faults', asy
     const expectedRows = [];
     for (const { index, durationSec, faults } of steps) {
       const date = new Date(Date.UTC(2026, 10, 1 + index * 16)).toISOString();
-      expectedRows[index] = durationSec === null ? null : buildLongTone(date, { durationSec });
+      // No notes, because their floating-point sums depend on the order of merging.
+      expectedRows[index] =
+        durationSec === null ? null : buildLongTone(date, { durationSec, notes: [] });
       Object.assign(database.faults, faults);
       if (durationSec === null) table.deleteRow(buildLongTone(date));
       else table.putRow(expectedRows[index]);

@@ -3,19 +3,22 @@ import {
   PitchMatchResultSchema,
   RangeResultSchema,
   ScaleResultSchema,
+  WarmUpResultSchema,
 } from '../core/model/exercise-results';
 import {
   createLatestRowSummarizer,
   longToneSummarizer,
+  noteOffsetsSummarizer,
   recentAttemptsSummarizer,
 } from '../core/model/result-summaries';
+import { combineSummarizers } from '../core/model/summarizer';
 import { defineMonthlyTable } from './monthly-table';
 
 export const longToneResultsTable = defineMonthlyTable({
   name: 'long-tone-results',
   schema: LongToneResultSchema,
   getId: (row) => row.id,
-  summarizer: longToneSummarizer,
+  summarizer: combineSummarizers(longToneSummarizer, noteOffsetsSummarizer),
 });
 
 export const rangeResultsTable = defineMonthlyTable({
@@ -29,12 +32,22 @@ export const pitchMatchResultsTable = defineMonthlyTable({
   name: 'pitch-match-results',
   schema: PitchMatchResultSchema,
   getId: (row) => row.id,
-  summarizer: recentAttemptsSummarizer,
+  summarizer: combineSummarizers(recentAttemptsSummarizer, noteOffsetsSummarizer),
 });
 
 export const scaleResultsTable = defineMonthlyTable({
   name: 'scale-results',
   schema: ScaleResultSchema,
   getId: (row) => row.id,
-  summarizer: createLatestRowSummarizer(ScaleResultSchema),
+  summarizer: combineSummarizers(
+    createLatestRowSummarizer(ScaleResultSchema),
+    noteOffsetsSummarizer,
+  ),
+});
+
+export const warmUpResultsTable = defineMonthlyTable({
+  name: 'warm-up-results',
+  schema: WarmUpResultSchema,
+  getId: (row) => row.id,
+  summarizer: noteOffsetsSummarizer,
 });

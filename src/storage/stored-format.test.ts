@@ -14,10 +14,12 @@ import {
   pitchMatchResultsTable,
   rangeResultsTable,
   scaleResultsTable,
+  warmUpResultsTable,
 } from './results';
 import { settingsDocument } from './settings';
 import { openStorage } from './storage';
 import { tracksTable } from './tracks';
+import { ownPatternsTable, warmUpSetupDocument } from './warm-ups';
 
 // The sample is what users' devices hold. If a test here fails, change the code, never the sample.
 describe('stored format 1', () => {
@@ -29,12 +31,13 @@ describe('stored format 1', () => {
     pitchMatchSetupDocument,
     scaleSetupDocument,
     pianoSetupDocument,
+    warmUpSetupDocument,
   ])('opens the $name document', async (definition) => {
     const document = (await openSample()).getDocument(definition);
     expect(document.get()).toMatchObject(sample.expected[definition.name]);
   });
 
-  it.each([recordingsTable, tracksTable, progressionsTable])(
+  it.each([recordingsTable, tracksTable, progressionsTable, ownPatternsTable])(
     'opens the $name table',
     async (definition) => {
       const table = await (await openSample()).loadTable(definition);
@@ -48,6 +51,7 @@ describe('stored format 1', () => {
     rangeResultsTable,
     pitchMatchResultsTable,
     scaleResultsTable,
+    warmUpResultsTable,
   ])('opens each month of the $name table', async (definition) => {
     const table = (await openSample()).getMonthlyTable(definition);
     const rowsByMonth = await Promise.all(['2026-12', '2027-01'].map(table.loadRows));

@@ -5,6 +5,7 @@ import { createDeviceServices } from '../../src/platform/device-services';
 import { registerOfflineCache } from '../../src/platform/offline-cache/offline-cache';
 import { startApp } from '../../src/start-app';
 import { createFakePremiumGate } from '../stand-ins/fake-premium-gate';
+import { createCaptureClockServices } from './capture-clock';
 import { createScriptedMicrophone } from './scripted-microphone';
 
 const deviceServices = createDeviceServices();
@@ -12,6 +13,7 @@ const deviceServices = createDeviceServices();
 startApp({
   ...deviceServices,
   microphone: hasUrlParameter('scripted') ? createScriptedMicrophone() : deviceServices.microphone,
+  ...(hasUrlParameter('capture-clock') && createCaptureClockServices()),
   createPremiumGate: hasUrlParameter('premium')
     ? () => createFakePremiumGate({ owned: true })
     : createLocalPremiumGate,

@@ -15,6 +15,8 @@ interface MicrophoneScript {
   setFailure(failure: MicrophoneFailure | null): void;
   interruptCapture(reason: CaptureInterruption): void;
   isOpen(): boolean;
+  /** Duration of all samples so far, across captures. */
+  getDeliveredSec(): number;
 }
 
 declare global {
@@ -32,10 +34,16 @@ export function createScriptedMicrophone(): Microphone {
   let realTimeVoice = createSyntheticVoice([], { sampleRate });
   let isClockPaused = false;
   let isSingingFast = false;
+  let deliveredCount = 0;
+
+  function deliverSamples(samples: Float32Array) {
+    deliveredCount += samples.length;
+    microphone.pushSamples(samples);
+  }
 
   startChunkTimer(sampleRate, () => {
     if (isClockPaused || isSingingFast || !microphone.isOpen()) return;
-    microphone.pushSamples(realTimeVoice.readSamples(CHUNK_LENGTH));
+    deliverSamples(realTimeVoice.readSamples(CHUNK_LENGTH));
   });
 
   globalThis.microphoneScript = {
@@ -45,7 +53,7 @@ export function createScriptedMicrophone(): Microphone {
       let remainingCount = Math.round(durationSec * sampleRate);
       isSingingFast = true;
       while (remainingCount > 0 && microphone.isOpen()) {
-        microphone.pushSamples(voice.readSamples(Math.min(remainingCount, sampleRate)));
+        deliverSamples(voice.readSamples(Math.min(remainingCount, sampleRate)));
         remainingCount -= sampleRate;
         await yieldToEventLoop();
       }
@@ -62,6 +70,7 @@ export function createScriptedMicrophone(): Microphone {
     },
     interruptCapture: microphone.interruptCapture,
     isOpen: microphone.isOpen,
+    getDeliveredSec: () => deliveredCount / sampleRate,
   };
 
   return { ...microphone, openSystemSettings: null };

@@ -10,14 +10,28 @@ import {
   pitchMatchResultsTable,
   rangeResultsTable,
   scaleResultsTable,
+  warmUpResultsTable,
 } from '../../src/storage/results';
 import { openStorage } from '../../src/storage/storage';
 import { createFakeDatabase } from '../stand-ins/fake-database';
-import { buildLongTone, buildPitchMatch, buildRange, buildScale } from './result-builders';
+import {
+  buildLongTone,
+  buildPitchMatch,
+  buildRange,
+  buildScale,
+  buildWarmUp,
+} from './result-builders';
 
 const PRACTICE_DAYS_PER_YEAR = 300;
 
-/** Returns the database entries of an improving singer: 300 takes and 3,000 results a year. */
+/** As many notes as a 10-minute routine has. */
+const ROUTINE_NOTES = Array.from({ length: 200 }, (_, index) => ({
+  targetMidi: 45 + (index % 20),
+  settledCents: (index % 21) - 10,
+  isHit: true,
+}));
+
+/** Returns the database entries of an improving singer: 300 takes and 3,300 results a year. */
 export async function generatePracticeHistory(yearCount: number, endDate: Date) {
   const database = createFakeDatabase();
   const storage = await openStorage(database);
@@ -36,7 +50,7 @@ export async function generatePracticeHistory(yearCount: number, endDate: Date) 
     storage.getMonthlyTable(practiceDaysTable).putRow({
       date: formatDayKey(day),
       minutes: 10 + 10 * getRandom(),
-      tools: ['longtone', 'range', 'match', 'scale'],
+      tools: ['longtone', 'range', 'match', 'scale', 'warmup'],
     });
     for (const minute of [0, 1, 2]) {
       const tone = { durationSec: 6 + 10 * skill + minute, stdCents: 16 - 12 * skill };
@@ -50,6 +64,8 @@ export async function generatePracticeHistory(yearCount: number, endDate: Date) 
     }
     const range = { lowMidi: Math.round(48 - 4 * skill), highMidi: Math.round(58 + 8 * skill) };
     storage.getMonthlyTable(rangeResultsTable).putRow(buildRange(getTimestamp(9), range));
+    const routine = buildWarmUp(getTimestamp(10), { name: 'Daily routine', notes: ROUTINE_NOTES });
+    storage.getMonthlyTable(warmUpResultsTable).putRow(routine);
     recordings.putRow({
       id: `take-${dayIndex}`,
       name: `Take ${dayIndex}`,

@@ -3,6 +3,7 @@ import type {
   PitchMatchResult,
   RangeResult,
   ScaleResult,
+  WarmUpResult,
 } from '../../src/core/model/exercise-results';
 
 function buildCommonFields(date: string, targets: number[]) {
@@ -52,6 +53,16 @@ export function buildScale(date: string, fields?: Partial<ScaleResult>): ScaleRe
     keyRoot: 7,
     scaleType: 'major',
     notesHit: 8,
+    toleranceCents: 20,
+    ...fields,
+  };
+}
+
+export function buildWarmUp(date: string, fields?: Partial<WarmUpResult>): WarmUpResult {
+  return {
+    ...buildCommonFields(date, [48, 52, 55, 52, 48]),
+    name: 'Triad',
+    notesPerMinute: 80,
     toleranceCents: 20,
     ...fields,
   };

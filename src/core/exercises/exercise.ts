@@ -1,4 +1,5 @@
 import type { PitchFrame } from '../pitch/pitch-frame';
+import type { TimedNote } from '../sound/timed-notes';
 import type { OwnSoundPhase } from './own-sound';
 
 export interface FrameEvent {
@@ -6,6 +7,8 @@ export interface FrameEvent {
   /** Its `pitch` is null unless `ownSoundPhase` is `silent`, so the app's sound is never scored. */
   frame: PitchFrame;
   ownSoundPhase: OwnSoundPhase;
+  /** Capture time at which the latest `play-cue` begins to be heard; null until it has started. */
+  cueStartSec: number | null;
 }
 
 /** The events of every exercise. `stop` means that frames have ceased, for whatever reason. */
@@ -13,6 +16,7 @@ export type ExerciseEvent = FrameEvent | { type: 'stop' };
 
 export type ExerciseEffect<Result> =
   | { type: 'play-tone'; midi: number; durationSec: number }
+  | { type: 'play-cue'; notes: readonly TimedNote[] }
   | { type: 'signal-success' }
   | { type: 'save-result'; result: Result }
   | { type: 'stop-listening' };

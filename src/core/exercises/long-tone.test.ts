@@ -27,7 +27,8 @@ async function singLongTone(...segments: VoiceSegment[]) {
 function scoreFrames(frames: PitchFrame[]) {
   const { initialState, step } = longToneExercise;
   const state = frames.reduce(
-    (previous, frame) => step(previous, { type: 'frame', frame, ownSoundPhase: 'silent' }).state,
+    (previous, frame) =>
+      step(previous, { type: 'frame', frame, ownSoundPhase: 'silent', cueStartSec: null }).state,
     step(initialState, { type: 'start', chosenMidi: null }).state,
   );
   if (state.phase !== 'finished') throw new Error(`Long Tone is in phase "${state.phase}"`);

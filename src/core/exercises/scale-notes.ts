@@ -4,7 +4,7 @@ import type { KeyMode, MusicalKey } from '../music/keys';
 import { convertMidiToHz, SEMITONES_PER_OCTAVE } from '../music/tuning';
 import { MAX_PITCH_HZ, MIN_PITCH_HZ } from '../pitch/analysis-constants';
 
-const SEMITONES_FROM_TONIC: Record<KeyMode, readonly number[]> = {
+export const SEMITONES_FROM_TONIC: Record<KeyMode, readonly number[]> = {
   major: [0, 2, 4, 5, 7, 9, 11, 12],
   minor: [0, 2, 3, 5, 7, 8, 10, 12],
 };

@@ -3,9 +3,12 @@ import {
   type LongToneResult,
   type PitchMatchResult,
   type RangeResult,
+  type ResultDraft,
   SCALE_NOTE_COUNT,
   type ScaleResult,
+  type WarmUpResult,
 } from '../model/exercise-results';
+import { countHits, getHitPercent } from '../model/note-result';
 import { formatKey, formatNote, type NoteNaming } from '../music/note-names';
 import { formatCount, formatSeconds } from '../text/quantities';
 
@@ -54,6 +57,18 @@ export function describeScale(result: ScaleResult, naming: NoteNaming): ResultDe
   return {
     headline: `${key} · ${result.notesHit} of ${SCALE_NOTE_COUNT}`,
     detail: `within ${formatCentsSpread(result.toleranceCents)}`,
+  };
+}
+
+export function describeWarmUp({
+  name,
+  notes,
+  toleranceCents,
+}: ResultDraft<WarmUpResult>): ResultDescription {
+  const hits = `${countHits(notes)} of ${formatCount(notes.length, 'note')}`;
+  return {
+    headline: `${name} · ${getHitPercent(notes)}%`,
+    detail: `${hits} within ${formatCentsSpread(toleranceCents)}`,
   };
 }
 

@@ -51,10 +51,20 @@ export const ScaleResultSchema = v.object({
   toleranceCents: NonNegativeSchema,
 });
 
+/** One run of a warm-up or a routine. */
+export const WarmUpResultSchema = v.object({
+  ...RESULT_ENTRIES,
+  /** A copy, so that the result outlives a renamed or deleted pattern. */
+  name: v.string(),
+  notesPerMinute: NonNegativeSchema,
+  toleranceCents: NonNegativeSchema,
+});
+
 export type LongToneResult = v.InferOutput<typeof LongToneResultSchema>;
 export type RangeResult = v.InferOutput<typeof RangeResultSchema>;
 export type PitchMatchResult = v.InferOutput<typeof PitchMatchResultSchema>;
 export type ScaleResult = v.InferOutput<typeof ScaleResultSchema>;
+export type WarmUpResult = v.InferOutput<typeof WarmUpResultSchema>;
 
 export interface ResultIdentity {
   id: string;

@@ -11,3 +11,12 @@ export const NoteResultSchema = v.object({
 });
 
 export type NoteResult = v.InferOutput<typeof NoteResultSchema>;
+
+export function countHits(notes: readonly NoteResult[]): number {
+  return notes.filter(({ isHit }) => isHit).length;
+}
+
+/** Rounds down, so that 100 means every note. Returns 0 if `notes` is empty. */
+export function getHitPercent(notes: readonly NoteResult[]): number {
+  return notes.length === 0 ? 0 : Math.floor((100 * countHits(notes)) / notes.length);
+}

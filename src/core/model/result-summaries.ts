@@ -5,6 +5,13 @@ import {
   LongToneResultSchema,
   type PitchMatchResult,
 } from './exercise-results';
+import {
+  mergeNoteOffsets,
+  type NoteOffsets,
+  NoteOffsetsSchema,
+  summarizeNoteOffsets,
+} from './note-offsets';
+import type { NoteResult } from './note-result';
 import type { Summarizer } from './summarizer';
 
 const RECENT_ATTEMPT_COUNT = 10;
@@ -40,8 +47,31 @@ export const longToneSummarizer: Summarizer<LongToneResult, LongToneSummary> = {
 };
 
 /** Whether each of the most recent attempts succeeded, oldest first. */
-export const recentAttemptsSummarizer: Summarizer<PitchMatchResult, boolean[]> = {
-  schema: v.array(v.boolean()),
-  summarizeRow: (row) => [row.success],
-  mergeSummaries: (older, newer) => [...older, ...newer].slice(-RECENT_ATTEMPT_COUNT),
+export const recentAttemptsSummarizer: Summarizer<PitchMatchResult, { successes: boolean[] }> = {
+  schema: v.object({ successes: v.array(v.boolean()) }),
+  summarizeRow: (row) => ({ successes: [row.success] }),
+  mergeSummaries: (older, newer) => ({
+    successes: [...older.successes, ...newer.successes].slice(-RECENT_ATTEMPT_COUNT),
+  }),
+};
+
+interface RowWithNotes {
+  date: string;
+  notes: NoteResult[];
+  isAutoLocked?: boolean;
+}
+
+interface NoteOffsetsSummary {
+  noteOffsets: NoteOffsets[];
+}
+
+export const noteOffsetsSummarizer: Summarizer<RowWithNotes, NoteOffsetsSummary> = {
+  schema: v.object({ noteOffsets: v.array(NoteOffsetsSchema) }),
+  // With auto-lock the singer is given no target, so the offset is not an error.
+  summarizeRow: ({ notes, date, isAutoLocked }) => ({
+    noteOffsets: isAutoLocked ? [] : summarizeNoteOffsets(notes, date),
+  }),
+  mergeSummaries: (older, newer) => ({
+    noteOffsets: mergeNoteOffsets([...older.noteOffsets, ...newer.noteOffsets]),
+  }),
 };

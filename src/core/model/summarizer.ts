@@ -16,6 +16,21 @@ export function summarizeRows<Row, Summary>(
   return rows.length === 0 ? null : rows.map(summarizeRow).reduce(mergeSummaries);
 }
 
+/** The summaries of `first` and `second` must be objects with no field in common. */
+export function combineSummarizers<Row, First extends object, Second extends object>(
+  first: Summarizer<Row, First>,
+  second: Summarizer<NoInfer<Row>, Second>,
+): Summarizer<Row, First & Second> {
+  return {
+    schema: v.intersect([first.schema, second.schema]),
+    summarizeRow: (row) => ({ ...first.summarizeRow(row), ...second.summarizeRow(row) }),
+    mergeSummaries: (older, newer) => ({
+      ...first.mergeSummaries(older, newer),
+      ...second.mergeSummaries(older, newer),
+    }),
+  };
+}
+
 export const rowCountSummarizer: Summarizer<unknown, number> = {
   schema: v.number(),
   summarizeRow: () => 1,

@@ -1,4 +1,4 @@
-import { Note } from 'tonal';
+import { Interval, Note } from 'tonal';
 
 import { getScaleSpellings, type KeyMode, type MusicalKey } from '../music/keys';
 
@@ -77,6 +77,11 @@ function findDiatonicSize({ degree, quality }: ChordRef, mode: KeyMode): ChordSi
   if (quality === triad[degree - 1]) return 'triad';
   const isBluesSeventh = quality === 'dom7' && triad[degree - 1] === 'maj';
   return quality === seventh[degree - 1] || isBluesSeventh ? 'seventh' : null;
+}
+
+/** Returns each chord tone's interval number above the root, such as 1, 3 and 5. */
+export function getChordIntervalNumbers({ quality }: ChordRef): number[] {
+  return INTERVALS[quality].map((interval) => Interval.get(interval).num);
 }
 
 /** Maps a diatonic chord to the same degree of `toMode`. Any other chord keeps its quality. */

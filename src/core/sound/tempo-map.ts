@@ -1,4 +1,4 @@
-const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_MINUTE = 60;
 
 interface TempoSegment {
   startBeat: number;

@@ -7,6 +7,7 @@ import {
   buildPitchMatch,
   buildRange,
   buildScale,
+  buildWarmUp,
 } from '../../../test/support/result-builders';
 import { createServicesWithData } from '../../../test/support/stored-data';
 import { practiceDaysTable } from '../../storage/practice-days';
@@ -15,6 +16,7 @@ import {
   pitchMatchResultsTable,
   rangeResultsTable,
   scaleResultsTable,
+  warmUpResultsTable,
 } from '../../storage/results';
 
 // The fake clock starts on Friday 8 January 2027.
@@ -149,5 +151,43 @@ describe('charts', () => {
     await renderHistory({ owned: true });
     await pressButton('Stability');
     expect(getChartText(/Lower is steadier/)).toBe('±6 cents, 7 Jan 2027');
+  });
+});
+
+describe('What to work on', () => {
+  /** Stores one warm-up with six attempts at each note of `centsByMidi`. */
+  async function renderWithWarmUp(centsByMidi: Record<number, number>) {
+    const notes = Object.entries(centsByMidi).flatMap(([midi, settledCents]) =>
+      Array(6).fill({ targetMidi: Number(midi), settledCents, isHit: false }),
+    );
+    const services = await createServicesWithData(({ getMonthlyTable }) =>
+      getMonthlyTable(warmUpResultsTable).putRow(buildWarmUp('2027-01-05T10:00:00Z', { notes })),
+    );
+    await renderApp('/history', services);
+    await advanceTime();
+  }
+
+  it('is absent until there is enough evidence', async () => {
+    await renderHistory();
+    expect(screen.queryByText('What to work on')).toBeNull();
+  });
+
+  it('tells an accurate singer of no weakness', async () => {
+    await renderWithWarmUp({ 60: 4, 62: -6 });
+    expect(screen.getByText(/^No note runs flat or sharp/)).toBeVisible();
+  });
+
+  it('names the flat notes, and opens the weakest in Pitch Match', async () => {
+    await renderWithWarmUp({ 60: 0, 62: 0, 64: -35, 65: -25 });
+    expect(screen.getByText('Above D4 you tend to sing about 30 cents flat.')).toBeVisible();
+    await pressButton('Practise E4 in Pitch Match');
+    expect(screen).toHavePathnameWithParams('/match?note=64');
+  });
+
+  it('drops the evidence of a deleted result', async () => {
+    await renderWithWarmUp({ 64: -35 });
+    await pressButton(/^Delete Triad/);
+    await pressButton('Delete');
+    expect(screen.queryByText('What to work on')).toBeNull();
   });
 });

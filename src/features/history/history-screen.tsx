@@ -18,6 +18,7 @@ import { HeadlineStats } from './headline-stats';
 import { getHistoryDay } from './history-day';
 import { createMonthQuery } from './month-query';
 import { ResultsCard } from './results-card';
+import { WeaknessesCard } from './weaknesses-card';
 
 function HistoryContent(): ReactNode {
   const todayKey = useTodayKey();
@@ -50,6 +51,7 @@ function HistoryContent(): ReactNode {
         {isPremium && <ProgressCharts />}
       </Column>
       <Column flex={columnFlex}>
+        <WeaknessesCard />
         {query.status === 'ready' && <ResultsCard month={month} />}
         {!isPremium && <LockedCharts />}
       </Column>

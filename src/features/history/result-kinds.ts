@@ -3,6 +3,7 @@ import {
   describePitchMatch,
   describeRange,
   describeScale,
+  describeWarmUp,
   type ResultDescription,
 } from '../../core/history/result-descriptions';
 import type { PracticeTool } from '../../core/model/practice-day';
@@ -14,6 +15,7 @@ import {
   pitchMatchResultsTable,
   rangeResultsTable,
   scaleResultsTable,
+  warmUpResultsTable,
 } from '../../storage/results';
 
 /** A result of any exercise, as History lists it. */
@@ -55,4 +57,5 @@ export const RESULT_KINDS = [
   defineResultKind('range', rangeResultsTable, describeRange),
   defineResultKind('match', pitchMatchResultsTable, describePitchMatch),
   defineResultKind('scale', scaleResultsTable, describeScale),
+  defineResultKind('warmup', warmUpResultsTable, describeWarmUp),
 ];

@@ -11,6 +11,7 @@ import { MonitorTile } from './monitor-tile';
 import { PracticeWeek } from './practice-week';
 import { ToolTile } from './tool-tile';
 import { useTools } from './use-tools';
+import { WarmUpsTile } from './warm-ups-tile';
 
 export function HomeScreen(): ReactNode {
   const tools = useTools();
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
         <TakeNotices />
         <PracticeWeek />
         <MonitorTile />
+        <WarmUpsTile />
         <Row gap="md" align="stretch" canWrap>
           {tools.map((tool) => (
             <ToolTile key={tool.title} {...tool} />

@@ -28,7 +28,7 @@ export function useTools(): Tool[] {
   const { naming } = useSettings();
   const longestTone = useSummary(longToneResultsTable)?.longest;
   const range = useSummary(rangeResultsTable)?.latest;
-  const attempts = useSummary(pitchMatchResultsTable);
+  const attempts = useSummary(pitchMatchResultsTable)?.successes;
   const scale = useSummary(scaleResultsTable)?.latest;
   const track = useSummary(tracksTable);
   const takeCount = useSummary(recordingsTable);

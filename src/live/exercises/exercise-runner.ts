@@ -6,6 +6,7 @@ import { convertSecToFrames } from '../../core/exercises/frame-count';
 import { advanceOwnSound, NO_OWN_SOUND } from '../../core/exercises/own-sound';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import type { Runtime } from '../runtime';
+import { createCuePlayer } from './cue-player';
 
 const PUBLISH_INTERVAL_FRAMES = convertSecToFrames(0.05);
 
@@ -15,31 +16,40 @@ export interface ExerciseRunner<State, Command, Result> {
   dispatchCommand: (command: Command) => void;
   /** Starts feeding the open microphone's frames to the exercise. */
   startRun: () => void;
-  /** Stops the frames and the tone, and lets the exercise save what is under way. */
+  /** Stops the frames and the sound, and lets the exercise save what is under way. */
   stopRun: () => void;
   /** True while the microphone may be hearing the app's own sound. */
   isOwnSoundAudible: () => boolean;
   subscribeToResults: (listener: (result: Result) => void) => () => void;
-  /** `listener` runs when the exercise no longer needs the microphone. */
+  /** `listener` runs when the exercise no longer needs the microphone, or its cue is interrupted. */
   subscribeToFinish: (listener: () => void) => () => void;
 }
 
 export function createExerciseRunner<State, Command, Result>(
-  { services, storage, listening, tonePlayer }: Runtime,
+  runtime: Runtime,
   exercise: Exercise<State, Command, Result>,
 ): ExerciseRunner<State, Command, Result> {
+  const { services, storage, listening, recorder, tonePlayer } = runtime;
   const store = createStore<State>(() => exercise.initialState);
   const results = createEmitter<Result>();
   const finishes = createEmitter<undefined>();
+  const cuePlayer = createCuePlayer(runtime, () => finishes.emit(undefined));
   let state = exercise.initialState;
   let ownSound = NO_OWN_SOUND;
   let frameCount = 0;
-  let unsubscribeFromFrames: (() => void) | null = null;
+  /** Null while no run is in progress. */
+  let subscriptions: (() => void)[] | null = null;
+
+  function isOwnSoundAudible(): boolean {
+    return ownSound.phase !== 'silent';
+  }
 
   function applyEffect(effect: ExerciseEffect<Result>): void {
     switch (effect.type) {
       case 'play-tone':
         return tonePlayer.playTone(effect.midi, effect.durationSec);
+      case 'play-cue':
+        return cuePlayer.playCue(effect.notes);
       case 'signal-success':
         return services.haptics.signalSuccess();
       case 'save-result':
@@ -58,30 +68,38 @@ export function createExerciseRunner<State, Command, Result>(
 
   function handleFrame(heardFrame: PitchFrame): void {
     ownSound = advanceOwnSound(ownSound, {
-      isOutputActive: tonePlayer.isPlaying(),
+      isOutputActive: tonePlayer.isPlaying() || cuePlayer.isPlaying(),
       hasPitch: heardFrame.pitch !== null,
       outputDelaySec: storage.settings.get().outputDelayMs / 1000,
     });
     const frame = ownSound.phase === 'silent' ? heardFrame : { ...heardFrame, pitch: null };
     const shouldPublish = ++frameCount % PUBLISH_INTERVAL_FRAMES === 0;
-    dispatchEvent({ type: 'frame', frame, ownSoundPhase: ownSound.phase }, shouldPublish);
+    const cueStartSec = cuePlayer.getStartSec();
+    dispatchEvent(
+      { type: 'frame', frame, ownSoundPhase: ownSound.phase, cueStartSec },
+      shouldPublish,
+    );
   }
 
   return {
     store,
     dispatchCommand: (command) => dispatchEvent(command, true),
     startRun() {
-      unsubscribeFromFrames ??= listening.subscribeToFrames(handleFrame);
+      subscriptions ??= [
+        listening.subscribeToFrames(handleFrame),
+        recorder.excludeOwnSound(isOwnSoundAudible),
+      ];
     },
     stopRun() {
-      if (unsubscribeFromFrames === null) return;
-      unsubscribeFromFrames();
-      unsubscribeFromFrames = null;
+      if (subscriptions === null) return;
+      for (const unsubscribe of subscriptions) unsubscribe();
+      subscriptions = null;
       ownSound = NO_OWN_SOUND;
       tonePlayer.stopTone();
+      cuePlayer.stopCue();
       dispatchEvent({ type: 'stop' }, true);
     },
-    isOwnSoundAudible: () => ownSound.phase !== 'silent',
+    isOwnSoundAudible,
     subscribeToResults: results.subscribe,
     subscribeToFinish: finishes.subscribe,
   };

@@ -1,0 +1,1 @@
+export { ChordSingingScreen as default } from '../../../features/piano/singing/chord-singing-screen';

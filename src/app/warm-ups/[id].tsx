@@ -1,0 +1,1 @@
+export { WarmUpScreen as default } from '../../features/warm-ups/run/warm-up-screen';

@@ -1,0 +1,1 @@
+export { WarmUpsScreen as default } from '../../features/warm-ups/list/warm-ups-screen';

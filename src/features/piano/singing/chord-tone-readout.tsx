@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+
+import { getProgressionKey, type Progression } from '../../../core/model/progression';
+import { formatSpelling } from '../../../core/music/note-names';
+import { getPitchClass } from '../../../core/music/tuning';
+import { formatChordName, formatChordSymbol } from '../../../core/piano/chord-names';
+import { getChordSpellings } from '../../../core/piano/chords';
+import { useSettings } from '../../../live/storage/use-settings';
+import { Announcement } from '../../../ui/announcement';
+import { Column } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useSparseMessage } from '../../../widgets/exercise/use-sparse-message';
+import { useLivePitch } from '../../../widgets/live-readout/use-live-pitch';
+
+interface ChordToneReadoutProps {
+  progression: Progression;
+  chordIndex: number;
+  /** The tones of the chord at `chordIndex`, keyed by pitch class. */
+  toneNames: Map<number, string>;
+}
+
+export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
+  const { progression, chordIndex, toneNames } = props;
+  const options = { key: getProgressionKey(progression), naming: useSettings().naming };
+  const { chords } = progression;
+  const [chord, nextChord] = [chords[chordIndex], chords[(chordIndex + 1) % chords.length]];
+  const noteNames = getChordSpellings(chord, options.key).map((spelling) =>
+    formatSpelling(spelling, options),
+  );
+
+  const sungPitchClass = useLivePitch(({ noteMidi }) => getPitchClass(noteMidi));
+  const toneName = sungPitchClass === null ? undefined : toneNames.get(sungPitchClass);
+  const advice =
+    sungPitchClass === null ? 'Sing any note of the chord' : 'Between chord notes: step up or down';
+
+  return (
+    <Column gap="none" align="center">
+      <Text variant="heading" align="center">
+        {formatChordName(chord, options)}
+      </Text>
+      <Text variant="caption" color="textMuted" align="center">
+        {`${noteNames.join(' ')} · next ${formatChordSymbol(nextChord, options)}`}
+      </Text>
+      <Text variant="hero" color={toneName ? 'inTune' : 'textMuted'}>
+        {toneName ?? '—'}
+      </Text>
+      <Text color="textMuted" align="center">
+        {toneName ? `You’re singing the ${toneName.toLowerCase()}` : advice}
+      </Text>
+      <Announcement message={useSparseMessage(toneName ?? '')} />
+    </Column>
+  );
+}

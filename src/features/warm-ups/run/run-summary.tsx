@@ -1,0 +1,80 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import type { ReactNode } from 'react';
+
+import type { MidiRange } from '../../../core/graph/midi-range';
+import { describeWarmUp } from '../../../core/history/result-descriptions';
+import { getHitPercent } from '../../../core/model/note-result';
+import { findBestRange, listRangeMarks } from '../../../core/warm-ups/range-marks';
+import { getRunResult, listNotesByPart, type WarmUpRun } from '../../../core/warm-ups/warm-up-run';
+import { Card } from '../../../ui/card';
+import { EmptyState } from '../../../ui/empty-state';
+import { LabeledRow } from '../../../ui/labeled-row';
+import { Column } from '../../../ui/layout';
+import { SplitLayout } from '../../../ui/split-layout';
+import { Text } from '../../../ui/text';
+import { PromptText } from '../../../widgets/exercise/prompt-text';
+import { IntonationKeyboard } from '../../../widgets/intonation-keyboard';
+import { useNoteNames } from '../../../widgets/use-note-names';
+
+const EXCELLENT_PERCENT = 85;
+const GOOD_PERCENT = 50;
+
+function describeOutcome(percent: number): string {
+  if (percent >= EXCELLENT_PERCENT) return 'Beautifully in tune';
+  return percent >= GOOD_PERCENT ? 'Good work' : 'Next time try it slower, or Relaxed';
+}
+
+function BestRangeText({ range }: { range: MidiRange | null }): ReactNode {
+  const { formatName } = useNoteNames();
+  if (range === null) return <Text>The keys show which way each note leaned.</Text>;
+  const [lowName, highName] = [formatName(range.lowMidi), formatName(range.highMidi)];
+  const location = lowName === highName ? `on ${lowName}` : `from ${lowName} to ${highName}`;
+  return <Text>{`It went best ${location}.`}</Text>;
+}
+
+export function RunSummary({ run }: { run: WarmUpRun }): ReactNode {
+  const result = getRunResult(run);
+  if (result === null) {
+    return (
+      <EmptyState
+        icon={MicOff}
+        title="No singing was heard"
+        message="Try again a little nearer the microphone, and come in when the notes reach the line."
+      />
+    );
+  }
+
+  const percent = getHitPercent(result.notes);
+  const marks = listRangeMarks(result.notes);
+  const { parts } = run.settings;
+  const summary = (
+    <Column gap="none" align="center">
+      <Text color="textMuted" align="center">
+        {describeWarmUp(result).detail}
+      </Text>
+      <Text variant="hero">{`${percent}%`}</Text>
+      <PromptText color={percent >= EXCELLENT_PERCENT ? 'inTune' : 'text'}>
+        {describeOutcome(percent)}
+      </PromptText>
+    </Column>
+  );
+  return (
+    <SplitLayout summary={summary}>
+      <Card title="Across your range">
+        <BestRangeText range={findBestRange(marks)} />
+        <IntonationKeyboard notes={marks} />
+      </Card>
+      {parts.length > 1 && (
+        <Card title="Part by part">
+          {listNotesByPart(run).map((notes, index) => (
+            <LabeledRow key={index} label={parts[index].warmUp.name}>
+              <Text color="textMuted">
+                {notes.length === 0 ? 'Skipped' : `${getHitPercent(notes)}% in tune`}
+              </Text>
+            </LabeledRow>
+          ))}
+        </Card>
+      )}
+    </SplitLayout>
+  );
+}

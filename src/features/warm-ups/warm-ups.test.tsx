@@ -1,0 +1,153 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import type { VoiceSegment } from '../../../dev/synthetic-voice';
+import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
+import { getPianoMidis } from '../../../test/support/piano';
+import { buildRange } from '../../../test/support/result-builders';
+import { createRest } from '../../../test/support/run-exercise';
+import { singInRoom } from '../../../test/support/simulated-room';
+import { createServicesWithData } from '../../../test/support/stored-data';
+import { practiceDaysTable } from '../../storage/practice-days';
+import { rangeResultsTable, warmUpResultsTable } from '../../storage/results';
+
+/** The saved range is A2–E4 unless `range` replaces it. */
+async function openWithRange(url: string, range = {}) {
+  const services = await createServicesWithData(({ getMonthlyTable }) =>
+    getMonthlyTable(rangeResultsTable).putRow(buildRange('2027-01-05T10:00:00Z', range)),
+  );
+  services.microphone.sampleRate = 16_000;
+  const { storage } = await renderApp(url, services);
+  return {
+    services,
+    storage,
+    sing: (...segments: VoiceSegment[]) => act(() => singInRoom(services, segments)),
+    async loadRows(table) {
+      const rows = storage.getMonthlyTable(table).loadRows('2027-01');
+      await advanceTime();
+      return rows;
+    },
+  };
+}
+
+describe('a routine', () => {
+  it('starts with one tap on Home', async () => {
+    await openWithRange('/');
+    expect(screen.getByText('Daily routine · 10 min · fits A2–E4')).toBeVisible();
+    await pressButton('Start Daily routine');
+    expect(screen.getByText('Get ready to sing “oh”')).toBeVisible();
+  });
+
+  it('first asks for a comfortable note if no range is saved', async () => {
+    await renderApp('/');
+    await pressButton('Start Daily routine');
+    await pressButton('Use this note');
+    expect(screen.getByText('Get ready to sing “oh”')).toBeVisible();
+  });
+
+  it('skips to its next part', async () => {
+    await openWithRange('/warm-ups/quick-routine?start=now');
+    await pressButton('Skip');
+    expect(screen.getByText('Descending five')).toBeVisible();
+  });
+
+  it('counts its minutes, but not those of a pause', async () => {
+    const { loadRows } = await openWithRange('/warm-ups/quick-routine?start=now');
+    await advanceTime(45_000);
+    await pressButton('Pause');
+    await advanceTime(45_000);
+    expect(await loadRows(practiceDaysTable)).toMatchObject([{ minutes: 0.75, tools: ['warmup'] }]);
+  });
+});
+
+describe('a warm-up', () => {
+  it('says so if it does not fit the range', async () => {
+    await openWithRange('/warm-ups/siren?start=now', { lowMidi: 55, highMidi: 64 });
+    expect(screen.getByText(/Siren doesn’t fit your range: it spans 12 semitones/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  });
+
+  it('names its target in movable do', async () => {
+    const { storage } = await openWithRange('/warm-ups/descending-five?start=now');
+    await act(async () => storage.settings.update({ naming: 'movable-do' }));
+    expect(screen.getByText('Sol')).toBeVisible();
+  });
+
+  it('pauses and says why if the piano cannot sound', async () => {
+    const { services } = await openWithRange('/warm-ups/triad');
+    services.speaker.setResumeError(new Error('A call is in progress'));
+    await pressButton('Start');
+    expect(screen.getByText(/The piano can’t sound/)).toBeVisible();
+    expect(screen.getByText('Paused')).toBeVisible();
+  });
+
+  it('saves what was sung when the singer leaves', async () => {
+    const { sing, loadRows } = await openWithRange('/warm-ups/triad?start=now');
+    await sing(createRest(10), { midi: 45, durationSec: 1.8 });
+    await pressButton('Back');
+    expect(await loadRows(warmUpResultsTable)).toMatchObject([
+      { name: 'Triad', notes: [{ targetMidi: 45, isHit: true }] },
+    ]);
+  });
+});
+
+describe('an own pattern', () => {
+  async function typePattern(text: string) {
+    const app = await openWithRange('/warm-ups');
+    await pressButton('New pattern');
+    fireEvent.changeText(screen.getByLabelText('Notes'), text);
+    return app;
+  }
+
+  it('is heard before it is saved', async () => {
+    const { services } = await typePattern('1-2-b3');
+    await pressButton('Hear it');
+    await advanceTime(3000);
+    expect(getPianoMidis(services.speaker.getPlayedSounds())).toEqual([53, 55, 56]);
+  });
+
+  it('is refused with the position of its fault, and the text is kept', async () => {
+    await typePattern('1 3 x');
+    await pressButton('Save');
+    expect(screen.getByText(/^Note 3, “x”/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('1 3 x')).toBeOnTheScreen();
+  });
+
+  it('is edited in place', async () => {
+    await typePattern('1 3');
+    await pressButton('Save');
+    await pressButton('Edit My pattern');
+    fireEvent.changeText(screen.getByLabelText('Notes'), '1 5');
+    await pressButton('Save');
+    expect(screen.getByRole('button', { name: /^My pattern/ })).toHaveAccessibleName(
+      'My pattern, 1 5',
+    );
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await typePattern('1 3');
+    await pressButton('Save');
+    await pressButton('Delete My pattern');
+    await pressButton('Delete');
+    expect(screen.queryByText('My pattern')).toBeNull();
+  });
+});
+
+describe('singing over a progression', () => {
+  it('names the role of a held note in each chord', async () => {
+    const { sing } = await openWithRange('/progressions/pop/sing');
+    await pressButton('Start');
+    await sing({ midi: 55, durationSec: 2 });
+    expect(screen.getByText('You’re singing the fifth')).toBeVisible();
+    await sing({ midi: 55, durationSec: 2 });
+    expect(screen.getByText('You’re singing the root')).toBeVisible();
+  });
+
+  it('stops and asks for headphones when they are unplugged', async () => {
+    const { services } = await openWithRange('/progressions/pop/sing');
+    await pressButton('Start');
+    await act(async () => services.audioRoute.setOutput('loudspeaker'));
+    await advanceTime(1000);
+    expect(screen.getByText(/Please wear headphones/)).toBeVisible();
+    expect(services.speaker.getActiveSounds()).toEqual([]);
+  });
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { NoteIntonation } from '../core/history/note-intonation';
+import { isBlackKey, SEMITONES_PER_OCTAVE } from '../core/music/tuning';
+import { useRuntime } from '../live/runtime-context';
+import { useSettings } from '../live/storage/use-settings';
+import { Keyboard } from '../ui/keyboard/keyboard';
+import { Row } from '../ui/layout';
+import { Text } from '../ui/text';
+
+const MARKS = {
+  flat: { label: '−', description: 'flat', color: 'flat' },
+  'in-tune': { label: '•', description: 'in tune', color: 'inTune' },
+  sharp: { label: '+', description: 'sharp', color: 'sharp' },
+} as const;
+
+/** Marks `notes`, which must be ascending and not empty, on keys that sound when pressed. */
+export function IntonationKeyboard({ notes }: { notes: readonly NoteIntonation[] }): ReactNode {
+  const { tonePlayer } = useRuntime();
+  const { naming } = useSettings();
+  const [firstMidi, lastMidi] = [notes[0].midi, notes[notes.length - 1].midi];
+  // At least an octave is shown, so that it includes a labeled C.
+  const padding = Math.max(0, Math.ceil((SEMITONES_PER_OCTAVE - (lastMidi - firstMidi)) / 2));
+  const [lowMidi, highMidi] = [firstMidi - padding, lastMidi + padding];
+  return (
+    <>
+      <View style={styles.keyboard}>
+        <Keyboard
+          lowMidi={isBlackKey(lowMidi) ? lowMidi - 1 : lowMidi}
+          highMidi={isBlackKey(highMidi) ? highMidi + 1 : highMidi}
+          naming={naming}
+          marks={notes.map(({ midi, intonation }) => ({ midi, ...MARKS[intonation] }))}
+          onNoteOn={tonePlayer.playTone}
+        />
+      </View>
+      <Row gap="lg" justify="center" canWrap aria-hidden>
+        {Object.values(MARKS).map(({ label, description, color }) => (
+          <Text key={label} variant="caption" color={color}>
+            {`${label} ${description}`}
+          </Text>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ keyboard: { height: 110 } });
