@@ -20,8 +20,6 @@ interface DelayFinder {
   findEcho: (positionSec: number, impulseResponse: Float32Array | null) => EchoMatch | null;
   /** Checks the current match against more sound. Returns null if it holds. */
   findBetterEcho: (trackSec: number) => EchoMatch | null;
-  /** Call when the offset has changed, so that `findBetterEcho` does not find the old one. */
-  clearOlderSound: () => void;
 }
 
 /** 256 ms of the microphone: enough to find the track under a voice, and soon renewed after a seek. */
@@ -75,9 +73,6 @@ export function createDelayFinder(track: TrackReference): DelayFinder {
       return matchTrack(startSec, recentHistory, impulseResponse, (correlation) =>
         findClearPeak(correlation, SEARCH_LAG_COUNT, canBeNegative),
       );
-    },
-    clearOlderSound() {
-      history.fill(0, 0, -SEARCH_LENGTH / 2);
     },
     findBetterEcho(trackSec) {
       const currentIndex = VERIFICATION_LAG_COUNT / 2;

@@ -28,12 +28,12 @@ interface EchoFilter {
   getImpulseResponse: () => Float32Array;
 }
 
-/** The filter spans 128 ms; what a room reflects later is below the loudspeaker's distortion. */
-export const PARTITION_COUNT = 4;
+/** The filter spans 192 ms; what a room reflects later is below the loudspeaker's distortion. */
+export const PARTITION_COUNT = 6;
 
 /** Expected power of the first partition, and of each later one relative to the one before. */
 const FIRST_PARTITION_VARIANCE = 0.1;
-const PARTITION_DECAY = 0.3;
+const PARTITION_DECAY = 0.35;
 
 /**
  * Models the path from loudspeaker to microphone with a partitioned frequency-domain Kalman filter.

@@ -26,6 +26,10 @@ interface EchoModel {
 /** A confirmed alignment corrects an error of this size by itself. */
 const PULL_IN_SEC = 0.0002;
 
+/** A long note can fail a right offset, so one that has passed two checks survives a failure. */
+const VOTES_PER_FAILED_CHECK = 2;
+const MAX_VOTES = 4;
+
 /** What is known about the leak: when the track arrives, how loudly, and through what filter. */
 export function createEchoModel(track: TrackReference): EchoModel {
   const finder = createDelayFinder(track);
@@ -33,7 +37,7 @@ export function createEchoModel(track: TrackReference): EchoModel {
   const readReference = createReferenceReader(track, BLOCK_LENGTH);
   let alignment: Alignment | null = null;
   let confirmed: Alignment | null = null;
-  let isOffsetNew = false;
+  let offsetVotes = 0;
 
   function pushReference(timeSec: number, { offsetSec, gain }: Alignment): void {
     const samples = readReference(timeSec - BLOCK_SEC + offsetSec);
@@ -43,7 +47,7 @@ export function createEchoModel(track: TrackReference): EchoModel {
 
   function setAlignment(timeSec: number, next: Alignment): void {
     alignment = next;
-    isOffsetNew = true;
+    offsetVotes = 0;
     // Replaces the earlier blocks that the filter still holds.
     for (let age = PARTITION_COUNT; age > 0; age--) pushReference(timeSec - age * BLOCK_SEC, next);
   }
@@ -79,8 +83,10 @@ export function createEchoModel(track: TrackReference): EchoModel {
     improveOffset(timeSec) {
       const match =
         alignment && finder.findBetterEcho(timeSec + alignment.offsetSec - PRECURSOR_SEC);
-      if (match) startModel(timeSec, match);
-      return match !== null;
+      offsetVotes = match ? offsetVotes - VOTES_PER_FAILED_CHECK : Math.min(offsetVotes + 1, MAX_VOTES);
+      if (match === null || offsetVotes >= 0) return false;
+      startModel(timeSec, match);
+      return true;
     },
     subtractEcho(timeSec, block) {
       if (alignment === null) return null;
@@ -92,8 +98,6 @@ export function createEchoModel(track: TrackReference): EchoModel {
     },
     adaptFilter: filter.adaptWeights,
     confirmModel() {
-      if (isOffsetNew) finder.clearOlderSound();
-      isOffsetNew = false;
       confirmed = alignment;
     },
     getConfirmedAlignment: () => confirmed,

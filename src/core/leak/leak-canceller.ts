@@ -30,7 +30,7 @@ const AUDIBLE_ECHO_RATIO = 0.5;
 const MIN_ADAPTATION_BENEFIT = -0.1;
 
 /** Share of the echo's level that distortion and late reflections leave behind. */
-const RESIDUAL_RATIO = 0.1;
+const RESIDUAL_RATIO = 0.07;
 
 /** Margin over the error that the filter expects, which is high on first hearing a note. */
 const UNCERTAINTY_RATIO = 1.5;
@@ -86,7 +86,9 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
         RESIDUAL_RATIO * result.echoRms,
         UNCERTAINTY_RATIO * result.uncertaintyRms,
       );
-      return { status, samples: result.residualSamples, leakRms };
+      // With headphones, an unproven match is likely a singer in unison, who must not be hidden.
+      const isTrusted = expectsLeak || state.isProven();
+      return { status, samples: result.residualSamples, leakRms: isTrusted ? leakRms : 0 };
     }
     return { status, samples: null, leakRms: status === 'locking' ? Infinity : 0 };
   };

@@ -25,9 +25,15 @@ const PROOF_SEC = 0.8;
 /** A loud voice can hide the echo for this long without the offset being doubted. */
 const LOCK_HOLD_SEC = 0.5;
 
-/** Intervals at which a working offset is compared with its neighbors. */
-const NEW_LOCK_CHECK_SEC = 0.4;
+/**
+ * Intervals at which a working offset is compared with its neighbors. Before the shorter one has
+ * passed, the sound that is compared still holds the previous offset.
+ */
+const NEW_LOCK_CHECK_SEC = 0.6;
 const OLD_LOCK_CHECK_SEC = 3;
+
+/** An offset from that comparison gets this long to lock before a quick search may replace it. */
+const CONVERGENCE_SEC = 0.2;
 
 /** The canceller's state machine. */
 export function createLockState(initialStatus: LeakStatus): LockState {
@@ -76,6 +82,7 @@ export function createLockState(initialStatus: LeakStatus): LockState {
       return true;
     },
     recordNewOffset() {
+      if (isLocked()) sinceSearchSec = -CONVERGENCE_SEC;
       releaseLock(isProven() ? 'locking' : initialStatus);
       if (status === 'no-leak') unlockedSec = 0;
     },
