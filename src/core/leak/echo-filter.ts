@@ -105,7 +105,7 @@ export function createEchoFilter(): EchoFilter {
     for (let index = 0; index < PARTITION_COUNT; index++) {
       updatePartition(partitions[index], references[index], block.residual, precisions);
     }
-    // One partition per block is as accurate as all of them, with a quarter of the transforms.
+    // One partition per block is as accurate as all of them, at a fraction of the cost.
     constrainWeights(partitions[updateCount++ % PARTITION_COUNT].weights);
   }
 

@@ -1,6 +1,6 @@
 import { getRms, hasClippedSample } from '../dsp/level';
-import { createResampler } from '../dsp/resampler';
 import { ANALYSIS_RATE_HZ } from '../pitch/analysis-constants';
+import { createAnalysisResampler } from '../pitch/analysis-resampler';
 import type { PitchFrame } from '../pitch/pitch-frame';
 import {
   createPitchTracker,
@@ -22,7 +22,7 @@ const BLOCK_HISTORY_COUNT = 8;
 /** A pitch tracker that hears the singer and not `track`. Frames keep the microphone's time. */
 export function createLeakCancellingTracker(options: LeakCancellingOptions): PitchTracker {
   const { sampleRate, onFrame, onStatusChange } = options;
-  const resampler = createResampler({ inputRateHz: sampleRate, outputRateHz: ANALYSIS_RATE_HZ });
+  const resampler = createAnalysisResampler(sampleRate);
   const cancelLeak = createLeakCanceller(options);
   const tracker = createPitchTracker({
     ...options,

@@ -35,6 +35,9 @@ const OLD_LOCK_CHECK_SEC = 3;
 /** An offset from that comparison gets this long to lock before a quick search may replace it. */
 const CONVERGENCE_SEC = 0.2;
 
+/** A leak that the proven model cannot find may come from another loudspeaker. */
+const NEW_MODEL_TRIAL_SEC = 0.5;
+
 /** The canceller's state machine. */
 export function createLockState(initialStatus: LeakStatus): LockState {
   let status = initialStatus;
@@ -75,8 +78,8 @@ export function createLockState(initialStatus: LeakStatus): LockState {
     advanceTimeout() {
       unlockedSec += BLOCK_SEC;
       if (unlockedSec < SCHEDULES[status].timeoutSec) return false;
-      // A proven leak may now come from another loudspeaker, so a new model gets its own turn.
-      enterStatus(status === 'locking' && isProven() ? 'locking' : 'no-leak');
+      if (status === 'locking' && isProven()) unlockedSec -= NEW_MODEL_TRIAL_SEC;
+      else enterStatus('no-leak');
       modelLockedSec = 0;
       offsetLockedSec = 0;
       return true;
