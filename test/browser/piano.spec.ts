@@ -27,7 +27,7 @@ test('acceptance check 10: a saved progression is listed and plays after a relau
   await page.getByRole('textbox', { name: 'Name' }).fill('Mine');
   await expectAccessiblePage(page);
   await piano.pressButtons('Save');
-  await expect(piano.getButton('Mine, C – F – G I–IV–V')).toBeVisible();
+  await expect(piano.getButton('Mine, C – F – G I – IV – V')).toBeVisible();
 
   await expect(page).toHaveURL('/progressions');
   await page.reload();

@@ -50,3 +50,12 @@ test('ten fingers over the densest arrangement do not clip', async ({ page }) =>
   expect(levels.peak).toBeLessThan(1);
   expect(levels.limitedRatio).toBeLessThan(0.01);
 });
+
+test('700 rendered beats at 140 BPM with 200 ms stalls end at 300 s within 1 ms', async ({
+  page,
+}) => {
+  const onsetsSec = await page.evaluate(() => measurements.measureStalledOnsetsSec(300.25));
+  const errorsSec = onsetsSec.map((timeSec, beat) => timeSec - onsetsSec[0] - (beat * 60) / 140);
+  expect(onsetsSec).toHaveLength(701);
+  expect(Math.max(...errorsSec.map(Math.abs))).toBeLessThan(0.001);
+});

@@ -9,10 +9,11 @@ import {
 } from '../../core/piano/chord-names';
 import type { ChordRef } from '../../core/piano/chords';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-const CHARACTER_WIDTH = 9.5;
+const CHARACTER_WIDTH = 8;
+const LABEL_MARGIN = 10;
 
 export interface ChordChipsProps {
   chords: ChordRef[];
@@ -30,7 +31,7 @@ export function useMinChipWidth(chords: ChordRef[], namingOptions: ChordNamingOp
   ]);
   return Math.max(
     MIN_TOUCH_SIZE,
-    ...labels.map((label) => label.length * CHARACTER_WIDTH * fontScale + SPACING.xs),
+    ...labels.map((label) => (label.length * CHARACTER_WIDTH + LABEL_MARGIN) * fontScale),
   );
 }
 

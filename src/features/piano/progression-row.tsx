@@ -29,7 +29,7 @@ export function ProgressionRow({
   const isPlaying = id === playingId;
   const listedChords = chords.slice(0, MAX_LISTED_CHORD_COUNT);
   const ellipsis = chords.length > listedChords.length ? '…' : '';
-  const numerals = listedChords.map(formatNumeral).join('–') + ellipsis;
+  const numerals = listedChords.map(formatNumeral).join(' – ') + ellipsis;
   const symbols =
     formatChordSymbols(listedChords, { key: getProgressionKey(progression), naming }) + ellipsis;
   return (

@@ -20,9 +20,10 @@ export function usePlaybackOverrides(): OverrideActions {
       });
     },
     clearOverrides(progressionId) {
-      const overridesById = { ...setup.get().overridesById };
-      delete overridesById[progressionId];
-      setup.update({ overridesById });
+      const entries = Object.entries(setup.get().overridesById).filter(
+        ([id]) => id !== progressionId,
+      );
+      setup.update({ overridesById: Object.fromEntries(entries) });
     },
   };
 }

@@ -6,6 +6,7 @@ import { convertMidiToHz } from '../../../src/core/music/tuning';
 import { arrangeProgression } from '../../../src/core/piano/arrangement';
 import { getKeyChords } from '../../../src/core/piano/chords';
 import { HANDS } from '../../../src/core/piano/fingering';
+import type { Sequence } from '../../../src/core/sound/sequence';
 import { loadSampler, type Sampler } from '../../../src/live/piano/sampler';
 import { createScheduler } from '../../../src/live/piano/scheduler';
 import { LIMITER_THRESHOLD } from '../../../src/platform/speaker/limiter';
@@ -114,4 +115,36 @@ export async function measureArrangementLevels(touchedMidis: number[]) {
     }
   }
   return { peak: Math.max(...peaks), limitedRatio: Math.max(...limitedRatios) };
+}
+
+/** Loops one click a beat at 140 BPM, waking the scheduler only every 225 ms. */
+export async function measureStalledOnsetsSec(durationSec: number) {
+  const rateHz = 8000;
+  const { speaker, advanceTo, renderOutput } = createOfflineSpeaker(durationSec, rateHz);
+  const pulse = speaker.createSound(new Float32Array(8).fill(0.5));
+  const sequence: Sequence = {
+    events: listIntegers(0, 3).map((startBeat) => ({
+      kind: 'click',
+      isAccented: false,
+      startBeat,
+      durationBeats: 0.25,
+    })),
+    lengthBeats: 4,
+  };
+  const scheduler = createScheduler(
+    { sequence, tempoBpm: 140, isLooping: true },
+    0,
+    (_event, startSec) => pulse.play({ startSec }),
+  );
+  for (let timeSec = 0; timeSec < durationSec; timeSec += 0.225) {
+    await advanceTo(timeSec);
+    scheduler.scheduleAhead(speaker.getTimeSec());
+  }
+
+  const samples = await renderOutput();
+  const onsetsSec: number[] = [];
+  samples.forEach((sample, index) => {
+    if (sample > 0.25 && samples[index - 1] <= 0.25) onsetsSec.push(index / rateHz);
+  });
+  return onsetsSec;
 }

@@ -42,7 +42,8 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
     existingId,
   );
   const { playingIndex, togglePlayback, playChord } = useDraftPreview(draft);
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isCompact } = useWindowLayout();
+  const hasTwoColumns = isLandscape && isCompact;
   const nameInputRef = useRef<TextInput>(null);
   const namingOptions = { key: getProgressionKey(draft), naming: useSettings().naming };
   const footerError = errors.chords ?? errors.storage;
@@ -63,7 +64,7 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
     <StackScreen
       title={existingId === undefined ? 'New progression' : 'Edit progression'}
       parentHref="/progressions"
-      isWide={isLandscape}
+      isWide={hasTwoColumns}
       footer={
         <>
           {footerError && <Notice severity="error" message={footerError} />}
@@ -81,8 +82,8 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
       }
     >
       <SoundFailureNotice />
-      <Column style={isLandscape && styles.landscape}>
-        <Column style={isLandscape && styles.landscapeColumn}>
+      <Column style={hasTwoColumns && styles.landscape}>
+        <Column style={hasTwoColumns && styles.landscapeColumn}>
           <TextField
             ref={nameInputRef}
             label="Name"
@@ -100,7 +101,7 @@ export function ProgressionEditor({ initialDraft, existingId }: ProgressionEdito
             }}
           />
         </Column>
-        <Column style={isLandscape && styles.landscapeColumn}>
+        <Column style={hasTwoColumns && styles.landscapeColumn}>
           <SectionHeader
             title="Your progression"
             accessory={

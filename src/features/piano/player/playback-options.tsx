@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { getProgressionKey, type Progression } from '../../../core/model/progression';
 import { useDocument } from '../../../live/storage/use-document';
@@ -15,10 +16,14 @@ import { TimingControls } from '../timing-controls';
 import { usePlaybackOverrides } from '../use-playback-overrides';
 import { AccompanimentControls } from './accompaniment-controls';
 
+/** In a narrower window the chips fit one row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
+
 export function PlaybackOptions({ progression }: { progression: Progression }): ReactNode {
   const { updateOverrides } = usePlaybackOverrides();
   const [{ isLooping }, updateSetup] = useDocument(pianoSetupDocument);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <>
       <Row canWrap>
@@ -31,10 +36,14 @@ export function PlaybackOptions({ progression }: { progression: Progression }): 
           isSelected={isLooping}
           onPress={() => updateSetup({ isLooping: !isLooping })}
         />
-        <Chip label="Style" trailingIcon={SlidersHorizontal} onPress={() => setIsSheetOpen(true)} />
+        <Chip
+          label="Style"
+          trailingIcon={hasIcons ? SlidersHorizontal : undefined}
+          onPress={() => setIsSheetOpen(true)}
+        />
         <Chip
           label="Sing"
-          trailingIcon={MicVocal}
+          trailingIcon={hasIcons ? MicVocal : undefined}
           onPress={() => router.navigate(`/progressions/${progression.id}/sing`)}
         />
       </Row>
