@@ -2,7 +2,7 @@
 export type MicrophonePermission = 'granted' | 'undetermined' | 'denied';
 
 /** Why the microphone did not open. */
-export type MicrophoneFailure = 'permission-denied' | 'not-found' | 'busy' | 'insecure-context';
+export type MicrophoneFailure = 'permission-denied' | 'not-found' | 'busy';
 
 /** Why an open microphone closed without a call to `close`. */
 export type CaptureInterruption = 'interrupted' | 'device-changed';

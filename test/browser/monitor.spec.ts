@@ -99,3 +99,12 @@ test('an unplugged microphone is reported, and works again once it is back', asy
   await monitor.getButton('Try again').click();
   await expect.poll(() => singer.isMicrophoneOpen()).toBe(true);
 });
+
+test('the keyboard focus stays on the control that stops and starts listening', async ({
+  page,
+}) => {
+  const monitor = new MonitorPage(page);
+  await page.goto('/monitor');
+  await monitor.getButton('Stop').press('Space');
+  await expect(monitor.getButton('Start')).toBeFocused();
+});

@@ -20,3 +20,13 @@ test('the selected theme also applies to what the browser draws', async ({ page 
     '#0f1018',
   );
 });
+
+test('a page without the secure-context APIs says that it is not secure', async ({ page }) => {
+  await page.addInitScript(() => {
+    for (const name of ['locks', 'mediaDevices', 'serviceWorker', 'storage', 'wakeLock']) {
+      Reflect.deleteProperty(Navigator.prototype, name);
+    }
+  });
+  await page.goto('/monitor');
+  await expect(page.getByRole('heading', { name: 'This page is not secure' })).toBeVisible();
+});

@@ -97,6 +97,6 @@ export function installBrowserMicrophone() {
     permissions: { query: async () => ({ state: browser.permission }) },
   };
   Object.defineProperty(globalThis, 'navigator', { value: navigator, configurable: true });
-  Object.assign(globalThis, { isSecureContext: true, AudioContext, AudioWorkletNode });
+  Object.assign(globalThis, { AudioContext, AudioWorkletNode });
   return browser;
 }

@@ -51,7 +51,6 @@ describe('microphone gate', () => {
   it.each([
     ['not-found', 'No microphone found'],
     ['busy', 'The microphone is busy'],
-    ['insecure-context', 'This page is not secure'],
   ])('has its own message for %s', async (failure, title) => {
     await openMonitor({ failure });
     expect(screen.getByText(title)).toBeOnTheScreen();

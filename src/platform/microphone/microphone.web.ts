@@ -23,7 +23,6 @@ const PERMISSION_BY_STATE: Record<PermissionState, MicrophonePermission> = {
 };
 
 async function getPermission(): Promise<MicrophonePermission> {
-  if (!isSecureContext) return 'denied';
   try {
     return PERMISSION_BY_STATE[(await navigator.permissions.query({ name: 'microphone' })).state];
   } catch {
@@ -78,7 +77,6 @@ async function startCapture(stream: MediaStream, handlers: CaptureHandlers): Pro
 }
 
 async function openCapture(handlers: CaptureHandlers): Promise<OpenResult> {
-  if (!isSecureContext) return { status: 'failed', failure: 'insecure-context' };
   try {
     const stream = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED_AUDIO });
     return { status: 'open', capture: await startCapture(stream, handlers) };

@@ -19,8 +19,7 @@ export function MicrophoneGate({ problem, onRequestAccess }: MicrophoneGateProps
   const { openSystemSettings } = useRuntime().services.microphone;
   const { title, message } = getAccessMessage(problem, openSystemSettings !== null);
 
-  function getAction(): Action | undefined {
-    if (problem === 'insecure-context') return undefined;
+  function getAction(): Action {
     if (problem === 'permission-denied' && openSystemSettings !== null) {
       return { label: 'Open settings', onPress: () => void openSystemSettings() };
     }

@@ -27,11 +27,6 @@ const ACCESS_MESSAGES: Record<AccessProblem, AccessMessage> = {
     title: 'The microphone is busy',
     message: 'Finish your call or close the other app that is using it, then try again.',
   },
-  'insecure-context': {
-    title: 'This page is not secure',
-    message:
-      'Browsers share the microphone only with secure pages. Open the app at an address that starts with https://, or on localhost.',
-  },
 };
 
 const BROWSER_PERMISSION_MESSAGE =
