@@ -53,6 +53,14 @@ test('a Pitch Match that is moved down an octave and matched survives a reload',
   await expect(page.getByRole('listitem')).toContainText(/A3.*matched/i);
 });
 
+test('Long Tone keeps the keyboard focus from Start to Save', async ({ page }) => {
+  const longTone = new ExercisePage(page);
+  await longTone.open('/long-tone');
+  await page.getByRole('button', { name: 'Start' }).press('Enter');
+  await longTone.singNote(57, 1.5);
+  await expect(page.getByRole('button', { name: 'Save' })).toBeFocused();
+});
+
 test('a whole scale scores 8 of 8 and survives a reload', async ({ page }) => {
   const scale = new ExercisePage(page);
   await scale.open('/scale');

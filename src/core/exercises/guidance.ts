@@ -16,11 +16,15 @@ export function formatOctaveOffset(octaveOffset: number): string {
   return `${OCTAVE_NAMES[Math.abs(octaveOffset) - 1]} ${octaveOffset < 0 ? 'lower' : 'higher'}`;
 }
 
+export function describeOctaveOffset(octaveOffset: number): string {
+  return `Right note, ${formatOctaveOffset(octaveOffset)}`;
+}
+
 /** Tells a singer who is `cents` from the target what to do. */
 export function getGuidance(cents: number, toleranceCents: number): string {
   if (classifyIntonation(cents, toleranceCents) === 'in-tune') return 'Hold it';
   const octaveOffset = getOctaveOffset(cents);
-  if (octaveOffset !== 0) return `Right note, ${formatOctaveOffset(octaveOffset)}`;
+  if (octaveOffset !== 0) return describeOctaveOffset(octaveOffset);
   if (Math.abs(cents) > CENTS_PER_SEMITONE) return cents < 0 ? 'Go higher' : 'Go lower';
   return cents < 0 ? 'A little higher' : 'A little lower';
 }

@@ -1,6 +1,6 @@
 import { classifyIntonation } from '../music/tuning';
 import { formatSeconds } from '../text/quantities';
-import { formatOctaveOffset } from './guidance';
+import { describeOctaveOffset } from './guidance';
 import { getDisplayedHoldSec } from './hold';
 import type { NoteAttempt } from './note-attempt';
 import { MATCH_HOLD_SEC } from './pitch-match';
@@ -23,6 +23,6 @@ export function describeMatchOutcome(attempt: NoteAttempt): string {
     return `Nearly: you held it for ${formatSeconds(bestHoldSec)}`;
   }
   if (latestSettledCents === null) return 'No steady note heard. Try again';
-  if (octaveOffset !== 0) return `Right note, ${formatOctaveOffset(octaveOffset)}`;
+  if (octaveOffset !== 0) return describeOctaveOffset(octaveOffset);
   return ADVICE_BY_INTONATION[classifyIntonation(latestSettledCents, toleranceCents)];
 }

@@ -1,5 +1,5 @@
 import { createRest, runExercise, TRAINED_VIBRATO } from '../../../test/support/run-exercise';
-import { isSearching, rangeCheckExercise } from './range-check';
+import { isNoteUnsteady, isSearching, rangeCheckExercise } from './range-check';
 
 async function startRangeCheck() {
   const check = await runExercise(rangeCheckExercise);
@@ -43,6 +43,16 @@ test('does not accept a slide that deviates by more than 30 cents', async () => 
   const check = await startRangeCheck();
   await check.sing({ midi: 60, endMidi: 55, durationSec: 4 });
   expect(check.getFurthestMidi()).toBeNull();
+});
+
+test.each([
+  [true, 56.7],
+  [false, 58],
+])('isNoteUnsteady is %j for a note from MIDI 58 to %d', async (expected, endMidi) => {
+  const check = await startRangeCheck();
+  await check.sing({ midi: 58, endMidi, durationSec: 1.15 });
+  const state = check.getState();
+  expect(isSearching(state) && isNoteUnsteady(state)).toBe(expected);
 });
 
 test('keeps the lowest note of the first step', async () => {

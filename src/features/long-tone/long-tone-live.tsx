@@ -28,7 +28,7 @@ const PROMPT_BY_DROP_REASON = {
 function getPrompt({ run, dropReason, chosenMidi }: ActiveLongTone): string {
   if (getDurationSec(run) > 0) return 'Keep it steady…';
   if (dropReason !== null) return PROMPT_BY_DROP_REASON[dropReason];
-  return chosenMidi === null ? 'Breathe in, then hold a note' : 'Breathe in, then hold that note';
+  return chosenMidi === null ? 'Breathe in, then hold a note' : 'Breathe in, then hold it';
 }
 
 function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {

@@ -100,8 +100,8 @@ export function LongToneSummary(props: LongToneSummaryProps): ReactNode {
   );
   return (
     <SplitLayout summary={summary}>
-      <RunGraph {...props} />
       <EndingNotice driftCents={getEndDriftCents(frames)} />
+      <RunGraph {...props} />
     </SplitLayout>
   );
 }

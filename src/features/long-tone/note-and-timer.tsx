@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatCentsSpread } from '../../core/history/result-descriptions';
 import { formatSeconds } from '../../core/text/quantities';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { CaptionedNote } from '../../widgets/exercise/captioned-note';
+import { ReadoutRow } from '../../widgets/exercise/readout-row';
 
 interface NoteAndTimerProps {
   midi: number | null;
@@ -14,22 +16,26 @@ interface NoteAndTimerProps {
 }
 
 export function NoteAndTimer({ midi, durationSec, stdCents }: NoteAndTimerProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const { isLarge } = useWindowLayout();
+  // A fixed width keeps the note still while the figures change.
+  const width = (isLarge ? 176 : 132) * fontScale;
   return (
-    <Row>
+    <ReadoutRow>
       <CaptionedNote caption="Target" midi={midi} />
-      <Column gap="none" align="center" style={styles.timer}>
-        <Text role="timer" variant="title" style={styles.time}>
+      <Column gap="none" align="center" style={[styles.timer, { width }]}>
+        <Text role="timer" variant={isLarge ? 'hero' : 'title'} style={!isLarge && styles.time}>
           {formatSeconds(durationSec)}
         </Text>
         <Text variant="caption" color="textMuted" align="center">
           {stdCents === undefined ? 'Stability —' : `Stability ${formatCentsSpread(stdCents)}`}
         </Text>
       </Column>
-    </Row>
+    </ReadoutRow>
   );
 }
 
 const styles = StyleSheet.create({
-  timer: { minWidth: 132, maxWidth: '55%' },
+  timer: { maxWidth: '55%' },
   time: { fontSize: 36, lineHeight: 44 },
 });

@@ -36,7 +36,7 @@ export function ChoirRanges({ result }: { result: RangeResult }): ReactNode {
   }).join(', ');
 
   return (
-    <Card title="Beside typical choir voices" style={styles.growing}>
+    <Card title="Beside typical choir voices" style={styles.card}>
       <Row
         accessible
         role="img"
@@ -85,6 +85,7 @@ export function ChoirRanges({ result }: { result: RangeResult }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, maxHeight: 560, marginVertical: 'auto' },
   growing: { flexGrow: 1 },
   chart: { flexGrow: 1, paddingBottom: SPACING.lg },
   lane: { flexGrow: 1, justifyContent: 'center' },

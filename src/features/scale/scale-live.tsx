@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,6 +13,7 @@ import {
 } from '../../core/exercises/scale';
 import type { ExerciseRunner } from '../../live/exercises/exercise-runner';
 import { SplitLayout } from '../../ui/split-layout';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { AttemptReadout } from '../../widgets/exercise/attempt-readout';
 import { NoteAndRing } from '../../widgets/exercise/note-and-ring';
 import { PromptText } from '../../widgets/exercise/prompt-text';
@@ -52,6 +53,7 @@ function Readout({ runner }: ScaleRunnerProps): ReactNode {
 }
 
 export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
+  const { isLarge } = useWindowLayout();
   const progress = useStore(
     runner.store,
     useShallow((state) => {
@@ -66,7 +68,7 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
   const summary = (
     <>
       <Readout runner={runner} />
-      <View>
+      <View style={isLarge && styles.largeLadder}>
         <ScaleLadder
           musicalKey={key}
           targetMidis={targetMidis}
@@ -86,3 +88,5 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
     </SplitLayout>
   );
 }
+
+const styles = StyleSheet.create({ largeLadder: { height: 150 } });

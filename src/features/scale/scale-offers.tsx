@@ -4,12 +4,14 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { canSkipNote } from '../../core/exercises/scale';
-import { Notice } from '../../ui/notice';
+import { Announcement } from '../../ui/announcement';
+import { Button } from '../../ui/button';
+import { ButtonRow } from '../../ui/button-row';
 import { OctaveOffer } from '../../widgets/exercise/octave-offer';
 import type { ScaleRunnerProps } from './scale-live';
 import { useScaleSetup } from './use-scale-setup';
 
-/** The ways past a note that the singer is not reaching. */
+/** The actions for a note that the singer is not reaching. */
 export function ScaleOffers({ runner }: ScaleRunnerProps): ReactNode {
   const { key, octave, availableOctaves, updateSetup } = useScaleSetup();
   const currentNote = useStore(
@@ -22,6 +24,7 @@ export function ScaleOffers({ runner }: ScaleRunnerProps): ReactNode {
   );
   if (currentNote === null) return null;
   const { targetMidi, octaveOffset, canSkip } = currentNote;
+  const canMove = octaveOffset !== 0 && availableOctaves.includes(octave + octaveOffset);
 
   function moveOctave(): void {
     updateSetup({ octave: octave + octaveOffset });
@@ -34,19 +37,26 @@ export function ScaleOffers({ runner }: ScaleRunnerProps): ReactNode {
 
   return (
     <>
-      {octaveOffset !== 0 && availableOctaves.includes(octave + octaveOffset) && (
-        <OctaveOffer
-          targetMidi={targetMidi}
-          octaveOffset={octaveOffset}
-          musicalKey={key}
-          onAccept={moveOctave}
-        />
-      )}
-      {canSkip && (
-        <Notice
-          message="A tricky one?"
-          action={{ label: 'Skip', icon: SkipForward, onPress: skipNote }}
-        />
+      <Announcement message={canSkip ? 'You can skip this note' : ''} />
+      {(canMove || canSkip) && (
+        <ButtonRow>
+          {canMove && (
+            <OctaveOffer
+              targetMidi={targetMidi}
+              octaveOffset={octaveOffset}
+              musicalKey={key}
+              onAccept={moveOctave}
+            />
+          )}
+          {canSkip && (
+            <Button
+              label="Skip"
+              icon={SkipForward}
+              variant={canMove ? 'secondary' : 'primary'}
+              onPress={skipNote}
+            />
+          )}
+        </ButtonRow>
       )}
     </>
   );

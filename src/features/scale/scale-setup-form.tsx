@@ -53,7 +53,7 @@ export function ScaleSetupForm(): ReactNode {
   return (
     <SplitLayout summary={fields}>
       <Card style={styles.preview}>
-        <Text color="textMuted">
+        <Text color="textMuted" align="center">
           Listen to each note, then hold it for a second. Tap a step to hear it now.
         </Text>
         <ScaleLadder
@@ -70,4 +70,4 @@ export function ScaleSetupForm(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ preview: { flexGrow: 1 } });
+const styles = StyleSheet.create({ preview: { flexGrow: 1, justifyContent: 'space-evenly' } });

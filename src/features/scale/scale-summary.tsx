@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { describeSettling } from '../../core/exercises/guidance';
 import type { EndedScale } from '../../core/exercises/scale';
@@ -34,10 +34,11 @@ interface NoteRowProps {
 
 function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRowProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const Icon = isHit ? Check : X;
   const color = isHit ? 'inTune' : 'textMuted';
   return (
-    <Row accessible role="listitem">
+    <Row accessible role="listitem" canWrap>
       <Text variant="subheading" style={styles.name}>
         {name}
       </Text>
@@ -45,7 +46,12 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
       <Text variant="label" color={color}>
         {isHit ? 'Held' : 'Skipped'}
       </Text>
-      <Text variant="caption" color="textMuted" align="right" style={styles.detail}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="right"
+        style={{ flexGrow: 1, flexBasis: 90 * fontScale }}
+      >
         {describeSettling(settledCents, toleranceCents)}
       </Text>
     </Row>
@@ -68,28 +74,30 @@ export function ScaleSummary({ scale }: { scale: EndedScale }): ReactNode {
   );
   return (
     <SplitLayout summary={summary}>
-      <ScaleLadder
-        musicalKey={key}
-        targetMidis={targetMidis}
-        notes={notes}
-        currentIndex={notes.length}
-      />
-      {notes.length > 0 && (
-        <Card title="Note by note">
-          <Column role="list" gap="lg">
-            {notes.map((note, index) => (
-              <NoteRow
-                key={index}
-                name={formatName(note.targetMidi)}
-                note={note}
-                toleranceCents={result.toleranceCents}
-              />
-            ))}
-          </Column>
-        </Card>
-      )}
+      <Column justify="center" style={styles.results}>
+        <ScaleLadder
+          musicalKey={key}
+          targetMidis={targetMidis}
+          notes={notes}
+          currentIndex={notes.length}
+        />
+        {notes.length > 0 && (
+          <Card title="Note by note">
+            <Column role="list" gap="lg">
+              {notes.map((note, index) => (
+                <NoteRow
+                  key={index}
+                  name={formatName(note.targetMidi)}
+                  note={note}
+                  toleranceCents={result.toleranceCents}
+                />
+              ))}
+            </Column>
+          </Card>
+        )}
+      </Column>
     </SplitLayout>
   );
 }
 
-const styles = StyleSheet.create({ name: { minWidth: 40 }, detail: { flex: 1 } });
+const styles = StyleSheet.create({ results: { flexGrow: 1 }, name: { minWidth: 40 } });

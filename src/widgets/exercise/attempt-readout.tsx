@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { describeOctaveOffset } from '../../core/exercises/guidance';
 import type { NoteAttempt } from '../../core/exercises/note-attempt';
 import type { MusicalKey } from '../../core/music/keys';
 import { GuidanceLine } from './guidance-line';
@@ -13,11 +14,16 @@ interface AttemptReadoutProps {
 }
 
 export function AttemptReadout({ attempt, ...noteProps }: AttemptReadoutProps): ReactNode {
-  const { targetMidi, inTuneHold, cents, toleranceCents, ownSoundPhase } = attempt;
+  const { targetMidi, inTuneHold, cents, toleranceCents, ownSoundPhase, octaveOffset } = attempt;
   return (
     <>
       <NoteAndRing {...noteProps} midi={targetMidi} heldFrames={inTuneHold.heldFrames} />
-      <GuidanceLine cents={cents} toleranceCents={toleranceCents} ownSoundPhase={ownSoundPhase} />
+      <GuidanceLine
+        cents={cents}
+        toleranceCents={toleranceCents}
+        ownSoundPhase={ownSoundPhase}
+        silenceText={octaveOffset === 0 ? undefined : describeOctaveOffset(octaveOffset)}
+      />
     </>
   );
 }

@@ -15,7 +15,7 @@ export interface ExerciseButtons {
 interface ExerciseScreenProps extends Omit<ComponentProps<typeof VoiceToolScreen>, 'footer'> {
   /** The buttons stay mounted from phase to phase, so keyboard focus is kept. */
   buttons: ExerciseButtons;
-  /** Notices with an action, shown above the buttons. */
+  /** Actions that come and go, shown above the buttons. */
   offers?: ReactNode;
   /** A result can appear just before a tap meant for Stop, which must not discard or close it. */
   isShowingResult?: boolean;

@@ -202,6 +202,14 @@ describe('Scale', () => {
     expect(await loadRows(scaleResultsTable)).toHaveLength(2);
   });
 
+  test('with no saved range, a new key stays near the chosen octave', async () => {
+    await openTool('/scale');
+    await pressButton('C5');
+    await pressButton('Key: C major');
+    await pressButton('A major');
+    expect(screen.getByRole('button', { name: 'A4' })).toBeSelected();
+  });
+
   test('Skip appears after 10 s and moves to the next note', async () => {
     const { sing } = await startTool('/scale');
     await sing(createRest(10.5));

@@ -16,11 +16,12 @@ export function HoldRing({
   heldFrames: number;
   goalSec: number;
 }): ReactNode {
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isLarge } = useWindowLayout();
+  const phoneSize = isCompact ? 88 : 112;
   const fraction = Math.min(1, convertFramesToSec(heldFrames) / goalSec);
   return (
-    <ProgressRing label="Time held" fraction={fraction} size={isCompact ? 88 : 112}>
-      <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <ProgressRing label="Time held" fraction={fraction} size={isLarge ? 148 : phoneSize}>
+      <Text variant={isLarge ? 'title' : 'heading'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {Math.min(goalSec, getDisplayedHoldSec(heldFrames)).toFixed(1)}
       </Text>
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>

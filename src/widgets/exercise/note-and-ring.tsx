@@ -1,22 +1,22 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Row } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 import { CaptionedNote } from './captioned-note';
 import { HoldRing } from './hold-ring';
+import { ReadoutRow } from './readout-row';
 
 type NoteAndRingProps = ComponentProps<typeof CaptionedNote> & ComponentProps<typeof HoldRing>;
 
 export function NoteAndRing({ heldFrames, goalSec, ...noteProps }: NoteAndRingProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <ReadoutRow>
       <CaptionedNote {...noteProps} />
-      <HoldRing heldFrames={heldFrames} goalSec={goalSec} />
-    </Row>
+      <View style={styles.ring}>
+        <HoldRing heldFrames={heldFrames} goalSec={goalSec} />
+      </View>
+    </ReadoutRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { width: '100%', maxWidth: 360, alignSelf: 'center', paddingRight: SPACING.lg },
-});
+const styles = StyleSheet.create({ ring: { marginRight: SPACING.lg } });

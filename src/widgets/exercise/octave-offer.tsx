@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { formatOctaveOffset } from '../../core/exercises/guidance';
 import type { MusicalKey } from '../../core/music/keys';
 import { SEMITONES_PER_OCTAVE } from '../../core/music/tuning';
-import { Notice } from '../../ui/notice';
+import { Button } from '../../ui/button';
 import { useNoteNames } from '../use-note-names';
 
 interface OctaveOfferProps {
@@ -21,10 +20,5 @@ export function OctaveOffer({
 }: OctaveOfferProps): ReactNode {
   const { formatAbsoluteName } = useNoteNames(musicalKey);
   const sungName = formatAbsoluteName(targetMidi + SEMITONES_PER_OCTAVE * octaveOffset);
-  return (
-    <Notice
-      message={`Easier ${formatOctaveOffset(octaveOffset)}?`}
-      action={{ label: `Move to ${sungName}`, onPress: onAccept }}
-    />
-  );
+  return <Button label={`Move to ${sungName}`} onPress={onAccept} />;
 }
