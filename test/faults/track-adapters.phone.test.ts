@@ -1,5 +1,5 @@
 /** Playback, import and the recorder together over the phone's adapters. */
-import '../native/audio-api';
+import { beginPhoneCall, changeDevices, nativeAudio } from '../native/audio-api';
 
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -13,7 +13,6 @@ import { createFilePicker } from '../../src/platform/file-picker/file-picker';
 import { createFiles } from '../../src/platform/files/files';
 import { createMicrophone } from '../../src/platform/microphone/microphone';
 import { createPlayerFactory } from '../../src/platform/player-factory/player-factory';
-import { beginPhoneCall, changeDevices, nativeAudio } from '../native/audio-api';
 import { createNativeBuffer } from '../native/audio-api-buffer';
 import { pushRecorderSamples } from '../native/audio-api-recorder';
 import { NATIVE_DURATION_SEC, nativePlayback } from '../native/expo-audio';

@@ -1,20 +1,13 @@
 import type { StoreApi } from 'zustand';
 
 import { clamp } from '../../core/math/numbers';
-import {
-  correctEstimate,
-  extrapolatePosition,
-  type PositionEstimate,
-} from '../../core/playback/position-estimate';
+import { createPositionEstimator } from '../../core/playback/position-estimator';
 import type { TimeRange } from '../../core/playback/time-range';
 import type { Player, PlayerStopReason } from '../../ports/player-factory';
 import type { PlaybackState } from './playback-state';
 
 const POLL_INTERVAL_MS = 100;
-
-/** A player stands still for about 100 ms after a play or a seek; its start is polled for. */
-const START_POLL_INTERVAL_MS = 20;
-const MIN_MOVEMENT_SEC = 0.002;
+const START_UP_POLL_INTERVAL_MS = 20;
 
 /** A position this close to the end of the file or the loop has reached it. */
 const END_TOLERANCE_SEC = 0.005;
@@ -42,79 +35,57 @@ export function createTransport(
   store: StoreApi<PlaybackState>,
   onJump: () => void,
 ): Transport {
-  let estimate: PositionEstimate = { positionSec: 0, timeMs: 0, velocity: 0 };
+  const estimator = createPositionEstimator();
   let pendingSeekCount = 0;
-  let isStarting = false;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let isReleased = false;
 
   const isPlaying = (): boolean => store.getState().status === 'playing';
-  const getEndSec = (): number =>
-    Math.min(store.getState().loop?.endSec ?? Infinity, player.durationSec);
-  const isAtEnd = (): boolean => getPositionSec() >= getEndSec() - END_TOLERANCE_SEC;
+  const getPositionSec = (): number =>
+    Math.min(estimator.getPositionSec(performance.now()), player.durationSec);
 
-  function getPositionSec(): number {
-    return Math.min(extrapolatePosition(estimate, performance.now()), player.durationSec);
+  /** Time left in the loop, or else in the file. */
+  function getRemainingSec(): number {
+    const endSec = Math.min(store.getState().loop?.endSec ?? Infinity, player.durationSec);
+    return endSec - getPositionSec();
   }
 
-  function createReading(positionSec: number): PositionEstimate {
-    const velocity = isPlaying() && !isStarting ? store.getState().rate : 0;
-    return { positionSec, timeMs: performance.now(), velocity };
-  }
-
-  function jumpTo(positionSec: number): void {
-    estimate = createReading(positionSec);
-    schedulePoll();
-    onJump();
-  }
-
-  function schedulePoll(): void {
+  function pollPlayer(): void {
     clearTimeout(pollTimer);
-    if (!isPlaying() || pendingSeekCount > 0) return;
+    if (isReleased || !isPlaying() || pendingSeekCount > 0) return;
     const { loop, rate } = store.getState();
-    const untilWrapMs = loop ? (1000 * (getEndSec() - getPositionSec())) / rate : Infinity;
-    const intervalMs = isStarting ? START_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
-    pollTimer = setTimeout(poll, clamp(untilWrapMs, 0, intervalMs));
-  }
-
-  function poll(): void {
-    const { loop } = store.getState();
-    const positionSec = player.getPositionSec();
-    if (isStarting) {
-      isStarting = positionSec < estimate.positionSec + MIN_MOVEMENT_SEC;
-      estimate = createReading(positionSec);
-    } else {
-      estimate = correctEstimate(estimate, createReading(positionSec));
+    estimator.pushReading(player.getPositionSec(), rate, performance.now());
+    if (loop && getRemainingSec() <= END_TOLERANCE_SEC) {
+      // Each wrap seeks to the absolute start, so a late timer cannot accumulate into drift.
+      seek(loop.startSec);
+      return;
     }
-    // Each wrap seeks to the absolute start, so a late timer cannot accumulate into drift.
-    if (loop && isAtEnd()) seek(loop.startSec);
-    else schedulePoll();
+    const intervalMs = estimator.isStartingUp() ? START_UP_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+    const untilWrapMs = loop ? (1000 * getRemainingSec()) / rate : Infinity;
+    pollTimer = setTimeout(pollPlayer, Math.min(intervalMs, untilWrapMs));
   }
 
   function seek(positionSec: number): void {
     const targetSec = clamp(positionSec, 0, player.durationSec);
     pendingSeekCount += 1;
-    isStarting = true;
-    jumpTo(targetSec);
+    estimator.holdAt(targetSec);
     player.seek(targetSec).then(finishSeek, finishSeek);
+    onJump();
   }
 
   function finishSeek(): void {
     pendingSeekCount -= 1;
-    if (!isReleased) schedulePoll();
+    pollPlayer();
   }
 
   function updateState(changes: Partial<PlaybackState>): void {
     store.setState(changes);
-    jumpTo(getPositionSec());
+    pollPlayer();
+    onJump();
   }
 
-  function play(): void {
-    if (store.getState().status !== 'paused') return;
-    if (isAtEnd()) seek(store.getState().loop?.startSec ?? 0);
-    isStarting = true;
-    updateState({ status: 'playing' });
-    player.play();
+  function holdPosition(): void {
+    if (pendingSeekCount === 0) estimator.holdAt(player.getPositionSec());
   }
 
   function handleStop(reason: PlayerStopReason): void {
@@ -125,26 +96,32 @@ export function createTransport(
       player.play();
       return;
     }
-    store.setState({ status: reason === 'failed' ? 'failed' : 'paused' });
-    jumpTo(reason === 'ended' ? player.durationSec : player.getPositionSec());
+    if (reason === 'ended') estimator.holdAt(player.durationSec);
+    else holdPosition();
+    updateState({ status: reason === 'failed' ? 'failed' : 'paused' });
   }
 
   return {
-    play,
+    getPositionSec,
+    handleStop,
+    seek,
+    play() {
+      if (store.getState().status !== 'paused') return;
+      if (getRemainingSec() <= END_TOLERANCE_SEC) seek(store.getState().loop?.startSec ?? 0);
+      updateState({ status: 'playing' });
+      player.play();
+    },
     pause() {
       if (!isPlaying()) return;
       player.pause();
-      store.setState({ status: 'paused' });
-      jumpTo(pendingSeekCount > 0 ? getPositionSec() : player.getPositionSec());
+      holdPosition();
+      updateState({ status: 'paused' });
     },
-    seek,
     setLoop: (loop) => updateState({ loop }),
     setRate(rate) {
       player.setRate(rate);
       updateState({ rate });
     },
-    getPositionSec,
-    handleStop,
     release() {
       isReleased = true;
       clearTimeout(pollTimer);
