@@ -1,6 +1,6 @@
 import type { Files } from '../../src/ports/files';
 
-export interface FilesContractContext {
+interface FilesContractContext {
   files: Files;
   /** Returns a URI for `bytes`, as the system file picker does. */
   pickFile(bytes: Uint8Array<ArrayBuffer>): string;

@@ -87,5 +87,3 @@ export function createFakeFiles(disk = createMemoryDisk()) {
     isKilled: () => remainingMutationCount <= 0,
   };
 }
-
-export type FakeFiles = ReturnType<typeof createFakeFiles>;

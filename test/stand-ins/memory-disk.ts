@@ -76,5 +76,3 @@ export function createMemoryDisk() {
     },
   };
 }
-
-export type MemoryDisk = ReturnType<typeof createMemoryDisk>;

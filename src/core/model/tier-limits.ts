@@ -1,4 +1,4 @@
-export const FREE_TAKE_LIMIT_SEC = 360;
+const FREE_TAKE_LIMIT_SEC = 360;
 export const PREMIUM_TAKE_LIMIT_SEC = 1800;
 
 /** The recorder warns when this much time remains. */

@@ -3,7 +3,7 @@ const MIN_PEAK_COUNT = 400;
 
 const PEAK_SCALE = 10_000;
 
-export interface LevelOverview {
+interface LevelOverview {
   pushLevel(rms: number): void;
   /** Whole numbers, in units of 0.0001 RMS, each the maximum over an equal share of the levels. */
   getPeaks(): number[];

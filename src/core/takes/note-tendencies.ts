@@ -17,7 +17,7 @@ export const NoteTendencySchema = v.object({
 
 export type NoteTendency = v.InferOutput<typeof NoteTendencySchema>;
 
-export interface TendencyCounter {
+interface TendencyCounter {
   pushNote(note: SungNote): void;
   /** The notes that were off in one direction more than half of the time, most frequent first. */
   getTendencies(): NoteTendency[];

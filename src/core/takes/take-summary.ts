@@ -30,7 +30,7 @@ export type SingingSummary = v.InferOutput<typeof SingingSummarySchema>;
 /** Everything that review shows about a whole take. Its size does not depend on the length. */
 export type TakeSummary = v.InferOutput<typeof TakeSummarySchema>;
 
-export interface TakeSummarizer {
+interface TakeSummarizer {
   pushFrame(frame: PitchFrame): void;
   finishSummary(): TakeSummary;
 }

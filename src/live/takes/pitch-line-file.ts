@@ -18,7 +18,7 @@ const MAX_DRIFT_SEC = 0.75 * FRAME_INTERVAL_SEC;
 
 const SILENT_FRAME: PitchFrame = { timeSec: 0, pitch: null, rms: 0, isClipping: false };
 
-export interface PitchLineWriter {
+interface PitchLineWriter {
   /** Counts a frame that is already in the file. All such frames precede any `pushFrame`. */
   replayFrame(frame: PitchFrame): void;
   /** Stores `frame` at `timeSec` of the take. A gap before it is filled with silence. */

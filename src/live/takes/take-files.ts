@@ -8,7 +8,7 @@ import {
   type TakeMetadata,
 } from '../../core/takes/take-paths';
 import type { Files } from '../../ports/files';
-import { readWavFormat, writeWavHeader } from './wav-file';
+import { readWavFormat, repairWavHeader } from './wav-file';
 
 /** The sound goes last, so an interrupted deletion leaves either a playable take or no file. */
 export async function deleteTakeFiles(files: Files, { id, fileUri }: TakeReference): Promise<void> {
@@ -27,6 +27,6 @@ export async function repairTake(files: Files, metadata: TakeMetadata): Promise<
     return null;
   }
   // If this fails, the header overstates the length by at most a block, and the take still plays.
-  await Promise.allSettled([writeWavHeader(files, fileUri, format)]);
+  await Promise.allSettled([repairWavHeader(files, fileUri, format)]);
   return createRecording(metadata, format.sampleCount / format.rateHz);
 }

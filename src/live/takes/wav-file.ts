@@ -15,7 +15,9 @@ const BLOCK_SEC = 0.5;
 /** The usual microphone rate, assumed if a power failure left the header as zeros. */
 const FALLBACK_RATE_HZ = 48_000;
 
-export interface WavFormat {
+const HEADER_RANGE = { offset: 0, byteCount: WAV_HEADER_BYTES };
+
+interface WavFormat {
   rateHz: number;
   sampleCount: number;
 }
@@ -63,14 +65,21 @@ export function createWavStream(
 export async function readWavFormat(files: Files, path: string): Promise<WavFormat | null> {
   const sampleCount = getSampleCount((await files.getSize(path)) ?? 0);
   if (sampleCount <= 0) return null;
-  const header = await files.read(path, { offset: 0, byteCount: WAV_HEADER_BYTES });
+  const header = await files.read(path, HEADER_RANGE);
   return { rateHz: decodeWavRate(header) || FALLBACK_RATE_HZ, sampleCount };
 }
 
-export async function writeWavHeader(files: Files, path: string, format: WavFormat): Promise<void> {
+export async function repairWavHeader(
+  files: Files,
+  path: string,
+  format: WavFormat,
+): Promise<void> {
+  const header = encodeWavHeader(format.sampleCount, format.rateHz);
+  const storedHeader = await files.read(path, HEADER_RANGE);
+  if (header.every((byte, index) => byte === storedHeader[index])) return;
   const writer = await files.openWriter(path);
   try {
-    await writer.write(0, encodeWavHeader(format.sampleCount, format.rateHz));
+    await writer.write(0, header);
   } finally {
     await writer.close();
   }
