@@ -15,14 +15,28 @@ const MARKS = {
   sharp: { label: '+', description: 'sharp', color: 'sharp' },
 } as const;
 
-/** Marks `notes`, which must be ascending and not empty, on keys that sound when pressed. */
-export function IntonationKeyboard({ notes }: { notes: readonly NoteIntonation[] }): ReactNode {
+interface IntonationKeyboardProps {
+  /** Must be ascending and not empty. */
+  notes: readonly NoteIntonation[];
+  /** Leaves the in-tune notes unmarked, so that the others stand out. */
+  marksOnlyErrors?: boolean;
+}
+
+/** Marks `notes` on keys that sound when pressed. */
+export function IntonationKeyboard({
+  notes,
+  marksOnlyErrors = false,
+}: IntonationKeyboardProps): ReactNode {
   const { tonePlayer } = useRuntime();
   const { naming } = useSettings();
   const [firstMidi, lastMidi] = [notes[0].midi, notes[notes.length - 1].midi];
   // At least an octave is shown, so that it includes a labeled C.
   const padding = Math.max(0, Math.ceil((SEMITONES_PER_OCTAVE - (lastMidi - firstMidi)) / 2));
   const [lowMidi, highMidi] = [firstMidi - padding, lastMidi + padding];
+  const markedNotes = notes.filter(
+    ({ intonation }) => !marksOnlyErrors || intonation !== 'in-tune',
+  );
+  const legend = marksOnlyErrors ? [MARKS.flat, MARKS.sharp] : Object.values(MARKS);
   return (
     <>
       <View style={styles.keyboard}>
@@ -30,12 +44,12 @@ export function IntonationKeyboard({ notes }: { notes: readonly NoteIntonation[]
           lowMidi={isBlackKey(lowMidi) ? lowMidi - 1 : lowMidi}
           highMidi={isBlackKey(highMidi) ? highMidi + 1 : highMidi}
           naming={naming}
-          marks={notes.map(({ midi, intonation }) => ({ midi, ...MARKS[intonation] }))}
+          marks={markedNotes.map(({ midi, intonation }) => ({ midi, ...MARKS[intonation] }))}
           onNoteOn={tonePlayer.playTone}
         />
       </View>
       <Row gap="lg" justify="center" canWrap aria-hidden>
-        {Object.values(MARKS).map(({ label, description, color }) => (
+        {legend.map(({ label, description, color }) => (
           <Text key={label} variant="caption" color={color}>
             {`${label} ${description}`}
           </Text>

@@ -41,7 +41,7 @@ test.describe('with a saved range', () => {
     await app.open('/', { 'capture-clock': '' });
     await app.singer.setClockPaused(true);
     await app.pressButton('Start Daily routine');
-    await app.singNote(SUNG_MIDI, 22);
+    await app.singNote(SUNG_MIDI, 17);
     await app.singer.interruptCapture();
     await app.expectText('Paused');
     await expectAccessiblePage(page);

@@ -33,6 +33,7 @@ export async function runExercise<State, Command, Result>(
     runtime,
     results,
     getState: runner.store.getState,
-    sing: (...segments: VoiceSegment[]) => singInRoom(services, segments, leak),
+    sing: (...segments: VoiceSegment[]) =>
+      singInRoom(services, segments, { leak, shouldRunTimers: true }),
   };
 }

@@ -49,9 +49,19 @@ function addLeak(chunk: Float32Array, { microphone, speaker }: FakeServices, lea
   }
 }
 
-/** Feeds `segments` to the fake microphone, advancing Jest's fake timers in step. */
-export async function singInRoom(services: FakeServices, segments: VoiceSegment[], leak?: Leak) {
-  const { microphone } = services;
+interface RoomOptions {
+  leak?: Leak;
+  /** The piano's scheduler needs Jest's fake timers to run, which is slow under a rendered screen. */
+  shouldRunTimers?: boolean;
+}
+
+/** Feeds `segments` to the fake microphone, advancing the fake speaker's clock in step. */
+export async function singInRoom(
+  services: FakeServices,
+  segments: VoiceSegment[],
+  { leak, shouldRunTimers = false }: RoomOptions = {},
+) {
+  const { microphone, speaker } = services;
   const samples = synthesizeVoice(segments, { sampleRate: microphone.sampleRate });
   const chunkLength = Math.round(CHUNK_SEC * microphone.sampleRate);
   for (let offset = 0; offset < samples.length; offset += chunkLength) {
@@ -59,7 +69,8 @@ export async function singInRoom(services: FakeServices, segments: VoiceSegment[
     await Promise.resolve();
     const chunk = samples.subarray(offset, offset + chunkLength);
     if (leak) addLeak(chunk, services, leak);
-    jest.advanceTimersByTime((1000 * chunk.length) / microphone.sampleRate);
+    if (shouldRunTimers) jest.advanceTimersByTime((1000 * chunk.length) / microphone.sampleRate);
+    else speaker.advanceClock(chunk.length / microphone.sampleRate);
     microphone.pushSamples(chunk);
   }
 }

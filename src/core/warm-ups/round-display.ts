@@ -40,12 +40,21 @@ export function listGraphTargets(attempt: JudgedRound): GraphTarget[] {
     endSec: startSec + note.endSec,
   });
   return [
-    ...round.targets.map((target, index) => ({ ...shiftNote(target), result: marks.at(index) })),
-    ...round.glideNotes.map((note) => ({ ...shiftNote(note), toleranceCents: 0 })),
+    ...round.targets.map((target, index) => ({
+      ...shiftNote(target),
+      result: marks.at(index),
+      label: index === 0 ? 'you' : undefined,
+    })),
+    // The notes that are not judged are drawn as thin bars.
+    ...[...round.cueNotes, ...round.glideNotes].map((note, index) => ({
+      ...shiftNote(note),
+      toleranceCents: 0,
+      label: index === 0 ? 'piano' : undefined,
+    })),
   ];
 }
 
-/** Classifies against the nearest target that is due at capture time `timeSec`, if there is one. */
+/** Classifies against the nearest target that is due at capture time `timeSec`; null in a slide. */
 export function classifyInRound(
   { round, startSec, toleranceCents }: JudgedRound,
   pitch: Pitch,
@@ -53,9 +62,12 @@ export function classifyInRound(
 ): Intonation | null {
   if (startSec === null) return null;
   const elapsedSec = timeSec - startSec;
+  const isDue = (note: TimedNote): boolean =>
+    note.startSec <= elapsedSec && elapsedSec < note.endSec + MAX_LINE_LAG_SEC;
+  if (round.glideNotes.some(isDue)) return null;
   const getDistance = ({ midi }: TimedNote): number => Math.abs(midi - pitch.centerMidi);
   const target = round.targets
-    .filter((note) => note.startSec <= elapsedSec && elapsedSec < note.endSec + MAX_LINE_LAG_SEC)
+    .filter(isDue)
     .sort((first, second) => getDistance(first) - getDistance(second))
     .at(0);
   return target ? classifyAgainstTarget(pitch, { targetMidi: target.midi, toleranceCents }) : null;

@@ -40,7 +40,12 @@ function getMode({ degrees }: WarmUp): KeyMode {
 }
 
 function listDemonstrationNotes(warmUp: WarmUp, options: RoundOptions): TimedNote[] {
-  const { targets, glideNotes } = createPhrase(warmUp, { ...options, startSec: PREPARATION_SEC });
+  // A piano note decays, so it cannot demonstrate a long tone's length.
+  const articulation = warmUp.articulation === 'sustained' ? 'stepped' : warmUp.articulation;
+  const { targets, glideNotes } = createPhrase(
+    { ...warmUp, articulation },
+    { ...options, startSec: PREPARATION_SEC },
+  );
   return [...targets, ...glideNotes];
 }
 

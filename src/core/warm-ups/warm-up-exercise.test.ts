@@ -92,7 +92,7 @@ it('marks a singer who is 40 cents flat on the third on those notes alone', asyn
   const run = await startRun([FIVE_NOTE_SCALE]);
   const isThird = FIVE_NOTE_SCALE.degrees.map(({ degree }) => degree === 3);
   await run.singToEnd({ lagSec: 0.15, getCents: (index) => (isThird[index] ? -40 : 0) });
-  const marks = listGraphTargets(run.getState().run.attempt).map(({ result }) => result);
+  const marks = listGraphTargets(run.getState().run.attempt).flatMap(({ result }) => result ?? []);
   expect(marks).toEqual(isThird.map((isFlat) => (isFlat ? 'flat' : 'in-tune')));
 });
 

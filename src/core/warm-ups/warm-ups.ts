@@ -53,7 +53,7 @@ export const DESCENDING_FIVE: WarmUp = {
 export const SIREN: WarmUp = {
   id: 'siren',
   name: 'Siren',
-  purpose: 'One slide up and down, to smooth over your break.',
+  purpose: 'A slide that smooths over your break.',
   vowel: 'oo',
   degrees: createDegrees(1, 8, 1),
   articulation: 'gliding',

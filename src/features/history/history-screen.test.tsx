@@ -181,7 +181,7 @@ describe('What to work on', () => {
     await renderWithWarmUp({ 60: 0, 62: 0, 64: -35, 65: -25 });
     expect(screen.getByText('Above D4 you tend to sing about 30 cents flat.')).toBeVisible();
     await pressButton('Practise E4 in Pitch Match');
-    expect(screen).toHavePathnameWithParams('/match?note=64');
+    expect(screen).toHavePathnameWithParams('/match?note=64&start=now');
   });
 
   it('drops the evidence of a deleted result', async () => {

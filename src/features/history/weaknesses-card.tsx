@@ -39,12 +39,12 @@ export function WeaknessesCard(): ReactNode {
           ? descriptions.join(' ')
           : 'No note runs flat or sharp so far. Keep it up!'}
       </Text>
-      <IntonationKeyboard notes={notes} />
+      <IntonationKeyboard notes={notes} marksOnlyErrors={descriptions.length > 0} />
       {weakestNote && (
         <Button
           label={`Practise ${formatNote(weakestNote.midi, { naming })} in Pitch Match`}
           variant="secondary"
-          onPress={() => router.navigate(`/match?note=${weakestNote.midi}`)}
+          onPress={() => router.navigate(`/match?note=${weakestNote.midi}&start=now`)}
         />
       )}
     </Card>

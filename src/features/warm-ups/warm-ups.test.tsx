@@ -1,3 +1,4 @@
+import { addSeconds } from 'date-fns/addSeconds';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { VoiceSegment } from '../../../dev/synthetic-voice';
@@ -10,6 +11,8 @@ import { createServicesWithData } from '../../../test/support/stored-data';
 import { practiceDaysTable } from '../../storage/practice-days';
 import { rangeResultsTable, warmUpResultsTable } from '../../storage/results';
 
+const SCHEDULER_TICK_MS = 25;
+
 /** The saved range is A2–E4 unless `range` replaces it. */
 async function openWithRange(url: string, range = {}) {
   const services = await createServicesWithData(({ getMonthlyTable }) =>
@@ -20,7 +23,10 @@ async function openWithRange(url: string, range = {}) {
   return {
     services,
     storage,
-    sing: (...segments: VoiceSegment[]) => act(() => singInRoom(services, segments)),
+    async sing(...segments: VoiceSegment[]) {
+      await act(() => singInRoom(services, segments));
+      await advanceTime(SCHEDULER_TICK_MS);
+    },
     async loadRows(table) {
       const rows = storage.getMonthlyTable(table).loadRows('2027-01');
       await advanceTime();
@@ -51,10 +57,12 @@ describe('a routine', () => {
   });
 
   it('counts its minutes, but not those of a pause', async () => {
-    const { loadRows } = await openWithRange('/warm-ups/quick-routine?start=now');
-    await advanceTime(45_000);
+    const { services, loadRows } = await openWithRange('/warm-ups/quick-routine?start=now');
+    const { clock } = services;
+    clock.setDate(addSeconds(clock.getDate(), 45));
     await pressButton('Pause');
-    await advanceTime(45_000);
+    clock.setDate(addSeconds(clock.getDate(), 45));
+    await pressButton('Finish');
     expect(await loadRows(practiceDaysTable)).toMatchObject([{ minutes: 0.75, tools: ['warmup'] }]);
   });
 });

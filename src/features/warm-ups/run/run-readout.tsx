@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { formatKey } from '../../../core/music/note-names';
 import { formatClockTime } from '../../../core/text/quantities';
+import { formatPattern } from '../../../core/warm-ups/pattern-text';
 import { getTotalDurationSec } from '../../../core/warm-ups/plan';
 import { getCurrentTargetMidi, getRoundStage } from '../../../core/warm-ups/round-display';
 import { getRemainingSec } from '../../../core/warm-ups/warm-up-run';
@@ -54,7 +55,7 @@ export function RunReadout({ runner }: { runner: WarmUpRunner }): ReactNode {
       {/* Only a new part is announced, because speech during a round would reach the microphone. */}
       <Announcement message={`${warmUp.name}. ${prompts.singing}.`} />
       <Column gap="xs">
-        <LabeledRow label={warmUp.name}>
+        <LabeledRow label={parts.length > 1 ? warmUp.name : formatPattern(warmUp.degrees)}>
           <Text variant="caption" color="textMuted">
             {`${partText}${formatClockTime(remainingSec)} left`}
           </Text>

@@ -1,5 +1,4 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useEffect } from 'react';
 
 import type { MidiRange } from '../../../core/graph/midi-range';
 import { type PlanPart, planProgram } from '../../../core/warm-ups/plan';
@@ -16,6 +15,7 @@ import { useDocument } from '../../../live/storage/use-document';
 import { warmUpResultsTable } from '../../../storage/results';
 import { warmUpSetupDocument } from '../../../storage/warm-ups';
 import { useExercise } from '../../../widgets/exercise/use-exercise';
+import { useIsStartRequested } from '../../../widgets/exercise/use-is-start-requested';
 import type { VoiceSession } from '../../../widgets/voice-tool/use-voice-session';
 
 export type WarmUpRunner = ExerciseRunner<WarmUpState, WarmUpCommand, WarmUpDraft>;
@@ -33,20 +33,13 @@ export function useWarmUp(program: Program, range: MidiRange): WarmUpControls {
   const { piano } = useRuntime();
   const [{ notesPerMinute, toleranceCents }, updateSetup] = useDocument(warmUpSetupDocument);
   const parts = planProgram(program, { range, notesPerMinute });
-  const { start } = useLocalSearchParams<{ start?: string }>();
-  const [isFirstFocus, setIsFirstFocus] = useState(true);
-
-  useFocusEffect(
-    useCallback(() => {
-      void piano.preloadSamples();
-      return () => setIsFirstFocus(false);
-    }, [piano]),
-  );
+  const isStartRequested = useIsStartRequested();
+  useEffect(() => void piano.preloadSamples(), [piano]);
 
   const { session, runner, startExercise } = useExercise({
     exercise: warmUpExercise,
     table: warmUpResultsTable,
-    startsAutomatically: start === 'now' && isFirstFocus && parts.length > 0,
+    startsAutomatically: isStartRequested && parts.length > 0,
     isResumable: ({ phase }) => phase === 'paused',
     createStartCommand(): WarmUpCommand {
       if (isRoutine(program)) updateSetup({ routineId: program.id });
