@@ -1,3 +1,4 @@
+import type { FilteredBlock } from './echo-filter';
 import { createEchoModel } from './echo-model';
 import type { LeakStatus } from './leak-status';
 import { createLockDetector } from './lock-detector';
@@ -32,8 +33,14 @@ const MIN_ADAPTATION_BENEFIT = -0.1;
 /** Share of the echo's level that distortion and late reflections leave behind. */
 const RESIDUAL_RATIO = 0.07;
 
-/** Margin over the error that the filter expects, which is high on first hearing a note. */
-const UNCERTAINTY_RATIO = 1.5;
+/** Under a voice the uncertainty stays high, so this share of the echo's level limits it. */
+const MAX_UNCERTAIN_RATIO = 0.3;
+
+/** The filter's uncertainty covers the first hearing of a note, before it has been learned. */
+function estimateLeakRms({ echoRms, uncertaintyRms }: FilteredBlock): number {
+  const errorRms = Math.min(uncertaintyRms, MAX_UNCERTAIN_RATIO * echoRms);
+  return Math.hypot(RESIDUAL_RATIO * echoRms, errorRms);
+}
 
 /** Decides for each block whether to search, whether to learn, and what to trust. */
 export function createLeakCanceller(options: LeakCancellerOptions): LeakCanceller {
@@ -61,6 +68,8 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
       state.recordMismatch();
       if (!state.isProven()) model.resetModel();
     }
+    // A filter that keeps adapting can follow even a singer, if the note is steady.
+    if (state.isValidating()) return;
     const isAligned = state.getStatus() === 'cancelling' && benefit > MIN_ADAPTATION_BENEFIT;
     if (isAligned || !state.isProven() || !model.getConfirmedAlignment()) model.adaptFilter();
   }
@@ -82,13 +91,13 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
     if (result) learnFromBlock(result.benefit, result.echoRms);
     const status = state.getStatus();
     if (result && status === 'cancelling') {
-      const leakRms = Math.hypot(
-        RESIDUAL_RATIO * result.echoRms,
-        UNCERTAINTY_RATIO * result.uncertaintyRms,
-      );
       // With headphones, an unproven match is likely a singer in unison, who must not be hidden.
       const isTrusted = expectsLeak || state.isProven();
-      return { status, samples: result.residualSamples, leakRms: isTrusted ? leakRms : 0 };
+      return {
+        status,
+        samples: result.residualSamples,
+        leakRms: isTrusted ? estimateLeakRms(result) : 0,
+      };
     }
     return { status, samples: null, leakRms: status === 'locking' ? Infinity : 0 };
   };

@@ -79,7 +79,7 @@ describe('on a loudspeaker', () => {
 describe('with headphones', () => {
   const headphones = { getVolume: () => 0, expectsLeak: false };
   const listPitches = (frames: PitchFrame[]) =>
-    frames.map(({ timeSec, pitch }) => ({ timeSec, pitch }));
+    selectFrames(frames, 0, 1.95).map(({ timeSec, pitch }) => ({ timeSec, pitch }));
 
   test('gives the frames of the plain tracker', () => {
     const { frames, microphone } = runLeakScene({

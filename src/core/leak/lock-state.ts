@@ -8,6 +8,8 @@ interface LockState {
   isProven: () => boolean;
   /** The current offset has worked recently. */
   isLocked: () => boolean;
+  /** The second half of the proof, in which the filter must predict without adapting. */
+  isValidating: () => boolean;
   advanceSearchTimer: () => boolean;
   advanceTimeout: () => boolean;
   recordNewOffset: () => void;
@@ -69,6 +71,7 @@ export function createLockState(initialStatus: LeakStatus): LockState {
     getStatus: () => status,
     isProven,
     isLocked,
+    isValidating: () => modelLockedSec >= PROOF_SEC / 2 && !isProven() && isLocked(),
     advanceSearchTimer() {
       sinceSearchSec += BLOCK_SEC;
       if (sinceSearchSec < getSearchIntervalSec()) return false;
