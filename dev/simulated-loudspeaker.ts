@@ -1,6 +1,6 @@
 import { applyKernel, createSincKernel } from '../src/core/dsp/sinc-kernel';
 
-export interface LoudspeakerOptions {
+interface LoudspeakerOptions {
   sampleRate: number;
   /** The moment of the track that reaches the microphone at `timeSec`; null for silence. */
   getTrackSec: (timeSec: number) => number | null;

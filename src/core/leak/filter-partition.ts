@@ -2,7 +2,7 @@ import { BIN_COUNT, BLOCK_FFT_SIZE } from './leak-constants';
 import { createSpectrum, type Spectrum } from './spectrum';
 
 /** One block of the echo path's impulse response, in the frequency domain. */
-export interface FilterPartition {
+interface FilterPartition {
   weights: Spectrum;
   /** Kalman error variance of each weight. */
   variances: Float64Array;

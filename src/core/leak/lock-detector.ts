@@ -1,4 +1,4 @@
-export type LockVerdict = 'locked' | 'lost' | 'undecided';
+type LockVerdict = 'locked' | 'lost' | 'undecided';
 
 interface LockDetector {
   /** Call once per block with the `benefit` of its `EchoFit`. */

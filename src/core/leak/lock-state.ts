@@ -40,9 +40,13 @@ const CONVERGENCE_SEC = 0.2;
 /** A leak that the proven model cannot find may come from another loudspeaker. */
 const NEW_MODEL_TRIAL_SEC = 0.5;
 
+/** Playback often stutters as it starts, so an early mismatch does not disprove a leak. */
+const EXPECTATION_SEC = 3;
+
 /** The canceller's state machine. */
 export function createLockState(initialStatus: LeakStatus): LockState {
   let status = initialStatus;
+  let playedSec = 0;
   let sinceSearchSec = 0;
   let unlockedSec = 0;
   let modelLockedSec = 0;
@@ -79,6 +83,7 @@ export function createLockState(initialStatus: LeakStatus): LockState {
       return true;
     },
     advanceTimeout() {
+      playedSec += BLOCK_SEC;
       unlockedSec += BLOCK_SEC;
       if (unlockedSec < SCHEDULES[status].timeoutSec) return false;
       if (status === 'locking' && isProven()) unlockedSec -= NEW_MODEL_TRIAL_SEC;
@@ -98,6 +103,9 @@ export function createLockState(initialStatus: LeakStatus): LockState {
       enterStatus(status === 'no-leak' && !isProven() ? 'no-leak' : 'cancelling');
     },
     recordJump: () => releaseLock('locking'),
-    recordMismatch: () => releaseLock(isProven() ? 'locking' : 'no-leak'),
+    recordMismatch() {
+      const isLeakExpected = initialStatus === 'locking' && playedSec < EXPECTATION_SEC;
+      releaseLock(isProven() || isLeakExpected ? 'locking' : 'no-leak');
+    },
   };
 }
