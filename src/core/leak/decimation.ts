@@ -2,7 +2,7 @@ import { applyKernel, createSincKernel } from '../dsp/sinc-kernel';
 import { ANALYSIS_RATE_HZ } from '../pitch/analysis-constants';
 import { DECIMATION_FACTOR } from './leak-constants';
 
-/** 3 ms at the input rate: flat to 1200 Hz, and 35 dB down at 2200 Hz. */
+/** 3 ms at the input rate: flat to 1200 Hz, and 59 dB down at 2200 Hz. */
 const DECIMATION_TAP_COUNT = 24;
 
 /** Input samples that precede the center of the kernel. */
