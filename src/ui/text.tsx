@@ -12,8 +12,8 @@ interface TextProps extends NativeTextProps {
 /** Large type and labels inside drawings grow less with the system's text size. */
 const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   poster: 1,
-  display: 1.1,
-  hero: 1.2,
+  display: 1,
+  hero: 1,
   title: 1.5,
   axis: 1.3,
 };

@@ -6,7 +6,7 @@ import type {
 } from '../../src/ports/microphone';
 
 /** Controls the fake hardware and operating system under an adapter. */
-export interface MicrophoneHarness {
+interface MicrophoneHarness {
   microphone: Microphone;
   setPermission(permission: MicrophonePermission, promptAnswer?: MicrophonePermission): void;
   getPromptCount(): number;

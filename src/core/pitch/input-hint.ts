@@ -19,7 +19,7 @@ const FLOOR_BLOCK_COUNT = 75;
 /** These are ignored, because many devices deliver zeros while they start. */
 const STARTUP_FRAMES = 2 * FLOOR_BLOCK_FRAMES;
 
-export interface InputHintDetector {
+interface InputHintDetector {
   pushFrame: (frame: PitchFrame, silenceRms: number) => void;
   getHint: () => InputHint | null;
 }

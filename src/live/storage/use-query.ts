@@ -4,7 +4,7 @@ import type { Storage } from '../../storage/storage';
 import type { Subscribe } from '../../storage/subscription';
 import { useRuntime } from '../runtime-context';
 
-export type QueryState<Value> =
+type QueryState<Value> =
   | { status: 'loading' }
   | { status: 'failed'; retry: () => void }
   | { status: 'ready'; value: Value };
