@@ -13,6 +13,7 @@ const JUMP_SEC = 0.5;
 /** Time after a seek until a player's position is steady. */
 const SETTLING_MS = 700;
 
+const TYPICAL_SEEK_LATENCY_SEC = 0.1;
 const MAX_SEEK_LATENCY_SEC = 0.3;
 
 /**
@@ -21,9 +22,15 @@ const MAX_SEEK_LATENCY_SEC = 0.3;
  */
 export function synchronizeTrack(take: Playback, track: Playback, timeline: Timeline): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let seekLatencySec = 0;
+  let seekLatencySec = TYPICAL_SEEK_LATENCY_SEC;
   let settledAtMs = 0;
   let isMeasuringLatency = false;
+
+  /** Reads ahead in the timeline, which also holds the stall after each of the singer's seeks. */
+  function getSeekTarget(trackSec: number): number {
+    const ahead = locateInTrack(timeline, take.getPositionSec() + seekLatencySec);
+    return ahead && Math.abs(ahead.trackSec - trackSec) < JUMP_SEC ? ahead.trackSec : trackSec;
+  }
 
   function followPoint({ trackSec, rate }: TimelinePoint, hasTakeJumped: boolean): void {
     const state = track.store.getState();
@@ -38,10 +45,10 @@ export function synchronizeTrack(take: Playback, track: Playback, timeline: Time
       isMeasuringLatency = false;
       if (Math.abs(errorSec) <= MAX_ERROR_SEC) return;
     }
-    // When both players seek, their latencies cancel.
-    isMeasuringLatency = !hasTakeJumped;
+    isMeasuringLatency = !isJump;
     settledAtMs = performance.now() + SETTLING_MS;
-    track.seek(trackSec + (hasTakeJumped ? 0 : rate * seekLatencySec));
+    // When both players seek, their latencies cancel.
+    track.seek(hasTakeJumped ? trackSec : getSeekTarget(trackSec));
     track.play();
   }
 

@@ -1,5 +1,6 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatTimestamp } from '../../../core/model/dates';
@@ -7,8 +8,7 @@ import { isTooLongToAnalyze } from '../../../core/tracks/track';
 import { useRuntime } from '../../../live/runtime-context';
 import { Chip } from '../../../ui/chip';
 import { IconButton } from '../../../ui/icon-button';
-import { Row } from '../../../ui/layout';
-import { SplitLayout } from '../../../ui/split-layout';
+import { Column, Row } from '../../../ui/layout';
 import { useWindowLayout } from '../../../ui/use-window-layout';
 import { PlaybackSeekBar } from '../../../widgets/playback/playback-seek-bar';
 import { PlaybackTransport } from '../../../widgets/playback/playback-transport';
@@ -29,7 +29,8 @@ import { useTrackSession } from './use-track-session';
 
 export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
   const { clock } = useRuntime().services;
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isCompact } = useWindowLayout();
+  const isSideBySide = isLandscape && isCompact;
   const playback = useTrackPlayback(track);
   const hasFailed = useStore(playback.store, ({ status }) => status === 'failed');
   const { session, follower, output } = useTrackSession(playback);
@@ -45,7 +46,7 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
   const seekBar = <PlaybackSeekBar playback={playback} peaks={peaks} />;
   const guideStatus = <GuideStatus track={track} notes={notes} retryAnalysis={retryAnalysis} />;
   const chips = (
-    <Row canWrap flex={isLandscape ? 1 : undefined}>
+    <Row canWrap flex={isSideBySide ? 1 : undefined}>
       <LoopChip track={track} onUpdateTrack={onUpdateTrack} playback={playback} />
       <SpeedChip playback={playback} />
       <Chip
@@ -58,7 +59,7 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
   );
   const footer = (
     <Row justify="center">
-      {isLandscape && chips}
+      {isSideBySide && chips}
       <PlaybackTransport
         playback={playback}
         trailing={<RecordButton source={{ sourceTool: 'track', trackId: track.id }} />}
@@ -81,30 +82,38 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
           message="Delete this track, then add the file again."
         />
       ) : (
-        <SplitLayout
-          summary={
-            <>
-              <TrackReadout guide={guide} />
-              {isLandscape && (
-                <>
-                  {seekBar}
-                  {guideStatus}
-                </>
-              )}
-            </>
-          }
-        >
-          <TrackGraph guide={guide} playback={playback} />
-          {output && <HeadphoneNotice follower={follower} track={track} playback={playback} output={output} />}
-          {!isLandscape && (
-            <>
-              {seekBar}
-              {chips}
-              {guideStatus}
-            </>
-          )}
-        </SplitLayout>
+        <Column style={[styles.growing, isSideBySide && styles.sideBySide]}>
+          <Column flex={isSideBySide ? 2 : undefined} justify="center">
+            <TrackReadout guide={guide} />
+            {isSideBySide && seekBar}
+            {isSideBySide && guideStatus}
+          </Column>
+          <Column style={isSideBySide ? styles.wideColumn : styles.growing}>
+            <TrackGraph guide={guide} playback={playback} />
+            {output && (
+              <HeadphoneNotice
+                follower={follower}
+                track={track}
+                playback={playback}
+                output={output}
+              />
+            )}
+            {!isSideBySide && (
+              <>
+                {seekBar}
+                {chips}
+                {guideStatus}
+              </>
+            )}
+          </Column>
+        </Column>
       )}
     </VoiceToolScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  wideColumn: { flex: 3 },
+});
