@@ -61,7 +61,7 @@ test('a swipe offers Delete, which leaves no file', async ({ page }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByText('No takes yet — tap record')).toBeVisible();
-  expect(await app.listStoredFiles()).toEqual([]);
+  await expect.poll(() => app.listStoredFiles()).toEqual([]);
 });
 
 test('review of a take from Pitch Monitor plays the note that was flat', async ({ page }) => {

@@ -73,7 +73,7 @@ test('full storage refuses to record', async ({ page }) => {
   await app.getButton('Record').click();
 
   await expect(page.getByRole('alert')).toContainText('Not enough storage');
-  expect(await app.listStoredFiles()).toEqual([]);
+  await expect.poll(() => app.listStoredFiles()).toEqual([]);
 });
 
 test('a take whose row was never saved is recovered whole', async ({ page }) => {

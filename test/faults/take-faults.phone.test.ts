@@ -83,6 +83,7 @@ test('full storage refuses a take', async () => {
   await app.startTake();
 
   expect(await app.waitForOutcome()).toEqual({ reason: 'storage-full', take: null });
+  await app.waitForCleanup();
   expect(phoneDisk.files.getPaths()).toEqual([]);
 });
 
@@ -111,5 +112,6 @@ test('after the container moves, a take still plays, shares and deletes', async 
   await takeLibrary.shareTake(take);
   expect(new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '').size).toBe(fileBytes);
   await takeLibrary.deleteTake(take);
+  await app.waitForCleanup();
   expect(phoneDisk.files.getPaths()).toEqual([]);
 });

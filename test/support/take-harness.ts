@@ -102,6 +102,8 @@ export async function launchTakeHarness<Overrides extends Partial<Services> = ob
     recordTake,
     decodeTake,
     loadTakeTable,
+    /** Lets background saves and cleanup finish. Needs real timers. */
+    waitForCleanup: () => new Promise(setImmediate),
     listTakes: async () => (await loadTakeTable()).getRows(),
     /** For long takes whose pitch line does not matter to the test. */
     disableTracker: () =>

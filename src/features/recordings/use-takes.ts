@@ -8,6 +8,9 @@ import { recordingsTable } from '../../storage/recordings';
 /** Every take. The rows show at once, and are checked against the files in the background. */
 export function useTakes(): TableState<Recording> {
   const { takeLibrary } = useRuntime();
-  useEffect(() => void takeLibrary.reconcileRows(), [takeLibrary]);
-  return useTable(recordingsTable);
+  const takes = useTable(recordingsTable);
+  useEffect(() => {
+    if (takes.status === 'ready') void takeLibrary.reconcileRows();
+  }, [takeLibrary, takes.status]);
+  return takes;
 }

@@ -176,6 +176,7 @@ describe('a take without sound leaves no row and no file', () => {
 
     expect(await app.waitForOutcome()).toEqual({ reason, take: null });
     expect(await app.listTakes()).toEqual([]);
+    await app.waitForCleanup();
     expect(app.services.files.disk.getPaths()).toEqual([]);
   });
 });

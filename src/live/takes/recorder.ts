@@ -7,6 +7,7 @@ import type { TakeMetadata } from '../../core/takes/take-paths';
 import { recordingsTable } from '../../storage/recordings';
 import type { Dependencies } from '../dependencies';
 import type { Listening } from '../listening/listening';
+import { clearMarker, getMarkerPath } from './pending-marker';
 import { IDLE_RECORDER_STATE, type RecorderState, type TakeEndReason } from './recorder-state';
 import { captureTake } from './take-capture';
 import type { TakeLibrary } from './take-library';
@@ -106,6 +107,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
 
     const take = (await recordTake(metadata, limitSec).catch(handleStorageError)) ?? null;
 
+    void clearMarker(dependencies, getMarkerPath(id));
     activeWriter = null;
     stopCapture = null;
     store.setState({ ...IDLE_RECORDER_STATE, outcome: { reason: endReason, take } });

@@ -34,25 +34,39 @@ test('a take whose header was zeroed is recovered as a playable file', async () 
   expect((await relaunched.decodeTake(take)).durationSec).toBe(1);
 });
 
-test('an ordinary launch does not load the rows', async () => {
+test('launch recovers a finished take whose row was not saved', async () => {
   const app = await launchTakeHarness();
-  await app.recordTake();
-  await app.storage.flush();
-  const durable = killProcess(app.services);
-  const readStore = jest.spyOn(durable.database, 'read');
+  app.services.database.write = () => new Promise(() => undefined);
+  const take = await app.recordTake();
+  await app.waitForCleanup();
 
-  await launchTakeHarness(durable);
-  await new Promise(setImmediate);
+  const { takeLibrary, waitForCleanup } = await launchTakeHarness(killProcess(app.services));
+  await waitForCleanup();
 
-  expect(readStore.mock.calls).toEqual([['launch']]);
+  expect(takeLibrary.recoveryStore.getState().recoveredTakes).toEqual([take]);
 });
 
-describe('while launch is still listing the files', () => {
+test('an ordinary launch does not list the takes', async () => {
+  const app = await launchTakeHarness();
+  await app.recordTake();
+  await app.waitForCleanup();
+  const durable = killProcess(app.services);
+  const listFiles = jest.spyOn(durable.files, 'list');
+
+  await (await launchTakeHarness(durable)).waitForCleanup();
+
+  expect(listFiles.mock.calls).toEqual([['pending-takes']]);
+});
+
+describe('while reconciliation is still listing the files', () => {
   async function launchWithPendingList() {
     const files = createFakeFiles();
     let resolveList = (_paths: string[]) => {};
     const pendingList = new Promise<string[]>((resolve) => (resolveList = resolve));
-    const app = await launchTakeHarness({ files: { ...files, list: () => pendingList } });
+    const list = (directory: string) =>
+      directory === 'takes' ? pendingList : files.list(directory);
+    const app = await launchTakeHarness({ files: { ...files, list } });
+    void app.takeLibrary.reconcileRows();
     return { app, files, resolveList };
   }
 
@@ -82,6 +96,7 @@ test('deleting a take leaves no file', async () => {
   await app.takeLibrary.deleteTake(await app.recordTake());
 
   expect(await app.listTakes()).toEqual([]);
+  await app.waitForCleanup();
   expect(app.services.files.disk.getPaths()).toEqual([]);
 });
 
@@ -171,6 +186,7 @@ describe('requestSummary', () => {
 
     await Promise.allSettled([requestSummary(), app.takeLibrary.deleteTake(take)]);
 
+    await app.waitForCleanup();
     expect(disk.getPaths()).toEqual([]);
   });
 });

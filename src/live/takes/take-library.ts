@@ -2,14 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Recording, TakeReference } from '../../core/model/recording';
 import { getExportFileName } from '../../core/takes/export-file-name';
-import { TAKES_DIRECTORY } from '../../core/takes/take-paths';
 import type { TakeSummary } from '../../core/takes/take-summary';
 import { recordingsTable } from '../../storage/recordings';
 import type { Dependencies } from '../dependencies';
 import type { SlicedJob } from '../jobs/sliced-job';
 import type { Listening } from '../listening/listening';
+import { clearMarker, getMarkerPath, MARKER_DIRECTORY, writeEmptyMarker } from './pending-marker';
 import { readSummary } from './pitch-line-file';
-import { releaseSpace } from './space-reserve';
 import { analyzeTake } from './take-analysis';
 import { deleteTakeFiles } from './take-files';
 import { reconcileTakes } from './take-recovery';
@@ -42,22 +41,15 @@ export function createTakeLibrary(
   const { files, sharing } = services;
   const recoveryStore = createStore(() => ({ recoveredTakes: [] as Recording[] }));
   const excludedTakeIds = new Set<string>();
-  let launchPaths: string[] | undefined;
   let reconciliation: Promise<void> | null = null;
   let lastRequest: SummaryRequest | null = null;
 
-  async function listLaunchPaths(): Promise<string[]> {
-    return (launchPaths ??= await files.list(TAKES_DIRECTORY));
-  }
-
   async function recoverTakes(): Promise<void> {
-    await launchCleanup;
-    const recoveredTakes = await reconcileTakes(
-      dependencies,
-      await listLaunchPaths(),
-      excludedTakeIds,
-    );
+    const markerPaths = new Set(await files.list(MARKER_DIRECTORY));
+    const recoveredTakes = await reconcileTakes(dependencies, excludedTakeIds);
     if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
+    for (const takeId of excludedTakeIds) markerPaths.delete(getMarkerPath(takeId));
+    for (const path of markerPaths) void clearMarker(dependencies, path);
   }
 
   function reconcileRows(): Promise<void> {
@@ -67,11 +59,8 @@ export function createTakeLibrary(
     return reconciliation;
   }
 
-  /** Compares counts first, so that an ordinary launch does not load the table. */
   async function recoverAtLaunch(): Promise<void> {
-    const rowCount = storage.getSummary(recordingsTable).get() ?? 0;
-    await launchCleanup;
-    if (launchPaths?.length !== rowCount) await reconcileRows();
+    if ((await files.list(MARKER_DIRECTORY)).length > 0) await reconcileRows();
   }
 
   /** Resolves when no analysis has a file open. */
@@ -80,12 +69,8 @@ export function createTakeLibrary(
     await Promise.allSettled([lastRequest?.summary]);
   }
 
-  const launchCleanup = Promise.allSettled([
-    listLaunchPaths(),
-    releaseSpace(files),
-    sharing.deleteCopies(),
-  ]);
-  void recoverAtLaunch();
+  // If recovery fails here, it runs again when the takes are listed.
+  void Promise.allSettled([recoverAtLaunch(), sharing.deleteCopies()]);
 
   return {
     recoveryStore,
@@ -111,8 +96,10 @@ export function createTakeLibrary(
       const table = await storage.loadTable(recordingsTable);
       await cancelLastRequest();
       await sharing.deleteCopies();
+      await writeEmptyMarker(files, take.id);
       await deleteTakeFiles(files, take);
       table.deleteRow(take.id);
+      void clearMarker(dependencies, getMarkerPath(take.id));
     },
     async shareTake({ fileUri, name }) {
       const { url, release } = await files.openUrl(fileUri);

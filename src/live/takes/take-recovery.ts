@@ -1,5 +1,5 @@
 import type { Recording } from '../../core/model/recording';
-import { parseAudioPath, type TakeMetadata } from '../../core/takes/take-paths';
+import { parseAudioPath, type TakeMetadata, TAKES_DIRECTORY } from '../../core/takes/take-paths';
 import { recordingsTable } from '../../storage/recordings';
 import { tracksTable } from '../../storage/tracks';
 import type { Dependencies } from '../dependencies';
@@ -20,16 +20,15 @@ async function recoverTake(
 }
 
 /**
- * Makes the rows agree with `audioPaths`, the files found at launch, and returns the recovered takes.
+ * Makes the rows agree with the files, and returns the recovered takes.
  * A file without a row is an unfinished take; a row without a file is an unfinished deletion.
  */
 export async function reconcileTakes(
   dependencies: Dependencies,
-  audioPaths: string[],
   excludedTakeIds: ReadonlySet<string>,
 ): Promise<Recording[]> {
   const table = await dependencies.storage.loadTable(recordingsTable);
-  const unlistedPaths = new Set(audioPaths);
+  const unlistedPaths = new Set(await dependencies.services.files.list(TAKES_DIRECTORY));
   for (const { id, fileUri } of table.getRows()) {
     if (!unlistedPaths.delete(fileUri) && !excludedTakeIds.has(id)) table.deleteRow(id);
   }

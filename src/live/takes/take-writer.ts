@@ -2,8 +2,8 @@ import type { Recording } from '../../core/model/recording';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import { createRecording, formatAudioPath, type TakeMetadata } from '../../core/takes/take-paths';
 import type { Files, FileWriter } from '../../ports/files';
+import { writeEmptyMarker, writeReservingMarker } from './pending-marker';
 import { openPitchLineWriter } from './pitch-line-file';
-import { releaseSpace, reserveSpace } from './space-reserve';
 import { repairTake } from './take-files';
 import { createWavStream, type WavStream } from './wav-file';
 
@@ -18,10 +18,10 @@ export interface TakeWriter {
 
 async function openAudioWriter(files: Files, metadata: TakeMetadata): Promise<FileWriter> {
   try {
-    await reserveSpace(files);
+    await writeReservingMarker(files, metadata.id);
     return await files.openWriter(formatAudioPath(metadata));
   } catch (error) {
-    await releaseSpace(files);
+    await writeEmptyMarker(files, metadata.id);
     throw error;
   }
 }
@@ -59,7 +59,7 @@ export async function openTakeWriter(
     async finishTake() {
       await wavStream?.flushSamples();
       await audioWriter.close().catch(handleAudioError);
-      await releaseSpace(files);
+      await writeEmptyMarker(files, metadata.id);
       await Promise.allSettled([pitchLine?.finishLine()]);
       await Promise.allSettled([pitchLine?.close()]);
       const isComplete = sampleCount > 0 && !hasFailed;
