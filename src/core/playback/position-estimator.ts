@@ -9,7 +9,7 @@ const START_UP_SEC = 0.15;
 const MIN_MOVEMENT_SEC = 0.002;
 
 /** Turns a player's occasional readings into a continuous position. */
-export interface PositionEstimator {
+interface PositionEstimator {
   /** The position stays at `positionSec` until a reading shows movement. */
   holdAt(positionSec: number): void;
   pushReading(positionSec: number, rate: number, timeMs: number): void;

@@ -1,7 +1,7 @@
 /** Length of capture over which the smallest lag is kept. Drift and lost samples show after it. */
 const WINDOW_SEC = 2;
 
-export interface CaptureClock {
+interface CaptureClock {
   /** Records that the capture was `captureSec` long at the system time `systemSec`. */
   pushObservation(captureSec: number, systemSec: number): void;
   /** Null before the first observation. */

@@ -17,7 +17,7 @@ const MIN_SILENCE_RMS = 0.0001;
 
 const FRAMES_PER_MEASUREMENT = 3;
 
-export interface GuideBuilder {
+interface GuideBuilder {
   /** Takes up to half a second at a time, at `TRACK_COPY_RATE_HZ`. */
   pushSamples(samples: Float32Array): void;
   /** Returns no notes if the track has no melody to follow. */

@@ -6,7 +6,7 @@ const INDEX_MASK = HISTORY_LENGTH - 1;
 const MIN_WINDOW_LENGTH = 120;
 const MIN_WINDOW_PERIODS = 1.5;
 
-export interface PeriodicityMeter {
+interface PeriodicityMeter {
   pushSamples(samples: Float32Array): void;
   /**
    * Normalized correlation of the sound around `centerIndex` with itself one `period` later, both
