@@ -16,7 +16,7 @@ test('acceptance check 7: A2 then E4 is 19 semitones and baritone, also in Histo
   await range.expectText('Baritone');
   await expectAccessiblePage(page);
 
-  await range.reloadOnHistory('A2–E4');
+  await range.reloadOnHistory('A2–E4 · baritone');
   await expect(page.getByRole('listitem')).toContainText(/A2–E4 · baritone.*19 semitones/);
 });
 
@@ -60,6 +60,33 @@ test('Long Tone keeps the keyboard focus from Start to Save', async ({ page }) =
   await longTone.singNote(57, 1.5);
   await expect(page.getByRole('button', { name: 'Save' })).toBeFocused();
 });
+
+const WINDOW_SIZES = [
+  { width: 320, height: 568 },
+  { width: 568, height: 320 },
+  { width: 1024, height: 768 },
+];
+
+for (const [naming, name] of [
+  [/C D E/, 'G sharp 3'],
+  [/Do Re Mi/, 'Sol sharp 3'],
+] as const) {
+  test(`the target ${name} is not truncated in a narrow column`, async ({ page }) => {
+    const longTone = new ExercisePage(page);
+    await longTone.open('/settings');
+    await page.getByRole('button', { name: naming }).click();
+    await longTone.pressButton('Back');
+    await page.getByRole('button', { name: /^Long Tone/ }).click();
+    await longTone.pressButton('Choose a note');
+    const target = page.getByRole('img', { name });
+    const getOverflow = () => target.evaluate((text) => text.scrollWidth - text.clientWidth);
+    for (const size of WINDOW_SIZES) {
+      await page.setViewportSize(size);
+      await page.getByRole('button', { name }).click();
+      await expect.poll(getOverflow, { message: `overflow at width ${size.width}` }).toBe(0);
+    }
+  });
+}
 
 test('a whole scale scores 8 of 8 and survives a reload', async ({ page }) => {
   const scale = new ExercisePage(page);

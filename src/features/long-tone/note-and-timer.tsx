@@ -15,16 +15,24 @@ interface NoteAndTimerProps {
   stdCents?: number;
 }
 
+/** The timer must leave room for the note. */
+const MAX_FONT_SCALE = 1.2;
+
 export function NoteAndTimer({ midi, durationSec, stdCents }: NoteAndTimerProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const { isLarge } = useWindowLayout();
   // A fixed width keeps the note still while the figures change.
-  const width = (isLarge ? 176 : 132) * fontScale;
+  const width = (isLarge ? 176 : 132) * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <ReadoutRow>
       <CaptionedNote caption="Target" midi={midi} />
       <Column gap="none" align="center" style={[styles.timer, { width }]}>
-        <Text role="timer" variant={isLarge ? 'hero' : 'title'} style={!isLarge && styles.time}>
+        <Text
+          role="timer"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant={isLarge ? 'hero' : 'title'}
+          style={!isLarge && styles.time}
+        >
           {formatSeconds(durationSec)}
         </Text>
         <Text variant="caption" color="textMuted" align="center">

@@ -15,6 +15,7 @@ import { useDocument } from '../../live/storage/use-document';
 import { pitchMatchSetupDocument } from '../../storage/exercise-setups';
 import { pitchMatchResultsTable } from '../../storage/results';
 import { useExercise } from '../../widgets/exercise/use-exercise';
+import { useIsStartRequested } from '../../widgets/exercise/use-is-start-requested';
 import { useSavedRange } from '../../widgets/exercise/use-saved-range';
 import type { VoiceSession } from '../../widgets/voice-tool/use-voice-session';
 
@@ -40,6 +41,7 @@ export function usePitchMatch(): PitchMatch {
   const { session, runner, startExercise } = useExercise({
     exercise: pitchMatchExercise,
     table: pitchMatchResultsTable,
+    startsAutomatically: useIsStartRequested(),
     // `setup` is stale when one tap both changes the target and starts.
     createStartCommand: (): PitchMatchCommand => ({
       type: 'start',

@@ -124,6 +124,12 @@ describe('Pitch Match', () => {
     expect(screen.getByText('D4')).toBeOnTheScreen();
   });
 
+  test('a link can start the attempt', async () => {
+    const { sing } = await openTool('/match?note=62&start=now');
+    await sing(createRest(2.2), { midi: 62, durationSec: 2.3 });
+    expect(screen.getByText('Matched. Well done!')).toBeOnTheScreen();
+  });
+
   test('choosing a note sounds it', async () => {
     const { services } = await openTool('/match');
     await pressButton('5');
