@@ -4,8 +4,8 @@ import { createRest, TRAINED_VIBRATO } from './run-exercise';
 
 export interface SingerHabits {
   lagSec?: number;
-  /** Returns the singer's offset on the target at `index`. */
-  getCents?: (index: number) => number;
+  /** Returns the singer's offset on the note `midi`. */
+  getCents?: (midi: number) => number;
 }
 
 const SLIDE_SEC = 0.12;
@@ -16,9 +16,9 @@ export function singTargets(
   targets: readonly TimedNote[],
   { lagSec = 0, getCents = () => 0 }: SingerHabits = {},
 ): VoiceSegment[] {
-  const notes = targets.map((note, index) => ({
+  const notes = targets.map((note) => ({
     ...note,
-    midi: note.midi + getCents(index) / 100,
+    midi: note.midi + getCents(note.midi) / 100,
   }));
   const scoopStart = { midi: notes[0].midi - SCOOP_SEMITONES, endSec: notes[0].startSec };
   const segments = notes.flatMap(({ midi, startSec, endSec }, index) => {

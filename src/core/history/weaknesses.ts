@@ -13,7 +13,7 @@ const STANDARD_ERROR_COUNT = 2;
 const MAX_DESCRIPTION_COUNT = 3;
 const ROUNDING_CENTS = 5;
 
-export interface NoteAssessment extends NoteIntonation {
+interface NoteAssessment extends NoteIntonation {
   meanCents: number;
 }
 

@@ -57,6 +57,8 @@ export function parsePattern(text: string): PatternResult {
 
 const ACCIDENTAL_SIGNS = { [-1]: '♭', 0: '', 1: '♯' };
 
-export function formatPattern(degrees: readonly ScaleDegree[]): string {
-  return degrees.map(({ degree, alteration }) => ACCIDENTAL_SIGNS[alteration] + degree).join(' ');
+export function formatPattern(degrees: readonly ScaleDegree[], separator = ' '): string {
+  return degrees
+    .map(({ degree, alteration }) => ACCIDENTAL_SIGNS[alteration] + degree)
+    .join(separator);
 }

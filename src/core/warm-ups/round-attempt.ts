@@ -55,8 +55,10 @@ export function advanceRoundAttempt(previous: RoundAttempt, event: FrameEvent): 
   const elapsedSec = timeSec - startSec;
   const attempt = { ...previous, startSec, elapsedSec };
 
-  const target = attempt.round.targets.at(attempt.notes.length);
-  if (target === undefined || elapsedSec < target.startSec + SETTLING_SEC) return attempt;
+  const { targets } = attempt.round;
+  if (attempt.notes.length === targets.length) return attempt;
+  const target = targets[attempt.notes.length];
+  if (elapsedSec < target.startSec + SETTLING_SEC) return attempt;
   if (elapsedSec >= target.endSec + LATENESS_SEC) {
     const notes = [...attempt.notes, judgeNote(attempt, target.midi)];
     return { ...attempt, notes, centerMidis: [] };

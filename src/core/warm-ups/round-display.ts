@@ -46,7 +46,8 @@ export function listGraphTargets(attempt: JudgedRound): GraphTarget[] {
       label: index === 0 ? 'you' : undefined,
     })),
     // The notes that are not judged are drawn as thin bars.
-    ...[...round.cueNotes, ...round.glideNotes].map((note, index) => ({
+    ...round.glideNotes.map((note) => ({ ...shiftNote(note), toleranceCents: 0 })),
+    ...round.demonstration.map((note, index) => ({
       ...shiftNote(note),
       toleranceCents: 0,
       label: index === 0 ? 'piano' : undefined,

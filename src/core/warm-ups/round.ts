@@ -23,6 +23,8 @@ export interface Round extends Phrase {
   key: MusicalKey;
   /** What the piano plays before the singer's turn. */
   cueNotes: TimedNote[];
+  /** The part of `cueNotes` that plays the whole pattern; empty after the first round. */
+  demonstration: TimedNote[];
   durationSec: number;
 }
 
@@ -72,6 +74,7 @@ export function createRound(warmUp: WarmUp, options: RoundOptions): Round {
     ...phrase,
     key,
     cueNotes: [...demonstration, ...chord, createCueNote(phrase.targets[0].midi, 1)],
+    demonstration,
     durationSec: getEndSec(phrase.targets) + pulseSec,
   };
 }

@@ -1,6 +1,8 @@
 import { getPianoMidis } from '../../../test/support/piano';
 import { createRest, LOUDSPEAKER_LEAK, runExercise } from '../../../test/support/run-exercise';
 import { type SingerHabits, singTargets } from '../../../test/support/warm-up-singer';
+import { assessNotes, describeWeaknesses } from '../history/weaknesses';
+import { summarizeNoteOffsets } from '../model/note-offsets';
 import { getHitPercent } from '../model/note-result';
 import { getPatternSpan, planProgram } from './plan';
 import { listGraphTargets } from './round-display';
@@ -8,7 +10,7 @@ import { warmUpExercise } from './warm-up-exercise';
 import { listNotesByPart } from './warm-up-run';
 import { FIVE_NOTE_SCALE, LONG_TONES, TRIAD, WARM_UPS, type WarmUp } from './warm-ups';
 
-const C3 = 48;
+const [C3, E3, D4] = [48, 52, 62];
 const ALL_WARM_UPS = [...WARM_UPS, LONG_TONES];
 
 /** Starts `warmUps` in turn, each from C3 up through `keyCount` keys and back. */
@@ -91,9 +93,18 @@ it('shifts the targets by the output delay', async () => {
 it('marks a singer who is 40 cents flat on the third on those notes alone', async () => {
   const run = await startRun([FIVE_NOTE_SCALE]);
   const isThird = FIVE_NOTE_SCALE.degrees.map(({ degree }) => degree === 3);
-  await run.singToEnd({ lagSec: 0.15, getCents: (index) => (isThird[index] ? -40 : 0) });
+  await run.singToEnd({ lagSec: 0.15, getCents: (midi) => (midi === E3 ? -40 : 0) });
   const marks = listGraphTargets(run.getState().run.attempt).flatMap(({ result }) => result ?? []);
   expect(marks).toEqual(isThird.map((isFlat) => (isFlat ? 'flat' : 'in-tune')));
+});
+
+it('gives History enough to tell a singer who is 30 cents flat above D4 so', async () => {
+  const run = await startRun([FIVE_NOTE_SCALE], { keyCount: 13 });
+  const notes = await run.singToEnd({ getCents: (midi) => (midi > D4 ? -30 : 0) });
+  const assessments = assessNotes(summarizeNoteOffsets(notes, '2027-01-08'));
+  expect(describeWeaknesses(assessments, 'letters')).toEqual([
+    'Above D4 you tend to sing about 30 cents flat.',
+  ]);
 });
 
 it('plays the pattern once, and the chord and first note before each round', async () => {

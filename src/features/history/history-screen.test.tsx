@@ -177,11 +177,12 @@ describe('What to work on', () => {
     expect(screen.getByText(/^No note runs flat or sharp/)).toBeVisible();
   });
 
-  it('names the flat notes, and opens the weakest in Pitch Match', async () => {
+  it('names the flat notes, and starts the weakest in Pitch Match', async () => {
     await renderWithWarmUp({ 60: 0, 62: 0, 64: -35, 65: -25 });
     expect(screen.getByText('Above D4 you tend to sing about 30 cents flat.')).toBeVisible();
     await pressButton('Practise E4 in Pitch Match');
     expect(screen).toHavePathnameWithParams('/match?note=64&start=now');
+    expect(screen.getByText('Listen…')).toBeVisible();
   });
 
   it('drops the evidence of a deleted result', async () => {

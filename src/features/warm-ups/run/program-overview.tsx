@@ -43,7 +43,7 @@ export function ProgramOverview({ program, parts, range }: ProgramOverviewProps)
       ) : (
         <Card>
           <Text variant="title" align="center">
-            {formatPattern(program.degrees).replaceAll(' ', '  ')}
+            {formatPattern(program.degrees, '  ')}
           </Text>
           <Text align="center">{program.purpose}</Text>
           {parts.length > 0 && (

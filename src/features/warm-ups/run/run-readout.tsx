@@ -55,7 +55,7 @@ export function RunReadout({ runner }: { runner: WarmUpRunner }): ReactNode {
       {/* Only a new part is announced, because speech during a round would reach the microphone. */}
       <Announcement message={`${warmUp.name}. ${prompts.singing}.`} />
       <Column gap="xs">
-        <LabeledRow label={parts.length > 1 ? warmUp.name : formatPattern(warmUp.degrees)}>
+        <LabeledRow label={parts.length > 1 ? warmUp.name : formatPattern(warmUp.degrees, '  ')}>
           <Text variant="caption" color="textMuted">
             {`${partText}${formatClockTime(remainingSec)} left`}
           </Text>
