@@ -68,6 +68,7 @@ test('a loop that was set on the waveform wraps after a reload', async ({ page }
 
   await page.goto(`${page.url()}?scripted`);
   await expect(tracks.getButton('Play')).toBeEnabled();
+  await expect(tracks.getSeekBar()).toHaveAttribute('aria-valuenow', '42');
   await tracks.getSeekBar().press('ArrowRight');
   await expect(tracks.getSeekBar()).toHaveAttribute('aria-valuenow', '47');
   await tracks.getButton('Play').click();
