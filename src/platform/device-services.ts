@@ -14,6 +14,7 @@ import { createMicrophone } from './microphone/microphone';
 import { createPlayerFactory } from './player-factory/player-factory';
 import { createSharing } from './sharing/sharing';
 import { createSpeaker } from './speaker/speaker';
+import { createSystemUi } from './system-ui/system-ui';
 import { createWakeLock } from './wake-lock/wake-lock';
 
 export function createDeviceServices(): Services {
@@ -31,6 +32,7 @@ export function createDeviceServices(): Services {
     playerFactory: createPlayerFactory(),
     sharing: createSharing(),
     speaker: createSpeaker(),
+    systemUi: createSystemUi(),
     wakeLock: createWakeLock(),
     generateId: randomUUID,
   };

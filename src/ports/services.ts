@@ -13,6 +13,7 @@ import type { PlayerFactory } from './player-factory';
 import type { PremiumGate, SettingsStore } from './premium-gate';
 import type { Sharing } from './sharing';
 import type { Speaker } from './speaker';
+import type { SystemUi } from './system-ui';
 import type { WakeLock } from './wake-lock';
 
 /** Everything that an entry point passes to `startApp`. */
@@ -30,6 +31,7 @@ export interface Services {
   playerFactory: PlayerFactory;
   sharing: Sharing;
   speaker: Speaker;
+  systemUi: SystemUi;
   wakeLock: WakeLock;
   /** Returns a unique id that is safe to use as a file name. */
   generateId: () => string;

@@ -1,8 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { applySystemTheme } from './apply-system-theme';
 import { COLORS_BY_SCHEME, ColorsContext, type ThemePreference } from './theme';
 
 interface ThemeProviderProps {
@@ -14,7 +13,6 @@ export function ThemeProvider({ theme, children }: ThemeProviderProps): ReactNod
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
   const colors = COLORS_BY_SCHEME[scheme];
-  useEffect(() => applySystemTheme(theme, colors.background), [theme, colors]);
   return (
     <ColorsContext value={colors}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

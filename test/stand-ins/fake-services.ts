@@ -29,6 +29,7 @@ export function createFakeServices() {
     playerFactory: createFakePlayerFactory(),
     sharing: createFakeSharing(),
     speaker: createFakeSpeaker(),
+    systemUi: { applyTheme: () => undefined },
     wakeLock: createFakeWakeLock(),
     generateId: () => `id-${++idCount}`,
   };

@@ -8,7 +8,7 @@ export function formatDate(date: Date, now: Date): string {
 }
 
 /** Like `formatDate`, but uses `Today` and `Yesterday`. */
-export function formatRelativeDate(date: Date, now: Date): string {
+function formatRelativeDate(date: Date, now: Date): string {
   const ageDays = differenceInCalendarDays(now, date);
   if (ageDays === 0) return 'Today';
   return ageDays === 1 ? 'Yesterday' : formatDate(date, now);
