@@ -1,7 +1,7 @@
 import { convertHzToMidi, STANDARD_A4_HZ } from '../music/tuning';
 import { ANALYSIS_RATE_HZ } from './analysis-constants';
 import type { CorrelationPeak } from './autocorrelation';
-import { computePitchPenalty } from './context-penalties';
+import { computeDistancePenalty } from './context-penalties';
 import type { VoiceProfile } from './voice-profile';
 
 export interface Candidate extends CorrelationPeak {
@@ -14,7 +14,7 @@ export interface Candidate extends CorrelationPeak {
 interface FrameContext {
   voice: VoiceProfile;
   threshold: number;
-  levelPenalty: number;
+  quietnessPenalty: number;
 }
 
 /** The path search costs the square of this; more candidates do not lower the error. */
@@ -24,12 +24,12 @@ const MAX_CANDIDATE_COUNT = 5;
 const MIN_RELATIVE_PERIODICITY = 0.4;
 
 /** Every multiple of a period is also a peak, so each loses this share of the best shorter one. */
-const SUBHARMONIC_PENALTY = 0.22;
+const SUBHARMONIC_PENALTY = 0.18;
 
 /** Scores `peaks`, which are ordered by ascending lag, and returns the best few, best first. */
 export function rankCandidates(
   peaks: readonly CorrelationPeak[],
-  { voice, threshold, levelPenalty }: FrameContext,
+  { voice, threshold, quietnessPenalty }: FrameContext,
 ): Candidate[] {
   const candidates: Candidate[] = [];
   let bestShorterPeriodicity = 0;
@@ -39,7 +39,7 @@ export function rankCandidates(
     const evidence = periodicity - SUBHARMONIC_PENALTY * bestShorterPeriodicity;
     // Context decides only doubtful frames: its penalties vanish for a clear note.
     const doubt = 2 * (1 - periodicity);
-    const penalty = doubt * (levelPenalty + computePitchPenalty(midi, voice));
+    const penalty = doubt * (quietnessPenalty + computeDistancePenalty(midi, voice));
     candidates.push({ lag, periodicity, midi, score: evidence - threshold - penalty });
     if (periodicity > bestShorterPeriodicity) bestShorterPeriodicity = periodicity;
   }

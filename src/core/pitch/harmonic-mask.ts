@@ -1,7 +1,7 @@
 import { BIN_COUNT, FFT_SIZE } from './analysis-constants';
 
 /** Half the width of a harmonic's spectral lobe, in bins. */
-const HARMONIC_HALF_WIDTH = 2.6;
+const HARMONIC_HALF_WIDTH = 2.4;
 
 /** Machines hum below this bin, 250 Hz. */
 const MAX_HUM_BIN = 16;

@@ -1,11 +1,11 @@
-import { BIN_COUNT } from './analysis-constants';
+import { BIN_COUNT, BIN_WIDTH_HZ } from './analysis-constants';
 
 /** The arrays are reused by each frame. */
 export interface FilteredSpectrum {
   /** Power of each bin after noise subtraction. */
   power: Float64Array;
   maxPower: number;
-  /** Level after noise subtraction, in dB relative to full scale. */
+  /** Loudness-weighted level after noise subtraction, in dB relative to full scale. */
   levelDb: number;
   /** Magnitudes after noise subtraction and band weighting. */
   weighted: Float64Array;
@@ -19,13 +19,21 @@ type NoiseFilter = (
 ) => FilteredSpectrum;
 
 /** Noise fluctuates above its mean, so more than the mean is subtracted. */
-const OVERSUBTRACTION_FACTOR = 1.4;
+const OVERSUBTRACTION_FACTOR = 1.5;
 
 /** No bin is attenuated by more than 23 dB: an emptied spectrum makes any residue look tonal. */
-const MIN_GAIN = 0.035;
+const MIN_GAIN = 0.044;
 
 /** Gains follow magnitudes averaged at this rate, which favors harmonics over random peaks. */
-const SMOOTHING_RATE = 0.49;
+const SMOOTHING_RATE = 0.31;
+
+/** Like the ear, the level discounts frequencies below this, so a dull murmur counts as quiet. */
+const LOUDNESS_CUTOFF_HZ = 250;
+
+const LOUDNESS_WEIGHTS = Float64Array.from(
+  { length: BIN_COUNT },
+  (_, bin) => 1 - 1 / (1 + ((bin * BIN_WIDTH_HZ) / LOUDNESS_CUTOFF_HZ) ** 2),
+);
 
 /** Spectral subtraction within the analysis frame, which adds no latency. */
 export function createNoiseFilter(): NoiseFilter {
@@ -51,7 +59,7 @@ export function createNoiseFilter(): NoiseFilter {
       smoothed[bin] = average;
       power[bin] = binPower;
       weighted[bin] = binWeighted;
-      totalPower += binPower;
+      totalPower += binPower * LOUDNESS_WEIGHTS[bin];
       weightedSum += binWeighted;
       if (binPower > maxPower) maxPower = binPower;
     }

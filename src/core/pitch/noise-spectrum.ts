@@ -10,14 +10,14 @@ interface NoiseSpectrum {
 }
 
 /** Each bin is a running mean, and then an exponential one over this many updates, about 1 s. */
-const MAX_OBSERVATION_COUNT = 23;
+const MAX_OBSERVATION_COUNT = 20;
 
 /** Each bin starts as if it had observed silence this often, so one frame cannot define it. */
-const INITIAL_OBSERVATION_COUNT = 1;
+const INITIAL_OBSERVATION_COUNT = 2;
 
 // A spectral line may be a harmonic that the mask misses. It is therefore limited to a multiple of
 // the spectrum just outside its lobe, with the two exceptions below.
-const MAX_LINE_PROMINENCE = 10;
+const MAX_LINE_PROMINENCE = 13;
 const VALLEY_DISTANCE = 3;
 
 /** A line that persists beside a note is a machine's: its limit is this multiple of its estimate. */
@@ -27,10 +27,10 @@ const MAX_GROWTH_RATIO = 3;
 const INAUDIBLE_LINE_SHARE = 0.15;
 
 /** In steady noise, up to this share of the bins is below half of its estimate. */
-const EXPECTED_QUIET_SHARE = 0.22;
+const EXPECTED_QUIET_SHARE = 0.12;
 
 /** Decay per update and per unit of excess quiet share: forgets a noise within 0.2 s of its end. */
-const DECAY_RATE = 0.93;
+const DECAY_RATE = 1.1;
 
 /** Lowers every bin, including those under a note, when the room has become quieter. */
 function decayBins(magnitudes: Float64Array, observed: Float64Array): void {

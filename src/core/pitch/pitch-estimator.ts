@@ -3,7 +3,7 @@ import { createPeakFinder } from './autocorrelation';
 import { createBackgroundProfile, learnBackground } from './background-profile';
 import { createBandWeights, updateBandWeights } from './band-weights';
 import { type Candidate, rankCandidates } from './candidates';
-import { computeLevelPenalty } from './context-penalties';
+import { computeQuietnessPenalty } from './context-penalties';
 import { createNoiseFilter, type FilteredSpectrum } from './noise-filter';
 import { createNoiseSpectrum } from './noise-spectrum';
 import { createPathSearch } from './path-search';
@@ -26,23 +26,20 @@ interface AnalyzedFrame extends Spectrum {
 
 // Periodicity is normalized as if these shares of the noise and of its usual residue were still
 // present. Otherwise a single peak that survives the subtraction would look like a clear note.
-const NOISE_NORMALIZER_SHARE = 0.15;
-const RESIDUAL_NORMALIZER_SHARE = 0.5;
-
-/** The recent peak level falls 50 dB per second: slower than reverberation, faster than a fade. */
-const PEAK_DECAY_DB_PER_FRAME = 0.39;
+const NOISE_NORMALIZER_SHARE = 0.13;
+const RESIDUAL_NORMALIZER_SHARE = 0.7;
 
 /** A note less periodic than this is only bridged by the path, and says nothing about the voice. */
-const MIN_LEARNING_PERIODICITY = 0.18;
+const MIN_LEARNING_PERIODICITY = 0.19;
 
 /** A candidate above this score is kept out of the noise estimate before the path reaches it. */
-const ONSET_SCORE = 0.094;
+const ONSET_SCORE = 0.02;
 
 /** A tone below this share of the silence gate is learned as noise: a hum, not a soft note. */
 const MIN_MASKED_GATE_SHARE = 0.7;
 
-/** Below this share of the silence gate there is nothing worth searching for. */
-const MIN_ANALYZED_GATE_SHARE = 0.1;
+/** The analyzed band is empty when its strongest bin is below this share of the silence gate. */
+const EMPTY_BAND_GATE_SHARE = 0.02;
 
 /** Spectra are learned from every fourth frame; those in between overlap it and add little. */
 const UPDATE_INTERVAL_FRAME_COUNT = 4;
@@ -50,7 +47,7 @@ const UPDATE_INTERVAL_FRAME_COUNT = 4;
 /** Earlier windows reach back before the first sample. */
 const FIRST_COMPLETE_FRAME_INDEX = Math.ceil(WINDOW_LENGTH / 2 / HOP_LENGTH);
 
-/** Connects the stages from a spectrum to a pitch, and feeds each decision back into the profiles. */
+/** Connects the stages from spectrum to pitch, and feeds each decision back into the profiles. */
 export function createPitchEstimator(
   silenceRms: number,
   onEstimate: (estimate: PitchEstimate) => void,
@@ -63,22 +60,22 @@ export function createPitchEstimator(
   const findPeaks = createPeakFinder();
   const pathSearch = createPathSearch();
   const smoother = createPitchSmoother(silenceRms);
-  let peakLevelDb = -Infinity;
   let frameIndex = 0;
+  let nextUpdateIndex = FIRST_COMPLETE_FRAME_INDEX;
 
   function findCandidates(filtered: FilteredSpectrum, rms: number): Candidate[] {
     const { weighted, weightedSum, levelDb, maxPower } = filtered;
+    if (Math.min(rms, Math.sqrt(maxPower)) <= EMPTY_BAND_GATE_SHARE * silenceRms) return [];
     const noiseSum = NOISE_NORMALIZER_SHARE * band.weightedNoiseSum;
     const normalizer = weightedSum + noiseSum + RESIDUAL_NORMALIZER_SHARE * background.residualSum;
-    peakLevelDb = Math.max(levelDb, peakLevelDb - PEAK_DECAY_DB_PER_FRAME);
-    const levelPenalty = computeLevelPenalty(levelDb, peakLevelDb, voice);
+    const quietnessPenalty = computeQuietnessPenalty(levelDb, voice);
     const threshold = computeVoicingThreshold({
       backgroundPeriodicity: background.periodicity,
       voiceConfidence: voice.confidence,
       noiseShare: noiseSum / normalizer,
       peakShare: maxPower / (rms * rms),
     });
-    return rankCandidates(findPeaks(weighted, normalizer), { voice, threshold, levelPenalty });
+    return rankCandidates(findPeaks(weighted, normalizer), { voice, threshold, quietnessPenalty });
   }
 
   function isSung(note: Candidate, rms: number): boolean {
@@ -105,20 +102,16 @@ export function createPitchEstimator(
 
   function pushSpectrum({ magnitudes, rms }: Spectrum): void {
     const filtered = filterNoise(magnitudes, noise.magnitudes, band.weights);
-    const candidates =
-      rms <= MIN_ANALYZED_GATE_SHARE * silenceRms ? [] : findCandidates(filtered, rms);
+    const candidates = findCandidates(filtered, rms);
     const path = pathSearch.extendPaths(candidates);
 
-    const frame = {
-      magnitudes,
-      rms,
-      filtered,
-      best: candidates[0],
-      note: path[LOOKAHEAD_FRAME_COUNT],
-    };
+    const note = path[LOOKAHEAD_FRAME_COUNT];
+    const frame = { magnitudes, rms, filtered, best: candidates[0], note };
     updateProfiles(frame);
-    if (frameIndex++ % UPDATE_INTERVAL_FRAME_COUNT === FIRST_COMPLETE_FRAME_INDEX)
+    if (frameIndex++ === nextUpdateIndex) {
       updateSpectra(frame);
+      nextUpdateIndex += UPDATE_INTERVAL_FRAME_COUNT;
+    }
 
     const estimate = smoother.pushFrame(path, filtered.power, rms);
     if (estimate) onEstimate(estimate);

@@ -19,6 +19,12 @@ test.each([0.02, 0.3])('hiss at %d RMS has no pitch', (noiseRms) => {
   expect(listDisplayedNotes(trackVoice([createRest(30)], { noiseRms }))).toEqual([null]);
 });
 
+test('hiss has no pitch after a long phrase', () => {
+  const frames = trackVoice([{ midi: 50, durationSec: 10 }, createRest(10)], { noiseRms: 0.05 });
+
+  expect(listDisplayedNotes(frames, 10.05)).toEqual([null]);
+});
+
 test('follows a melody in hiss as loud as the voice', () => {
   const melody = [57, 60, 64, 69].map((midi) => ({ midi, durationSec: 0.5 }));
 

@@ -7,19 +7,19 @@ interface ThresholdInputs {
   peakShare: number;
 }
 
-const BASE_THRESHOLD = 0.14;
+const BASE_THRESHOLD = 0.13;
 
 /** Among talkers or clattering objects, noise reaches a high periodicity by itself. */
-const RISE_PER_BACKGROUND_PERIODICITY = 0.63;
+const RISE_PER_BACKGROUND_PERIODICITY = 0.74;
 
 /** A faint note is likely within a phrase, and unlikely while nobody has been singing. */
-const FALL_PER_VOICE_CONFIDENCE = 0.1;
+const FALL_PER_VOICE_CONFIDENCE = 0.22;
 
 /** Noise lowers the periodicity of a real note. */
-const FALL_PER_NOISE_SHARE = 0.25;
+const FALL_PER_NOISE_SHARE = 0.14;
 
 /** A sum of magnitudes undervalues a tone that is nearly a sine, such as a high or hummed note. */
-const FALL_PER_PEAK_SHARE = 1.2;
+const FALL_PER_PEAK_SHARE = 0.55;
 const MIN_PEAK_SHARE = 0.25;
 
 /** Returns the periodicity at which a note and no note are equally likely. */
