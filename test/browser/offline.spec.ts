@@ -1,8 +1,4 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
 import type { Page } from '@playwright/test';
-import sirv from 'sirv';
 
 import { PART } from '../support/track-fixtures';
 import { collectProblems, expect, test } from './fixtures';
@@ -10,6 +6,7 @@ import { ExercisePage } from './pages/exercise-page';
 import { PianoPage } from './pages/piano-page';
 import { RecordingsPage } from './pages/recordings';
 import { createTrackFile, TracksPage } from './pages/tracks-page';
+import { startSiteServer } from './site-server';
 
 let page: Page;
 let app: ExercisePage;
@@ -17,21 +14,28 @@ let problems: string[];
 
 // Visits Home once, then removes both the server and the network.
 test.beforeAll(async ({ browser }) => {
-  const server = createServer(sirv('test/app/dist', { single: true, dev: true }));
-  await once(server.listen(0, 'localhost'), 'listening');
-  page = await browser.newPage({ baseURL: `http://localhost:${server.address().port}` });
+  const server = await startSiteServer();
+  page = await browser.newPage({ baseURL: server.url });
   app = new ExercisePage(page);
   await page.goto('/?offline-cache');
   await expect(page.getByRole('complementary', { name: 'Advertisement' })).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-  server.close();
-  server.closeAllConnections();
+  server.stop();
   await page.context().setOffline(true);
   problems = collectProblems(page);
 });
 
 test.afterEach(() => expect(problems.splice(0)).toEqual([]));
 test.afterAll(() => page.close());
+
+async function completeRangeCheck() {
+  await app.open('/range');
+  await app.pressButton('Start');
+  for (const midi of [45, 64]) {
+    await app.singNote(midi, 1.5);
+    await app.pressButton('Next');
+  }
+}
 
 test.describe('acceptance check 11: with the network off', () => {
   test('the banner collapses', async () => {
@@ -53,12 +57,7 @@ test.describe('acceptance check 11: with the network off', () => {
   });
 
   test('Range Check gives a result', async () => {
-    await app.open('/range');
-    await app.pressButton('Start');
-    for (const midi of [45, 64]) {
-      await app.singNote(midi, 1.5);
-      await app.pressButton('Next');
-    }
+    await completeRangeCheck();
     await app.expectText('Baritone');
   });
 
@@ -78,9 +77,10 @@ test.describe('acceptance check 11: with the network off', () => {
   });
 
   test('a routine starts', async () => {
-    await app.open('/warm-ups');
-    await app.pressButton('Start Quick routine');
-    await app.expectText(/^(Round 1 of|Use this note).*/);
+    await completeRangeCheck();
+    await app.pressButton('Back');
+    await app.pressButton('Start Daily routine');
+    await app.expectText(/Round 1 of/);
   });
 
   test('the Recorder saves a take', async () => {

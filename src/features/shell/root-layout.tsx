@@ -1,7 +1,9 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useRuntime } from '../../live/runtime-context';
+import { useSettings } from '../../live/storage/use-settings';
 import { useColors } from '../../ui/theme';
 import { SaveFailureNotice } from '../../widgets/save-failure-notice';
 import { ErrorScreen } from './error-screen';
@@ -14,6 +16,9 @@ const SCREEN_OPTIONS = {
 
 export function RootLayout(): ReactNode {
   const { background } = useColors();
+  const { theme } = useSettings();
+  const { systemUi } = useRuntime().services;
+  useEffect(() => systemUi.applyTheme(theme, background), [systemUi, theme, background]);
   return (
     // The navigators' own background shows during transitions.
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
