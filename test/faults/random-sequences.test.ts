@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { encodeWav } from '../../src/core/sound/wav';
 import { parseTrackId } from '../../src/core/tracks/track-paths';
 import { createTrackLibrary } from '../../src/live/tracks/track-library';
+import { recordingsTable } from '../../src/storage/recordings';
 import { tracksTable } from '../../src/storage/tracks';
 import { killProcess, launchTakeHarness } from '../support/take-harness';
 
@@ -19,7 +20,7 @@ async function launchApp(durable = {}) {
   database.write = (entries) => (files.isKilled() ? new Promise(() => undefined) : write(entries));
   microphone.sampleRate = RATE_HZ;
   const trackLibrary = createTrackLibrary(harness);
-  const takes = await harness.loadTakeTable();
+  const takes = await harness.storage.loadTable(recordingsTable);
   const tracks = await harness.storage.loadTable(tracksTable);
   await jest.advanceTimersByTimeAsync(0);
   return { ...harness, trackLibrary, takes, tracks };

@@ -85,6 +85,14 @@ describe('the list', () => {
     ]);
   });
 
+  test('a damaged row is rebuilt from its file', async () => {
+    await renderWithTake('/recordings', ({ database: { entries } }) => {
+      entries.set('recordings', entries.get('recordings').replace('durationSec', 'damaged'));
+    });
+
+    expect(screen.getByRole('button', { name: /^More for 8 Jan 2027/ })).toBeOnTheScreen();
+  });
+
   test('a failed export is reported', async () => {
     const { services, storage } = await renderWithTake('/recordings');
     act(() => storage.settings.update({ isPremium: true }));

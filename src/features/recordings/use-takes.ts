@@ -5,12 +5,14 @@ import { useRuntime } from '../../live/runtime-context';
 import { type TableState, useTable } from '../../live/storage/use-table';
 import { recordingsTable } from '../../storage/recordings';
 
-/** Every take. The rows show at once, and are checked against the files in the background. */
+/** Every take. A damaged row is rebuilt from its file. */
 export function useTakes(): TableState<Recording> {
   const { takeLibrary } = useRuntime();
   const takes = useTable(recordingsTable);
+  const hasInvalidRow =
+    takes.status === 'ready' && takes.table.getStoredIds().length > takes.rows.length;
   useEffect(() => {
-    if (takes.status === 'ready') void takeLibrary.reconcileRows();
-  }, [takeLibrary, takes.status]);
+    if (hasInvalidRow) void takeLibrary.reconcileRows();
+  }, [takeLibrary, hasInvalidRow]);
   return takes;
 }

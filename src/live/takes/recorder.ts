@@ -105,12 +105,13 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const limitSec = getTakeLimitSec(storage.settings.get().isPremium);
     store.setState({ ...IDLE_RECORDER_STATE, status: 'starting', takeId: id, limitSec });
 
-    const take = (await recordTake(metadata, limitSec).catch(handleStorageError)) ?? null;
+    const take = await recordTake(metadata, limitSec).catch(handleStorageError);
 
-    void clearMarker(dependencies, getMarkerPath(id));
+    const needsRecovery = take === undefined && activeWriter !== null;
+    if (!needsRecovery) void clearMarker(dependencies, getMarkerPath(id));
     activeWriter = null;
     stopCapture = null;
-    store.setState({ ...IDLE_RECORDER_STATE, outcome: { reason: endReason, take } });
+    store.setState({ ...IDLE_RECORDER_STATE, outcome: { reason: endReason, take: take ?? null } });
   }
 
   function start(source: TakeSource): void {

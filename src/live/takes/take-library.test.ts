@@ -46,6 +46,33 @@ test('launch recovers a finished take whose row was not saved', async () => {
   expect(takeLibrary.recoveryStore.getState().recoveredTakes).toEqual([take]);
 });
 
+test('launch rebuilds the rows after the database is lost', async () => {
+  const app = await launchTakeHarness();
+  const take = await app.recordTake();
+  await app.waitForCleanup();
+
+  const relaunched = await launchTakeHarness({ files: killProcess(app.services).files });
+  await relaunched.waitForCleanup();
+
+  expect(relaunched.takeLibrary.recoveryStore.getState().recoveredTakes).toEqual([take]);
+});
+
+test('a take that one launch cannot read is recovered by the next', async () => {
+  const app = await launchTakeHarness();
+  await app.recordTake();
+  await app.startTake();
+  await app.singFor(1);
+  const durable = killProcess(app.services);
+  durable.files.failWhen((_, path) => path.endsWith('.wav'));
+  const failedLaunch = await launchTakeHarness(durable);
+  await failedLaunch.waitForCleanup();
+
+  const relaunched = await launchTakeHarness(killProcess(failedLaunch.services));
+  await relaunched.waitForCleanup();
+
+  expect(relaunched.takeLibrary.recoveryStore.getState().recoveredTakes).toHaveLength(1);
+});
+
 test('an ordinary launch does not list the takes', async () => {
   const app = await launchTakeHarness();
   await app.recordTake();

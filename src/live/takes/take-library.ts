@@ -46,8 +46,9 @@ export function createTakeLibrary(
 
   async function recoverTakes(): Promise<void> {
     const markerPaths = new Set(await files.list(MARKER_DIRECTORY));
-    const recoveredTakes = await reconcileTakes(dependencies, excludedTakeIds);
+    const { recoveredTakes, isComplete } = await reconcileTakes(dependencies, excludedTakeIds);
     if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
+    if (!isComplete) return;
     for (const takeId of excludedTakeIds) markerPaths.delete(getMarkerPath(takeId));
     for (const path of markerPaths) void clearMarker(dependencies, path);
   }
@@ -60,7 +61,9 @@ export function createTakeLibrary(
   }
 
   async function recoverAtLaunch(): Promise<void> {
-    if ((await files.list(MARKER_DIRECTORY)).length > 0) await reconcileRows();
+    // With no rows, the database may have been lost while the files were not.
+    const hasNoRows = storage.getSummary(recordingsTable).get() === null;
+    if (hasNoRows || (await files.list(MARKER_DIRECTORY)).length > 0) await reconcileRows();
   }
 
   /** Resolves when no analysis has a file open. */
@@ -69,7 +72,7 @@ export function createTakeLibrary(
     await Promise.allSettled([lastRequest?.summary]);
   }
 
-  // If recovery fails here, it runs again when the takes are listed.
+  // If recovery fails, the markers stay and the next launch repeats it.
   void Promise.allSettled([recoverAtLaunch(), sharing.deleteCopies()]);
 
   return {

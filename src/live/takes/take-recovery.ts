@@ -5,6 +5,12 @@ import { tracksTable } from '../../storage/tracks';
 import type { Dependencies } from '../dependencies';
 import { repairTake } from './take-files';
 
+interface Reconciliation {
+  recoveredTakes: Recording[];
+  /** False if a file could not be read or deleted. It stays where it is. */
+  isComplete: boolean;
+}
+
 async function recoverTake(
   { services, storage }: Dependencies,
   metadata: TakeMetadata,
@@ -20,28 +26,28 @@ async function recoverTake(
 }
 
 /**
- * Makes the rows agree with the files, and returns the recovered takes.
+ * Makes the rows agree with the files.
  * A file without a row is an unfinished take; a row without a file is an unfinished deletion.
  */
 export async function reconcileTakes(
   dependencies: Dependencies,
   excludedTakeIds: ReadonlySet<string>,
-): Promise<Recording[]> {
+): Promise<Reconciliation> {
   const table = await dependencies.storage.loadTable(recordingsTable);
   const unlistedPaths = new Set(await dependencies.services.files.list(TAKES_DIRECTORY));
   for (const { id, fileUri } of table.getRows()) {
     if (!unlistedPaths.delete(fileUri) && !excludedTakeIds.has(id)) table.deleteRow(id);
   }
 
-  const results = await Promise.all(
+  const results = await Promise.allSettled(
     [...unlistedPaths]
       .map(parseAudioPath)
       .filter((metadata) => metadata !== null)
       .filter(({ id }) => !excludedTakeIds.has(id))
-      // A file that cannot be read now stays where it is, for the next launch to try again.
-      .map((metadata) => recoverTake(dependencies, metadata).catch(() => null)),
+      .map((metadata) => recoverTake(dependencies, metadata)),
   );
-  const recoveredTakes = results.filter((take) => take !== null);
+  const successes = results.filter((result) => result.status === 'fulfilled');
+  const recoveredTakes = successes.map(({ value }) => value).filter((take) => take !== null);
   for (const take of recoveredTakes) table.putRow(take);
-  return recoveredTakes;
+  return { recoveredTakes, isComplete: successes.length === results.length };
 }
