@@ -62,6 +62,9 @@ test.describe('with a saved range', () => {
     await app.pressButton('Sing');
     await app.expectText(/Please wear headphones/);
     await app.pressButton('Start');
+    await app.expectText('Stay quiet for a sound check…');
+    await app.singer.singFast([{ midi: null, durationSec: 3 }]);
+    await app.expectText('Sing any note of the chord');
     await app.singer.singFast([{ midi: 52, durationSec: 1 }]);
     await app.expectText('You’re singing the third');
     await expectAccessiblePage(page);

@@ -1,5 +1,5 @@
 import { createProgressionDraft } from '../model/progression';
-import { getChordToneNames, listChordTargets } from './chord-tones';
+import { describeSungTone, getChordToneNames, listChordTargets } from './chord-tones';
 
 const C_MAJOR = { root: 0, mode: 'major' };
 
@@ -11,6 +11,16 @@ it.each([
 ])('names the tones of G %s', (quality, expectedNames) => {
   const names = getChordToneNames({ degree: 5, quality }, C_MAJOR);
   expect(Object.fromEntries(names)).toEqual(expectedNames);
+});
+
+it.each([
+  [4, 'You’re singing the third'],
+  [5, 'Step down to the third'],
+  [9, 'Step down to the fifth'],
+  [11, 'Step up to the root'],
+])('guides a singer on pitch class %i over C major', (pitchClass, expectedText) => {
+  const names = getChordToneNames({ degree: 1, quality: 'maj' }, C_MAJOR);
+  expect(describeSungTone(names, pitchClass)).toBe(expectedText);
 });
 
 it('lists the tones within the range, across the end of the loop', () => {

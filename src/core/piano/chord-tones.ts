@@ -3,7 +3,7 @@ import type { GraphTarget } from '../graph/viewport';
 import { listIntegers } from '../math/numbers';
 import { getProgressionKey, type ProgressionDraft } from '../model/progression';
 import type { MusicalKey } from '../music/keys';
-import { getPitchClass } from '../music/tuning';
+import { getPitchClass, SEMITONES_PER_OCTAVE } from '../music/tuning';
 import { convertBeatsToDurationSec } from '../sound/tempo-map';
 import { type ChordRef, getChordIntervalNumbers, getChordPitchClasses } from './chords';
 
@@ -27,6 +27,19 @@ export function getChordToneNames(chord: ChordRef, key: MusicalKey): Map<number,
   );
   const pitchClasses = getChordPitchClasses(chord, key);
   return new Map(pitchClasses.map((pitchClass, index) => [pitchClass, names[index]]));
+}
+
+/** Says which chord tone `pitchClass` is, or else how to reach the nearest one. */
+export function describeSungTone(toneNames: Map<number, string>, pitchClass: number): string {
+  const halfOctave = SEMITONES_PER_OCTAVE / 2;
+  const [{ name, semitones }] = [...toneNames]
+    .map(([tonePitchClass, toneName]) => ({
+      name: toneName.toLowerCase(),
+      semitones: getPitchClass(tonePitchClass - pitchClass + halfOctave) - halfOctave,
+    }))
+    .sort((first, second) => Math.abs(first.semitones) - Math.abs(second.semitones));
+  if (semitones === 0) return `You’re singing the ${name}`;
+  return `Step ${semitones > 0 ? 'up' : 'down'} to the ${name}`;
 }
 
 interface TargetWindow {

@@ -19,6 +19,7 @@ import { ChordToneGraph } from './chord-tone-graph';
 import { ChordToneReadout } from './chord-tone-readout';
 import { HeadphoneRequest } from './headphone-request';
 import { useChordLoop } from './use-chord-loop';
+import { usePianoLeak } from './use-piano-leak';
 
 interface ChordSingingProps {
   progression: Progression;
@@ -28,10 +29,13 @@ interface ChordSingingProps {
 function ChordSinging({ progression, range }: ChordSingingProps): ReactNode {
   const session = useVoiceSession({ startsAutomatically: false });
   const { isListening, startListening, stopListening } = session;
-  const position = useChordLoop(progression, isListening, stopListening);
+  const key = getProgressionKey(progression);
+  const leak = usePianoLeak(session, key.root);
+  const isPlaying = isListening && leak.status !== 'unknown';
+  const position = useChordLoop(progression, isPlaying, stopListening);
   const chordIndex = getChordIndexAtBeat(progression, position?.wholeBeat ?? 0);
   const chord = progression.chords[chordIndex];
-  const toneNames = getChordToneNames(chord, getProgressionKey(progression));
+  const toneNames = getChordToneNames(chord, key);
   const chordProps = { progression, toneNames };
 
   return (
@@ -50,8 +54,16 @@ function ChordSinging({ progression, range }: ChordSingingProps): ReactNode {
       }
     >
       <SoundFailureNotice />
-      <HeadphoneRequest onDisconnect={stopListening} />
-      <SplitLayout summary={<ChordToneReadout {...chordProps} chordIndex={chordIndex} />}>
+      <HeadphoneRequest {...leak} />
+      <SplitLayout
+        summary={
+          <ChordToneReadout
+            {...chordProps}
+            chordIndex={chordIndex}
+            status={isListening ? leak.status : 'stopped'}
+          />
+        }
+      >
         <ChordToneGraph {...chordProps} range={range} position={position} />
       </SplitLayout>
     </VoiceToolScreen>

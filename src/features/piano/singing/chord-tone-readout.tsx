@@ -4,6 +4,7 @@ import { getProgressionKey, type Progression } from '../../../core/model/progres
 import { formatSpelling } from '../../../core/music/note-names';
 import { getPitchClass } from '../../../core/music/tuning';
 import { formatChordName, formatChordSymbol } from '../../../core/piano/chord-names';
+import { describeSungTone } from '../../../core/piano/chord-tones';
 import { getChordSpellings } from '../../../core/piano/chords';
 import { useSettings } from '../../../live/storage/use-settings';
 import { Announcement } from '../../../ui/announcement';
@@ -11,8 +12,18 @@ import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useSparseMessage } from '../../../widgets/exercise/use-sparse-message';
 import { useLivePitch } from '../../../widgets/live-readout/use-live-pitch';
+import type { PianoLeakStatus } from './use-piano-leak';
+
+/** Shown while there is no pitch. */
+const PROMPT_BY_STATUS = {
+  stopped: 'Tap Start, then sing along',
+  unknown: 'Stay quiet for a sound check…',
+  leak: 'Wear headphones to see your voice',
+  'no-leak': 'Sing any note of the chord',
+};
 
 interface ChordToneReadoutProps {
+  status: PianoLeakStatus | 'stopped';
   progression: Progression;
   chordIndex: number;
   /** The tones of the chord at `chordIndex`, keyed by pitch class. */
@@ -20,7 +31,7 @@ interface ChordToneReadoutProps {
 }
 
 export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
-  const { progression, chordIndex, toneNames } = props;
+  const { status, progression, chordIndex, toneNames } = props;
   const options = { key: getProgressionKey(progression), naming: useSettings().naming };
   const { chords } = progression;
   const [chord, nextChord] = [chords[chordIndex], chords[(chordIndex + 1) % chords.length]];
@@ -31,7 +42,9 @@ export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
   const sungPitchClass = useLivePitch(({ noteMidi }) => getPitchClass(noteMidi));
   const toneName = sungPitchClass === null ? undefined : toneNames.get(sungPitchClass);
   const advice =
-    sungPitchClass === null ? 'Sing any note of the chord' : 'Between chord notes: step up or down';
+    sungPitchClass === null
+      ? PROMPT_BY_STATUS[status]
+      : describeSungTone(toneNames, sungPitchClass);
 
   return (
     <Column gap="none" align="center">
@@ -45,7 +58,7 @@ export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
         {toneName ?? '—'}
       </Text>
       <Text color="textMuted" align="center">
-        {toneName ? `You’re singing the ${toneName.toLowerCase()}` : advice}
+        {advice}
       </Text>
       <Announcement message={useSparseMessage(toneName ?? '')} />
     </Column>

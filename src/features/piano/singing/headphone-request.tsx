@@ -1,25 +1,18 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { useRuntime } from '../../../live/runtime-context';
-import type { AudioOutput } from '../../../ports/audio-route';
 import { Notice } from '../../../ui/notice';
+import type { PianoLeak } from './use-piano-leak';
 
-/** Asks for headphones unless they are known to be connected. `onDisconnect` must be stable. */
-export function HeadphoneRequest({ onDisconnect }: { onDisconnect: () => void }): ReactNode {
-  const { audioRoute } = useRuntime().services;
-  const [output, setOutput] = useState<AudioOutput | null>(null);
-  const [isDismissed, setIsDismissed] = useState(false);
-  useEffect(
-    () => audioRoute.subscribeToOutput({ onOutput: setOutput, onDisconnect }),
-    [audioRoute, onDisconnect],
-  );
-
-  if (output === null || output === 'headphones' || isDismissed) return null;
-  return (
-    <Notice
-      severity="warning"
-      message="Please wear headphones, or the piano will be mistaken for your voice."
-      onDismiss={() => setIsDismissed(true)}
-    />
-  );
+export function HeadphoneRequest({ output, status, repeatProbe }: PianoLeak): ReactNode {
+  if (output === null || status === 'no-leak') return null;
+  if (output === 'unknown' && status === 'leak') {
+    return (
+      <Notice
+        severity="warning"
+        message="The microphone hears the piano. Please wear headphones."
+        action={{ label: 'They are on', onPress: repeatProbe }}
+      />
+    );
+  }
+  return <Notice message="Please wear headphones, so that the microphone hears only you." />;
 }
