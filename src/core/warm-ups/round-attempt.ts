@@ -1,12 +1,12 @@
 import type { FrameEvent } from '../exercises/exercise';
 import { convertSecToFrames } from '../exercises/frame-count';
-import { getMedian } from '../math/statistics';
+import { estimateMode } from '../math/statistics';
 import type { NoteResult } from '../model/note-result';
 import { classifyIntonation, getCentsOffset } from '../music/tuning';
 import type { Round } from './round';
 
 /** A note is judged from this long after its start, which leaves time to react and slide in. */
-const SETTLING_SEC = 0.3;
+const SETTLING_SEC = 0.2;
 
 /** Judging continues this long after a note's end, for a singer who is behind the beat. */
 const LATENESS_SEC = 0.15;
@@ -42,7 +42,8 @@ function updateStartSec(startSec: number | null, event: FrameEvent): number | nu
 
 function judgeNote({ centerMidis, toleranceCents }: RoundAttempt, targetMidi: number): NoteResult {
   if (centerMidis.length < MIN_SUNG_FRAMES) return { targetMidi, settledCents: null, isHit: false };
-  const settledCents = Math.round(getCentsOffset(getMedian(centerMidis), targetMidi));
+  // The mode ignores the part of a neighboring note that an early or late singer brings in.
+  const settledCents = Math.round(getCentsOffset(estimateMode(centerMidis), targetMidi));
   const isHit = classifyIntonation(settledCents, toleranceCents) === 'in-tune';
   return { targetMidi, settledCents, isHit };
 }

@@ -76,10 +76,13 @@ describe.each(ALL_WARM_UPS)('$name', (warmUp) => {
   });
 });
 
-it.each([0, 0.15])('accepts a singer %s s late at the fastest tempo', async (lagSec) => {
-  const run = await startRun([FIVE_NOTE_SCALE], { notesPerMinute: 140 });
-  expect(getHitPercent(await run.singToEnd({ lagSec }))).toBe(100);
-});
+it.each([-0.1, 0, 0.15])(
+  'accepts a singer %s s off the beat at the fastest tempo',
+  async (lagSec) => {
+    const run = await startRun([FIVE_NOTE_SCALE], { notesPerMinute: 140 });
+    expect(getHitPercent(await run.singToEnd({ lagSec }))).toBe(100);
+  },
+);
 
 it('shifts the targets by the output delay', async () => {
   async function getFirstTargetSec(outputDelayMs: number) {
@@ -137,6 +140,20 @@ it('pauses at an interruption and saves what was sung', async () => {
   run.services.microphone.interruptCapture('interrupted');
   expect(run.getState()).toMatchObject({ phase: 'paused', run: { roundIndex: 1 } });
   expect(run.results.map(({ notes }) => notes.length)).toEqual([5]);
+});
+
+it.each(['skip-part', 'finish', 'stop'])('does not count the silence before %s', async (type) => {
+  const run = await startRun([FIVE_NOTE_SCALE], { keyCount: 2 });
+  await run.singRound();
+  await run.restWhile(() => run.getState().run.attempt.notes.length < 3);
+  run.dispatchCommand({ type });
+  expect(getHitPercent(run.results.at(-1).notes)).toBe(100);
+});
+
+it('gives no credit for a neighboring note that is held instead of the target', async () => {
+  const run = await startRun([FIVE_NOTE_SCALE], { notesPerMinute: 140 });
+  const notes = await run.singToEnd({ getCents: (midi) => (midi === E3 ? 100 : 0) });
+  expect(notes.filter(({ isHit }) => !isHit).map(({ targetMidi }) => targetMidi)).toEqual([E3, E3]);
 });
 
 it('silences the piano when it pauses', async () => {

@@ -11,6 +11,7 @@ import {
   getRunResult,
   moveToRound,
   type RunSettings,
+  trimSilentNotes,
   type WarmUpDraft,
   type WarmUpRun,
 } from './warm-up-run';
@@ -39,6 +40,10 @@ function playRound(run: WarmUpRun): Required<Step> {
     state: { phase: 'active', run },
     effects: [{ type: 'play-cue', notes: run.attempt.round.cueNotes }],
   };
+}
+
+function pauseRun(run: WarmUpRun): Step {
+  return { state: { phase: 'paused', run }, effects: createSaveEffects(run) };
 }
 
 function finishRun(run: WarmUpRun): Step {
@@ -75,15 +80,15 @@ function stepWarmUp(state: WarmUpState, event: ExerciseEvent | WarmUpCommand): S
   if (event.type === 'reset') return { state: INITIAL_STATE };
   if (state.phase === 'idle' || state.phase === 'finished') return { state };
   const { run } = state;
-  if (event.type === 'finish') return finishRun(run);
+  if (event.type === 'finish') return finishRun(trimSilentNotes(run));
   if (state.phase === 'paused') return { state };
   switch (event.type) {
     case 'frame':
       return advanceRun(run, event);
     case 'skip-part':
-      return finishPart(run);
+      return finishPart(trimSilentNotes(run));
     case 'stop':
-      return { state: { phase: 'paused', run }, effects: createSaveEffects(run) };
+      return pauseRun(trimSilentNotes(run));
   }
 }
 

@@ -58,6 +58,13 @@ export function moveToRound(run: WarmUpRun, { partIndex, roundIndex }: RunPositi
   };
 }
 
+/** Removes the silent notes that end the current attempt, in which the singer had broken off. */
+export function trimSilentNotes(run: WarmUpRun): WarmUpRun {
+  const { notes } = run.attempt;
+  const lastSungIndex = notes.findLastIndex(({ settledCents }) => settledCents !== null);
+  return { ...run, attempt: { ...run.attempt, notes: notes.slice(0, lastSungIndex + 1) } };
+}
+
 export function getRemainingSec({ settings, partIndex, roundIndex, attempt }: WarmUpRun): number {
   const rounds = settings.parts.slice(partIndex).flatMap((part) => part.rounds);
   return getTotalDurationSec(rounds.slice(roundIndex)) - Math.max(0, attempt.elapsedSec);

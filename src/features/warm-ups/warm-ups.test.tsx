@@ -5,8 +5,8 @@ import type { VoiceSegment } from '../../../dev/synthetic-voice';
 import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { getPianoMidis } from '../../../test/support/piano';
 import { buildRange } from '../../../test/support/result-builders';
-import { createRest } from '../../../test/support/run-exercise';
-import { singInRoom } from '../../../test/support/simulated-room';
+import { createRest, LOUDSPEAKER_LEAK } from '../../../test/support/run-exercise';
+import { type Leak, singInRoom } from '../../../test/support/simulated-room';
 import { createServicesWithData } from '../../../test/support/stored-data';
 import { practiceDaysTable } from '../../storage/practice-days';
 import { rangeResultsTable, warmUpResultsTable } from '../../storage/results';
@@ -14,7 +14,7 @@ import { rangeResultsTable, warmUpResultsTable } from '../../storage/results';
 const SCHEDULER_TICK_MS = 25;
 
 /** The saved range is A2–E4 unless `range` replaces it. */
-async function openWithRange(url: string, range = {}) {
+async function openWithRange(url: string, range = {}, leak?: Leak) {
   const services = await createServicesWithData(({ getMonthlyTable }) =>
     getMonthlyTable(rangeResultsTable).putRow(buildRange('2027-01-05T10:00:00Z', range)),
   );
@@ -24,7 +24,7 @@ async function openWithRange(url: string, range = {}) {
     services,
     storage,
     async sing(...segments: VoiceSegment[]) {
-      await act(() => singInRoom(services, segments));
+      await act(() => singInRoom(services, segments, { leak }));
       await advanceTime(SCHEDULER_TICK_MS);
     },
     async loadRows(table) {
@@ -88,6 +88,23 @@ describe('a warm-up', () => {
     expect(screen.getByText('Paused')).toBeVisible();
   });
 
+  async function singAnOctaveHigher() {
+    const { sing } = await openWithRange('/warm-ups/triad?start=now');
+    await sing(createRest(10), { midi: 57, durationSec: 1.8 });
+  }
+
+  it('tells a singer who is in another octave so at once', async () => {
+    await singAnOctaveHigher();
+    expect(screen.getByText('Right note, an octave higher')).toBeVisible();
+  });
+
+  it('offers Range Check after a run in another octave', async () => {
+    await singAnOctaveHigher();
+    await pressButton('Finish');
+    await pressButton('Check my range');
+    expect(screen).toHavePathname('/range');
+  });
+
   it('saves what was sung when the singer leaves', async () => {
     const { sing, loadRows } = await openWithRange('/warm-ups/triad?start=now');
     await sing(createRest(10), { midi: 45, durationSec: 1.8 });
@@ -148,6 +165,36 @@ describe('singing over a progression', () => {
     expect(screen.getByText('You’re singing the fifth')).toBeVisible();
     await sing({ midi: 55, durationSec: 2 });
     expect(screen.getByText('You’re singing the root')).toBeVisible();
+  });
+
+  /** Returns once the probe note, if the output needs one, has ended. */
+  async function startOnOutput(output: string, leak?: Leak) {
+    const app = await openWithRange('/progressions/pop/sing', {}, leak);
+    await act(async () => app.services.audioRoute.setOutput(output));
+    await pressButton('Start');
+    await app.sing(createRest(0.2));
+    await app.sing(createRest(2));
+    return app;
+  }
+
+  it.each(['loudspeaker', 'unknown'])('names no note during a leak (%s)', async (output) => {
+    const { sing } = await startOnOutput(output, LOUDSPEAKER_LEAK);
+    await sing({ midi: 55, durationSec: 1, rms: 0.3 });
+    expect(screen.getByText('Wear headphones to see your voice')).toBeVisible();
+  });
+
+  it('names the sung note if an unknown output does not leak', async () => {
+    const { sing } = await startOnOutput('unknown');
+    await sing({ midi: 55, durationSec: 1 });
+    expect(screen.getByText('You’re singing the fifth')).toBeVisible();
+  });
+
+  it('names the sung note once headphones have ended the leak', async () => {
+    const { services } = await startOnOutput('unknown', LOUDSPEAKER_LEAK);
+    await pressButton('They are on');
+    await act(() => singInRoom(services, [createRest(2)]));
+    await act(() => singInRoom(services, [{ midi: 55, durationSec: 1 }]));
+    expect(screen.getByText('You’re singing the fifth')).toBeVisible();
   });
 
   it('stops and asks for headphones when they are unplugged', async () => {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import type { MidiRange } from '../../../core/graph/midi-range';
 import { getHitPercent } from '../../../core/model/note-result';
 import type { Program } from '../../../core/warm-ups/routines';
-import { listNotesByPart } from '../../../core/warm-ups/warm-up-run';
+import { getRunResult } from '../../../core/warm-ups/warm-up-run';
 import { Announcement } from '../../../ui/announcement';
 import { SplitLayout } from '../../../ui/split-layout';
 import { ExerciseScreen } from '../../../widgets/exercise/exercise-screen';
@@ -24,7 +24,8 @@ export function RunScreen({ program, range }: { program: Program; range: MidiRan
   const finishedRun = useStore(runner.store, (state) =>
     state.phase === 'finished' ? state.run : null,
   );
-  const percent = finishedRun && getHitPercent(listNotesByPart(finishedRun).flat());
+  const result = finishedRun && getRunResult(finishedRun);
+  const outcome = result ? `${getHitPercent(result.notes)}% in tune` : 'Nothing was scored';
 
   return (
     <ExerciseScreen
@@ -35,7 +36,7 @@ export function RunScreen({ program, range }: { program: Program; range: MidiRan
       buttons={getRunButtons(controls, phase)}
       isShowingResult={phase === 'finished'}
     >
-      <Announcement message={percent === null ? '' : `Finished. ${percent}% in tune.`} />
+      <Announcement message={finishedRun ? `Finished. ${outcome}.` : ''} />
       <SoundFailureNotice />
       {phase === 'idle' && (
         <SplitLayout summary={<ProgramOverview program={program} parts={parts} range={range} />}>

@@ -1,10 +1,14 @@
+import { router } from 'expo-router';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import type { ReactNode } from 'react';
 
+import { formatOctaveOffset } from '../../../core/exercises/guidance';
 import type { MidiRange } from '../../../core/graph/midi-range';
 import { describeWarmUp } from '../../../core/history/result-descriptions';
 import { getHitPercent } from '../../../core/model/note-result';
 import { findBestRange, listRangeMarks } from '../../../core/warm-ups/range-marks';
+import { findSungOctaveOffset } from '../../../core/warm-ups/sung-octave';
 import { getRunResult, listNotesByPart, type WarmUpRun } from '../../../core/warm-ups/warm-up-run';
 import { Card } from '../../../ui/card';
 import { EmptyState } from '../../../ui/empty-state';
@@ -21,7 +25,7 @@ const GOOD_PERCENT = 50;
 
 function describeOutcome(percent: number): string {
   if (percent >= EXCELLENT_PERCENT) return 'Beautifully in tune';
-  return percent >= GOOD_PERCENT ? 'Good work' : 'Next time try it slower, or Relaxed';
+  return percent >= GOOD_PERCENT ? 'Good work' : 'Try it slower next time';
 }
 
 function BestRangeText({ range }: { range: MidiRange | null }): ReactNode {
@@ -40,6 +44,18 @@ export function RunSummary({ run }: { run: WarmUpRun }): ReactNode {
         icon={MicOff}
         title="No singing was heard"
         message="Try again a little nearer the microphone, and come in when the notes reach the line."
+      />
+    );
+  }
+
+  const octaveOffset = findSungOctaveOffset(result.notes);
+  if (octaveOffset !== 0) {
+    return (
+      <EmptyState
+        icon={MoveVertical}
+        title={`The right notes, ${formatOctaveOffset(octaveOffset)}`}
+        message="If your voice is more at home there, check your range and the warm-ups will move to fit it."
+        action={{ label: 'Check my range', onPress: () => router.navigate('/range') }}
       />
     );
   }
