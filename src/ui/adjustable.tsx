@@ -22,6 +22,8 @@ interface AdjustableProps extends AdjustableValue {
   onChangeEnd?: (value: number) => void;
   /** Distance from each side of the view to the position of `min` or `max`. */
   edgeInset?: number;
+  /** Converts a touch's x coordinate to a value, if the values are not evenly spaced. */
+  findValueAt?: (x: number) => number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -40,12 +42,14 @@ export function Adjustable({
   onChange,
   onChangeEnd,
   edgeInset = 0,
+  findValueAt,
   style,
   children,
 }: AdjustableProps): ReactNode {
   const [{ width }, handleLayout] = useLayoutSize();
 
   function getValueAt(x: number): number {
+    if (findValueAt) return findValueAt(x);
     return min + clamp((x - edgeInset) / (width - 2 * edgeInset), 0, 1) * (max - min);
   }
 

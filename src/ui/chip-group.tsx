@@ -24,7 +24,7 @@ export function ChipGroup<Value>({
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
   return (
-    <Row role="group" aria-label={label} canWrap>
+    <Row role="group" aria-label={label} canWrap style={{ maxWidth: '100%' }}>
       {options.map((option) => (
         <Chip
           key={option.label}

@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   landscape: { flexDirection: 'row' },
   landscapeSummary: { flex: 2, justifyContent: 'center' },
-  landscapeMain: { flex: 3 },
+  landscapeMain: { flex: 3, justifyContent: 'center' },
 });

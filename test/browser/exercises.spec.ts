@@ -104,3 +104,15 @@ test('a whole scale scores 8 of 8 and survives a reload', async ({ page }) => {
   await scale.reloadOnHistory('C major · 8 of 8');
   await expect(page.getByRole('listitem')).toContainText('C major · 8 of 8');
 });
+
+test('the scale ladder keeps its names in view beside Skip in landscape', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  const scale = new ExercisePage(page);
+  await scale.open('/scale');
+  await scale.pressButton('Start');
+  await scale.expectText('Your turn: sing it');
+  await scale.singer.singFast([{ midi: null, durationSec: 11 }]);
+  await scale.expectText('Skip');
+  const firstStep = page.getByRole('img', { name: /, now$/ });
+  await expect(firstStep.getByText('C')).toBeInViewport({ ratio: 0.9 });
+});

@@ -47,3 +47,15 @@ test("a result deleted from a day's detail stays deleted after a reload", async 
   await page.reload();
   await expect(page.getByRole('button', { name: /30 December, .* 9 results/ })).toBeVisible();
 });
+
+test('a stat tile does not break a word when its text is doubled', async ({ page }) => {
+  await page.goto('/history');
+  const lineCount = await page.getByText('cents stability').evaluate((caption) => {
+    caption.style.fontSize = `calc(2 * ${getComputedStyle(caption).fontSize})`;
+    const lastWord = new Range();
+    lastWord.selectNodeContents(caption.childNodes[0]);
+    lastWord.setStart(caption.childNodes[0], 'cents '.length);
+    return lastWord.getClientRects().length;
+  });
+  expect(lineCount).toBe(1);
+});

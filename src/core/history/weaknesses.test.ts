@@ -43,6 +43,13 @@ it.each([
   ]);
 });
 
+it('does not extend a weakness over notes that have no evidence', () => {
+  const offsets = simulateOffsets((midi) => (midi > D4 ? -30 : 0));
+  expect(describeOffsets(offsets.filter(({ midi }) => [55, 65, 67].includes(midi)))).toEqual([
+    expect.stringMatching(/^From F4 to G4 /),
+  ]);
+});
+
 it('says nothing about a note with fewer than six attempts', () => {
   expect(assessNotes(simulateOffsets(() => -40, { attemptCount: 5 }))).toEqual([]);
 });

@@ -10,6 +10,9 @@ const MIN_WEIGHT = 6;
 /** The mean must be this many standard errors outside the in-tune band, so scatter is no habit. */
 const STANDARD_ERROR_COUNT = 2;
 
+/** "Above D4" also describes the notes next to D4, so the group must begin within a whole tone. */
+const MAX_BOUNDARY_GAP_SEMITONES = 2;
+
 const MAX_DESCRIPTION_COUNT = 3;
 const ROUNDING_CENTS = 5;
 
@@ -42,10 +45,15 @@ export function findWeakestNote(notes: readonly NoteAssessment[]): NoteAssessmen
 function describeLocation(groups: Group[], index: number, naming: NoteNaming): string {
   const formatName = (midi: number): string => formatNote(midi, { naming });
   const { lowMidi, highMidi } = groups[index];
-  const [isLowest, isHighest] = [index === 0, index === groups.length - 1];
+  const belowMidi = index > 0 ? groups[index - 1].highMidi : -Infinity;
+  const aboveMidi = groups.at(index + 1)?.lowMidi ?? Infinity;
   if (lowMidi === highMidi) return `On ${formatName(lowMidi)}`;
-  if (isHighest && !isLowest) return `Above ${formatName(groups[index - 1].highMidi)}`;
-  if (isLowest && !isHighest) return `Below ${formatName(groups[index + 1].lowMidi)}`;
+  if (index === groups.length - 1 && lowMidi - belowMidi <= MAX_BOUNDARY_GAP_SEMITONES) {
+    return `Above ${formatName(belowMidi)}`;
+  }
+  if (index === 0 && aboveMidi - highMidi <= MAX_BOUNDARY_GAP_SEMITONES) {
+    return `Below ${formatName(aboveMidi)}`;
+  }
   return `From ${formatName(lowMidi)} to ${formatName(highMidi)}`;
 }
 

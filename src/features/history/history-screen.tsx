@@ -49,11 +49,12 @@ function HistoryContent(): ReactNode {
         />
         <HeadlineStats />
         {isPremium && <ProgressCharts />}
+        {!isPremium && isLandscape && <LockedCharts />}
       </Column>
       <Column flex={columnFlex}>
         <WeaknessesCard />
         {query.status === 'ready' && <ResultsCard month={month} />}
-        {!isPremium && <LockedCharts />}
+        {!isPremium && !isLandscape && <LockedCharts />}
       </Column>
       {selectedDayKey !== null && (
         <DaySheet

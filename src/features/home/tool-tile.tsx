@@ -21,12 +21,14 @@ export interface Tool {
 
 export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode {
   const colors = useColors();
+  const { isLandscape, isLarge } = useWindowLayout();
   const layout = {
     flexGrow: 1,
     // Three tiles fit in a row in landscape, two in portrait, and one with large text.
-    flexBasis: useWindowLayout().isLandscape ? '30%' : '40%',
+    flexBasis: isLandscape ? '30%' : '40%',
     minWidth: MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2),
-    gap: SPACING.sm,
+    gap: isLarge ? SPACING.xl : SPACING.sm,
+    paddingVertical: isLarge ? SPACING.xl : SPACING.lg,
   } as const;
   return (
     <Touchable
@@ -34,10 +36,10 @@ export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode
       onPress={() => router.navigate(href)}
       style={[useCardStyle(), layout]}
     >
-      <Icon size={22} color={colors.accent} />
+      <Icon size={isLarge ? 32 : 22} color={colors.accent} />
       <View>
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+        <Text variant={isLarge ? 'heading' : 'label'}>{title}</Text>
+        <Text variant={isLarge ? 'body' : 'caption'} color="textMuted" numberOfLines={2}>
           {subtitle}
         </Text>
       </View>

@@ -7,6 +7,8 @@ import { canSkipNote } from '../../core/exercises/scale';
 import { Announcement } from '../../ui/announcement';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
+import { Column } from '../../ui/layout';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { OctaveOffer } from '../../widgets/exercise/octave-offer';
 import type { ScaleRunnerProps } from './scale-live';
 import { useScaleSetup } from './use-scale-setup';
@@ -14,6 +16,7 @@ import { useScaleSetup } from './use-scale-setup';
 /** The actions for a note that the singer is not reaching. */
 export function ScaleOffers({ runner }: ScaleRunnerProps): ReactNode {
   const { key, octave, availableOctaves, updateSetup } = useScaleSetup();
+  const { isLandscape } = useWindowLayout();
   const currentNote = useStore(
     runner.store,
     useShallow((state) => {
@@ -39,24 +42,26 @@ export function ScaleOffers({ runner }: ScaleRunnerProps): ReactNode {
     <>
       <Announcement message={canSkip ? 'You can skip this note' : ''} />
       {(canMove || canSkip) && (
-        <ButtonRow>
-          {canMove && (
-            <OctaveOffer
-              targetMidi={targetMidi}
-              octaveOffset={octaveOffset}
-              musicalKey={key}
-              onAccept={moveOctave}
-            />
-          )}
-          {canSkip && (
-            <Button
-              label="Skip"
-              icon={SkipForward}
-              variant={canMove ? 'secondary' : 'primary'}
-              onPress={skipNote}
-            />
-          )}
-        </ButtonRow>
+        <Column flex={isLandscape ? 1 : undefined}>
+          <ButtonRow>
+            {canMove && (
+              <OctaveOffer
+                targetMidi={targetMidi}
+                octaveOffset={octaveOffset}
+                musicalKey={key}
+                onAccept={moveOctave}
+              />
+            )}
+            {canSkip && (
+              <Button
+                label="Skip"
+                icon={SkipForward}
+                variant={canMove ? 'secondary' : 'primary'}
+                onPress={skipNote}
+              />
+            )}
+          </ButtonRow>
+        </Column>
       )}
     </>
   );

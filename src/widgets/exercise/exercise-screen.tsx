@@ -2,6 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
+import { Column } from '../../ui/layout';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { VoiceToolScreen } from '../voice-tool/voice-tool-screen';
 import { ToneFailureNotice } from './tone-failure-notice';
 import { TouchGuard } from './touch-guard';
@@ -15,7 +17,7 @@ export interface ExerciseButtons {
 interface ExerciseScreenProps extends Omit<ComponentProps<typeof VoiceToolScreen>, 'footer'> {
   /** The buttons stay mounted from phase to phase, so keyboard focus is kept. */
   buttons: ExerciseButtons;
-  /** Actions that come and go, shown above the buttons. */
+  /** Actions that come and go, shown above the buttons, or beside them in landscape. */
   offers?: ReactNode;
   /** A result can appear just before a tap meant for Stop, which must not discard or close it. */
   isShowingResult?: boolean;
@@ -29,16 +31,19 @@ export function ExerciseScreen({
   ...screenProps
 }: ExerciseScreenProps): ReactNode {
   const iconOverride = useIsNarrow() && secondary ? { icon: undefined } : {};
+  const { isLandscape } = useWindowLayout();
   const footer = (
-    <>
+    <Column style={isLandscape && { flexDirection: 'row' }}>
       {offers}
-      <TouchGuard isTriggered={isShowingResult}>
-        <ButtonRow>
-          {secondary && <Button variant="secondary" {...secondary} {...iconOverride} />}
-          <Button {...primary} {...iconOverride} />
-        </ButtonRow>
-      </TouchGuard>
-    </>
+      <Column flex={isLandscape ? 1 : undefined}>
+        <TouchGuard isTriggered={isShowingResult}>
+          <ButtonRow>
+            {secondary && <Button variant="secondary" {...secondary} {...iconOverride} />}
+            <Button {...primary} {...iconOverride} />
+          </ButtonRow>
+        </TouchGuard>
+      </Column>
+    </Column>
   );
   return (
     <VoiceToolScreen {...screenProps} footer={footer}>

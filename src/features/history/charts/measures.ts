@@ -25,7 +25,7 @@ export const DURATION_MEASURE: Measure<LongToneSummary> = {
 };
 
 export const STABILITY_MEASURE: Measure<LongToneSummary> = {
-  label: 'Lower is steadier. Average',
+  label: 'Average stability (lower is steadier)',
   getValues: ({ stdCentsSum, resultCount }) => [stdCentsSum / resultCount],
   formatValues: ([stdCents]) => formatCentsSpread(stdCents),
   createAxis: createNumberAxis,

@@ -42,15 +42,6 @@ export function TimeChart<Summary>({ series, measure }: TimeChartProps<Summary>)
   const label = `${measure.label} each ${series.resolution}`;
   const formatPeriod = (date: Date): string => format(date, DATE_PATTERNS[series.resolution]);
 
-  // A key press gives an index. A touch gives a position between 0 and `lastIndex`, which is not
-  // an index, because the points are spaced by time.
-  function selectPoint(position: number): void {
-    const index = Number.isInteger(position)
-      ? position
-      : findNearestIndex(layout, (position / lastIndex) * width);
-    setSelectedKey(points[index].periodKey);
-  }
-
   return (
     <Column gap="sm">
       <Row align="baseline" canWrap>
@@ -69,7 +60,8 @@ export function TimeChart<Summary>({ series, measure }: TimeChartProps<Summary>)
           min={0}
           max={lastIndex}
           step={1}
-          onChange={selectPoint}
+          findValueAt={(x) => findNearestIndex(layout, x)}
+          onChange={(index) => setSelectedKey(points[index].periodKey)}
         >
           <ChartPlot layout={layout} width={width} selectedIndex={points.indexOf(selected)} />
         </Adjustable>
