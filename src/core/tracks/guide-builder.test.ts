@@ -13,7 +13,20 @@ function createLine(midis: (number | null)[], options = {}): VoiceSegment[] {
 
 function buildGuide(...lines: VoiceSegment[][]) {
   const parts = lines.map((line) => synthesizeVoice(line, { sampleRate: TRACK_COPY_RATE_HZ }));
-  const samples = mixToMono(parts, 0, Infinity);
+  return analyzeSamples(mixToMono(parts, 0, Infinity));
+}
+
+/** Each note of the melody is held for 0.2 s and then decays at `decayDbPerSec`. */
+function measureDecayingNotes(decayDbPerSec: number) {
+  const samples = synthesizeVoice(createLine(MELODY), { sampleRate: TRACK_COPY_RATE_HZ });
+  const decayingSamples = samples.map((sample, index) => {
+    const decaySec = Math.max(0, ((index / TRACK_COPY_RATE_HZ) % 0.6) - 0.2);
+    return sample * 10 ** ((-decayDbPerSec * decaySec) / 20);
+  });
+  return analyzeSamples(decayingSamples).map(({ startSec, endSec }) => endSec - startSec);
+}
+
+function analyzeSamples(samples: Float32Array) {
   const builder = createGuideBuilder(getRms(samples));
   for (let index = 0; index < samples.length; index += 400) {
     builder.pushSamples(samples.subarray(index, index + 400));
@@ -35,6 +48,23 @@ test('notes start when they sound', () => {
   const startTimes = buildGuide(createLine(MELODY)).map(({ startSec }) => startSec);
 
   expect(startTimes).toEqual(MELODY.map((_, index) => expect.closeTo(0.6 * index, 1)));
+});
+
+test('a consonant between two pitches leaves no gap', () => {
+  const consonant = { midi: null, durationSec: 0.04 };
+
+  const notes = buildGuide(createLine(MELODY).flatMap((segment) => [segment, consonant]));
+
+  const gapsSec = notes.slice(1).map(({ startSec }, index) => startSec - notes[index].endSec);
+  expect(gapsSec).toEqual([0, 0, 0, 0, 0]);
+});
+
+test('a note ends before its reverberation', () => {
+  expect(measureDecayingNotes(80)).toEqual(MELODY.map(() => expect.closeTo(0.3, 1)));
+});
+
+test('a note that decays like a piano keeps its length', () => {
+  expect(measureDecayingNotes(20)).toEqual(MELODY.map(() => expect.closeTo(0.6, 1)));
 });
 
 test('keeps the tuning of a track that is 30 cents flat', () => {

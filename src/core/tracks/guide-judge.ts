@@ -5,8 +5,8 @@ import type { TimelinePoint } from './timeline';
 /** A singer may change note this much earlier or later than the track. */
 const TIMING_TOLERANCE_SEC = 0.15;
 
-/** A singer this close to the guide note in some octave is taken to mean that octave. */
-const SAME_OCTAVE_MAX_CENTS = 300;
+/** A singer this far from the drawn note is taken to mean another octave. */
+const OTHER_OCTAVE_MIN_CENTS = 900;
 
 /** Consecutive frames in one octave, after which the guide is drawn there. */
 const OCTAVE_CHANGE_FRAME_COUNT = 25;
@@ -30,19 +30,19 @@ export interface GuideJudge {
 }
 
 export function createGuideJudge(notes: readonly GuideNote[]): GuideJudge {
-  let singerOctaveCount = 0;
+  // Null until the singer has sung.
+  let singerOctaveCount: number | null = null;
   let candidate = { octaveCount: 0, frameCount: 0 };
 
-  /** A distant note is measured from the guide as it is drawn, so that advice and graph agree. */
+  /** A wrong note is measured from the guide as it is drawn, so that advice and graph agree. */
   function measureOffset(midi: number, note: GuideNote): GuideOffset {
     const getOffset = (octaveCount: number): GuideOffset => ({
       cents: getCentsOffset(midi, note.midi + octaveCount * SEMITONES_PER_OCTAVE),
       octaveCount,
     });
     const nearest = getOffset(Math.round((midi - note.midi) / SEMITONES_PER_OCTAVE));
-    return Math.abs(nearest.cents) <= SAME_OCTAVE_MAX_CENTS
-      ? nearest
-      : getOffset(singerOctaveCount);
+    const drawn = singerOctaveCount === null ? nearest : getOffset(singerOctaveCount);
+    return Math.abs(drawn.cents) < OTHER_OCTAVE_MIN_CENTS ? drawn : nearest;
   }
 
   return {
@@ -63,6 +63,6 @@ export function createGuideJudge(notes: readonly GuideNote[]): GuideJudge {
       candidate = { octaveCount, frameCount };
       if (frameCount >= OCTAVE_CHANGE_FRAME_COUNT) singerOctaveCount = octaveCount;
     },
-    getOctaveCount: () => singerOctaveCount,
+    getOctaveCount: () => singerOctaveCount ?? 0,
   };
 }

@@ -23,6 +23,9 @@ const CERTAIN_SOLO_SHARE = 0.7;
 /** G2. A line that lies mostly lower is a band's bass, which can be much the loudest part. */
 const MIN_MEDIAN_MIDI = 43;
 
+/** A shorter gap between two pitches is the slide from one to the other. */
+const MIN_REST_SEC = 0.085;
+
 function getTotalSec(notes: readonly GuideNote[]): number {
   return getSum(notes.map(({ startSec, endSec }) => endSec - startSec));
 }
@@ -45,6 +48,19 @@ function estimateTuning(notes: readonly GuideNote[]): number {
   return Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) / (2 * Math.PI);
 }
 
+/** Extends notes to the middle of each slide. Repeated notes keep their gap, which shows the rhythm. */
+function joinLegatoNotes(notes: readonly GuideNote[]): GuideNote[] {
+  const getBoundarySec = (left?: GuideNote, right?: GuideNote): number | null =>
+    left && right && left.midi !== right.midi && right.startSec - left.endSec < MIN_REST_SEC
+      ? (left.endSec + right.startSec) / 2
+      : null;
+  return notes.map((note, index) => ({
+    startSec: getBoundarySec(notes[index - 1], note) ?? note.startSec,
+    endSec: getBoundarySec(note, notes[index + 1]) ?? note.endSec,
+    midi: note.midi,
+  }));
+}
+
 /**
  * Returns the clear notes, rounded to semitones of the track's own tuning, or no notes if they do
  * not form one line. `audibleSec` is the time for which the track makes any sound.
@@ -53,9 +69,7 @@ export function extractMelody(notes: readonly DetectedNote[], audibleSec: number
   if (!isSingleLine(notes, audibleSec)) return [];
   const clearNotes = notes.filter(({ periodicity }) => periodicity >= CLEAR_PERIODICITY);
   const tuning = estimateTuning(clearNotes);
-  return clearNotes.map(({ startSec, endSec, midi }) => ({
-    startSec,
-    endSec,
-    midi: Math.round(midi - tuning) + tuning,
-  }));
+  return joinLegatoNotes(
+    clearNotes.map((note) => ({ ...note, midi: Math.round(note.midi - tuning) + tuning })),
+  );
 }
