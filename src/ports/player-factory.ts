@@ -10,6 +10,8 @@ export interface Player {
   seek(positionSec: number): Promise<void>;
   /** Changes the speed and preserves the pitch. 1 is the recorded speed. */
   setRate(rate: number): void;
+  /** A linear gain, 0 to 1. Browsers on iOS ignore it. */
+  setVolume(volume: number): void;
   /** Blocks on the main thread on Android, so it is too slow to call on every frame. */
   getPositionSec(): number;
   release(): void;

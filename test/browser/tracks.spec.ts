@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { PART } from '../support/track-fixtures';
 import { expect, expectAccessiblePage, test } from './fixtures';
 import { Singer } from './pages/singer';
@@ -49,6 +51,12 @@ test('a misnamed WAV file is imported and guides the singer', async ({ page }) =
   await expectAccessiblePage(page);
 });
 
+test('an MP3 file without an extension is imported and decoded', async ({ page }) => {
+  await tracks.addTrack({ name: 'Middle C', buffer: readFileSync('assets/piano/piano-60.mp3') });
+
+  await expect(page.getByText(/^This track has no melody/)).toBeVisible();
+});
+
 test('a text file named .mp3 is refused and leaves nothing', async ({ page }) => {
   await tracks.addTrack({ name: 'lyrics.mp3', buffer: Buffer.from('Oh Shenandoah') });
 
@@ -86,6 +94,30 @@ test('a slowed track keeps its pitch', async ({ page }) => {
   expect(await listPlayingElements(page)).toMatchObject([
     { playbackRate: 0.8, preservesPitch: true },
   ]);
+});
+
+test('removing an output that was listed after the screen opened pauses the track', async ({
+  page,
+}) => {
+  await page.evaluate(() => {
+    globalThis.outputs = { count: 1, listedCount: 0 };
+    navigator.mediaDevices.enumerateDevices = async () => {
+      globalThis.outputs.listedCount = globalThis.outputs.count;
+      return Array(globalThis.outputs.count).fill({ kind: 'audiooutput' });
+    };
+  });
+  await openTrack();
+  await tracks.getButton('Play').click();
+  await page.evaluate(() => (globalThis.outputs.count = 3));
+  await page.waitForFunction(() => globalThis.outputs.listedCount === 3);
+  expect(await listPlayingElements(page)).toHaveLength(1);
+
+  await page.evaluate(() => {
+    globalThis.outputs.count = 2;
+    navigator.mediaDevices.dispatchEvent(new Event('devicechange'));
+  });
+
+  await expect.poll(() => listPlayingElements(page)).toEqual([]);
 });
 
 test('a take plays back with the passage that it was sung to', async ({ page }) => {

@@ -27,6 +27,7 @@ export function createFakePlayer(
     uri,
     durationSec,
     rate: 1,
+    volume: 1,
     /** The position stands still for this long after each command. */
     latencyMs: 0,
     isPlaying: false,
@@ -36,6 +37,9 @@ export function createFakePlayer(
     play: (): void => update({ isPlaying: true }),
     pause: (): void => update({ isPlaying: false }),
     setRate: (rate: number): void => update({ rate }),
+    setVolume(volume: number): void {
+      player.volume = volume;
+    },
     async seek(toSec: number): Promise<void> {
       player.seeks.push({ fromSec: getPositionSec(), toSec });
       update({}, toSec);

@@ -31,7 +31,25 @@ async function singFor({ microphone }, midi: number, durationSec: number) {
   }
 }
 
+/** Leaves the track playing from the start of a loop of 0:02 to `endSec`. */
+async function markLoop(endSec = 5) {
+  await pressButton('Play');
+  await advanceTime(2000);
+  await pressButton('Loop from here');
+  await advanceTime(1000 * (endSec - 2));
+  await pressButton(/to here$/);
+}
+
 describe('the list', () => {
+  test('shows that it is busy while the picker copies a file', async () => {
+    const services = createFakeServices();
+    services.filePicker.pickAudioFile = () => new Promise(() => undefined);
+
+    await addTrack({}, services);
+
+    expect(screen.getByRole('button', { name: 'Add a track' })).toBeBusy();
+  });
+
   test('names the formats that work when a file is unplayable', async () => {
     await addTrack({ bytes: new Uint8Array() });
 
@@ -110,14 +128,51 @@ describe('the guide', () => {
   });
 });
 
-describe('playback', () => {
-  test('a loop is restored after a relaunch', async () => {
-    const { services, storage } = await addTrack();
-    await pressButton('Play');
-    await advanceTime(2000);
+describe('a loop', () => {
+  test('is marked where the singer hears the track', async () => {
+    const { storage, player } = await addTrack();
+    act(() => storage.settings.update({ outputDelayMs: 300 }));
+
+    await markLoop();
+
+    expect(player.getPositionSec()).toBeCloseTo(1.7);
+  });
+
+  test('is not created by a double tap', async () => {
+    await addTrack();
+
     await pressButton('Loop from here');
-    await advanceTime(3000);
-    await pressButton('Loop 0:02 to here');
+    await pressButton('Loop 0:00 to here');
+
+    expect(screen.getByRole('button', { name: 'Loop from here' })).toBeOnTheScreen();
+  });
+
+  test('is turned off by a seek past its end', async () => {
+    const { player } = await addTrack();
+    await markLoop();
+
+    fireEvent(screen.getByLabelText('Position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await advanceTime(1000);
+
+    expect(player.getPositionSec()).toBeCloseTo(8, 1);
+    expect(screen.getByRole('button', { name: 'Loop 0:02–0:05' })).not.toBeSelected();
+  });
+
+  test('plays its last two seconds when its end is moved', async () => {
+    const { player } = await addTrack();
+    await markLoop(8);
+
+    await pressButton('Loop 0:02–0:08');
+    await pressButton('Increase End');
+
+    expect(player.getPositionSec()).toBeCloseTo(6.2, 1);
+  });
+
+  test('is restored after a relaunch', async () => {
+    const { services, storage } = await addTrack();
+    await markLoop();
     await act(storage.flush);
 
     const relaunched = await relaunchAtTrack(services);
@@ -126,6 +181,18 @@ describe('playback', () => {
 
     expect(screen.getByRole('button', { name: 'Loop 0:02–0:05' })).toBeSelected();
     expect(relaunched.playerFactory.players[0].getPositionSec()).toBeCloseTo(3, 1);
+  });
+});
+
+describe('playback', () => {
+  test('a failed player can be loaded again', async () => {
+    const { services, player } = await addTrack();
+    act(() => player.stop('failed'));
+
+    await pressButton('Try again');
+    await pressButton('Play');
+
+    expect(services.playerFactory.getActivePlayers()).toHaveLength(1);
   });
 
   test('unplugging headphones pauses the track and shows the warning', async () => {

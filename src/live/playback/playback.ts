@@ -68,6 +68,7 @@ export function createPlayback(
     seek: (positionSec) => transport?.seek(positionSec),
     setLoop: (loop) => transport?.setLoop(loop),
     setRate: (rate) => transport?.setRate(rate),
+    setVolume: (volume) => transport?.setVolume(volume),
     getPositionSec: () => transport?.getPositionSec() ?? 0,
   };
 }

@@ -20,6 +20,7 @@ export interface TransportControls {
   /** Playback that starts before the loop runs into it. */
   setLoop(loop: TimeRange | null): void;
   setRate(rate: number): void;
+  setVolume(volume: number): void;
   /** Extrapolated to this instant, and cheap enough to call on every frame. */
   getPositionSec(): number;
 }
@@ -122,6 +123,7 @@ export function createTransport(
       player.setRate(rate);
       updateState({ rate });
     },
+    setVolume: player.setVolume,
     release() {
       isReleased = true;
       clearTimeout(pollTimer);

@@ -1,5 +1,8 @@
 import type { AudioRoute } from '../../ports/audio-route';
 
+/** A page sees all outputs only once it has the microphone, and no event reports that change. */
+const POLL_INTERVAL_MS = 1000;
+
 async function countOutputs(): Promise<number> {
   const devices = await navigator.mediaDevices.enumerateDevices();
   return devices.filter(({ kind }) => kind === 'audiooutput').length;
@@ -14,7 +17,7 @@ export function createAudioRoute(): AudioRoute {
       if (!window.isSecureContext) return () => undefined;
 
       let latestCount = countOutputs();
-      function handleDeviceChange(): void {
+      function detectDisconnection(): void {
         const previousCount = latestCount;
         latestCount = countOutputs();
         void Promise.all([previousCount, latestCount]).then(([before, after]) => {
@@ -22,8 +25,12 @@ export function createAudioRoute(): AudioRoute {
         });
       }
 
-      navigator.mediaDevices.addEventListener('devicechange', handleDeviceChange);
-      return () => navigator.mediaDevices.removeEventListener('devicechange', handleDeviceChange);
+      const timer = setInterval(detectDisconnection, POLL_INTERVAL_MS);
+      navigator.mediaDevices.addEventListener('devicechange', detectDisconnection);
+      return () => {
+        clearInterval(timer);
+        navigator.mediaDevices.removeEventListener('devicechange', detectDisconnection);
+      };
     },
   };
 }

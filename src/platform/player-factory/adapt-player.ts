@@ -58,6 +58,9 @@ export function adaptPlayer(
     seek: (positionSec) => player.seekTo(positionSec, 0, 0),
     // Browsers preserve the pitch only at the `high` quality.
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
+    setVolume(volume) {
+      player.volume = volume;
+    },
     getPositionSec: () => player.currentTime,
     release() {
       subscription.remove();

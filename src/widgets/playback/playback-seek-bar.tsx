@@ -8,9 +8,17 @@ import { SeekBar } from '../../ui/seek-bar/seek-bar';
 interface PlaybackSeekBarProps {
   playback: Playback;
   peaks?: ArrayLike<number>;
+  /** The start of a loop that has no end yet. */
+  markSec?: number | null;
+  onSeek?: (positionSec: number) => void;
 }
 
-export function PlaybackSeekBar({ playback, peaks }: PlaybackSeekBarProps): ReactNode {
+export function PlaybackSeekBar({
+  playback,
+  peaks,
+  markSec = null,
+  onSeek = playback.seek,
+}: PlaybackSeekBarProps): ReactNode {
   const { durationSec, loop } = useStore(playback.store);
   const subscribe = useCallback(
     (listener: (positionSec: number) => void) => subscribeToPosition(playback, listener),
@@ -20,9 +28,9 @@ export function PlaybackSeekBar({ playback, peaks }: PlaybackSeekBarProps): Reac
     <SeekBar
       durationSec={durationSec}
       peaks={peaks}
-      loop={loop}
+      loop={markSec === null ? loop : { startSec: markSec, endSec: markSec }}
       subscribeToPosition={subscribe}
-      onSeek={playback.seek}
+      onSeek={onSeek}
     />
   );
 }

@@ -21,12 +21,16 @@ export function ImportControls({ tracks, onOpenTrack }: ImportControlsProps): Re
   const { trackLibrary } = useRuntime();
   const { progress } = useStore(trackLibrary.importStore);
   const [result, setResult] = useState<ImportResult | null>(null);
+  // A phone's picker closes before it has copied the file, which can take many seconds.
+  const [isPicking, setPicking] = useState(false);
   const dismissResult = (): void => setResult(null);
   useFocusEffect(useCallback(() => trackLibrary.cancelImport, [trackLibrary]));
 
   async function addTrack(): Promise<void> {
     dismissResult();
+    setPicking(true);
     const newResult = await trackLibrary.importTrack();
+    setPicking(false);
     if (newResult.status === 'imported') onOpenTrack(newResult.trackId);
     else setResult(newResult);
   }
@@ -60,7 +64,7 @@ export function ImportControls({ tracks, onOpenTrack }: ImportControlsProps): Re
           onDismiss={dismissResult}
         />
       )}
-      <Button label="Add a track" icon={Plus} onPress={() => void addTrack()} />
+      <Button label="Add a track" icon={Plus} isBusy={isPicking} onPress={() => void addTrack()} />
     </>
   );
 }

@@ -1,28 +1,22 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatClockTime } from '../../../core/text/quantities';
-import { createLoop } from '../../../core/tracks/loop';
 import type { Playback } from '../../../live/playback/playback';
 import { Chip } from '../../../ui/chip';
 import { LoopSheet } from './loop-sheet';
 import type { TrackProps } from './track-props';
+import type { LoopControls } from './use-loop-controls';
+
+export interface LoopChipProps extends TrackProps {
+  playback: Playback;
+  loopControls: LoopControls;
+}
 
 /** The first tap marks the loop's start and the second its end. Later taps open its settings. */
-export function LoopChip({
-  track,
-  onUpdateTrack,
-  playback,
-}: TrackProps & { playback: Playback }): ReactNode {
-  const [markSec, setMarkSec] = useState<number | null>(null);
+export function LoopChip({ loopControls, ...sheetProps }: LoopChipProps): ReactNode {
   const [isSheetOpen, setSheetOpen] = useState(false);
-  const { loop, isLoopOn, durationSec } = track;
-
-  function addMark(): void {
-    const positionSec = playback.getPositionSec();
-    setMarkSec(markSec === null ? positionSec : null);
-    if (markSec === null) return;
-    onUpdateTrack({ loop: createLoop(markSec, positionSec, durationSec), isLoopOn: true });
-  }
+  const { markSec, addMark } = loopControls;
+  const { loop, isLoopOn } = sheetProps.track;
 
   if (loop === null) {
     const label = markSec === null ? 'Loop from here' : `Loop ${formatClockTime(markSec)} to here`;
@@ -35,14 +29,7 @@ export function LoopChip({
         isSelected={isLoopOn}
         onPress={() => setSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <LoopSheet
-          track={track}
-          loop={loop}
-          onUpdateTrack={onUpdateTrack}
-          onClose={() => setSheetOpen(false)}
-        />
-      )}
+      {isSheetOpen && <LoopSheet {...sheetProps} loop={loop} onClose={() => setSheetOpen(false)} />}
     </>
   );
 }

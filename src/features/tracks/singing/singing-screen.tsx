@@ -1,12 +1,12 @@
+import FileMusic from 'lucide-react-native/icons/file-music';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { formatTimestamp } from '../../../core/model/dates';
-import { isTooLongToAnalyze } from '../../../core/tracks/track';
 import { useRuntime } from '../../../live/runtime-context';
-import { Chip } from '../../../ui/chip';
+import { EmptyState } from '../../../ui/empty-state';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, Row } from '../../../ui/layout';
 import { useWindowLayout } from '../../../ui/use-window-layout';
@@ -16,50 +16,47 @@ import { RecordButton } from '../../../widgets/recorder/record-button';
 import { VoiceToolScreen } from '../../../widgets/voice-tool/voice-tool-screen';
 import { HeadphoneNotice } from '../headphone-notice';
 import { GuideStatus } from './guide-status';
-import { LoopChip } from './loop-chip';
-import { SpeedChip } from './speed-chip';
+import { PracticeChips } from './practice-chips';
+import { showTrackList } from './show-track-list';
 import { TrackGraph } from './track-graph';
 import type { TrackProps } from './track-props';
 import { TrackReadout } from './track-readout';
-import { showTrackList, UnavailableTrack } from './unavailable-track';
 import { useGuide } from './use-guide';
+import { useLoopControls } from './use-loop-controls';
 import { useTrackAnalysis } from './use-track-analysis';
 import { useTrackPlayback } from './use-track-playback';
 import { useTrackSession } from './use-track-session';
 
-export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
+export function SingingScreen(props: TrackProps): ReactNode {
+  const { track, onUpdateTrack } = props;
   const { clock } = useRuntime().services;
   const { isLandscape, isCompact } = useWindowLayout();
   const isSideBySide = isLandscape && isCompact;
   const playback = useTrackPlayback(track);
   const hasFailed = useStore(playback.store, ({ status }) => status === 'failed');
   const { session, follower, output } = useTrackSession(playback);
-  const { peaks, notes, retryAnalysis } = useTrackAnalysis({ track, onUpdateTrack });
+  const { peaks, notes, retryAnalysis } = useTrackAnalysis(props);
   const guide = useGuide(track.isGuideOn ? notes : undefined, follower);
-  const canHaveGuide = !isTooLongToAnalyze(track);
+  const loopControls = useLoopControls(props, playback);
 
   useEffect(
     () => onUpdateTrack({ openedAt: formatTimestamp(clock.getDate()) }),
     [onUpdateTrack, clock],
   );
 
-  const seekBar = <PlaybackSeekBar playback={playback} peaks={peaks} />;
-  const guideStatus = <GuideStatus track={track} notes={notes} retryAnalysis={retryAnalysis} />;
-  const chips = (
-    <Row canWrap flex={isSideBySide ? 1 : undefined}>
-      <LoopChip track={track} onUpdateTrack={onUpdateTrack} playback={playback} />
-      <SpeedChip playback={playback} />
-      <Chip
-        label="Guide line"
-        isSelected={track.isGuideOn && canHaveGuide}
-        isDisabled={!canHaveGuide}
-        onPress={() => onUpdateTrack({ isGuideOn: !track.isGuideOn })}
-      />
-    </Row>
+  const seekBar = (
+    <PlaybackSeekBar
+      playback={playback}
+      peaks={peaks}
+      markSec={loopControls.markSec}
+      onSeek={loopControls.seekTo}
+    />
   );
+  const guideStatus = <GuideStatus track={track} notes={notes} retryAnalysis={retryAnalysis} />;
+  const chips = <PracticeChips {...props} playback={playback} loopControls={loopControls} />;
   const footer = (
     <Row justify="center">
-      {isSideBySide && chips}
+      {isSideBySide && <Column flex={1}>{chips}</Column>}
       <PlaybackTransport
         playback={playback}
         trailing={<RecordButton source={{ sourceTool: 'track', trackId: track.id }} />}
@@ -77,13 +74,15 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
       footer={footer}
     >
       {hasFailed ? (
-        <UnavailableTrack
+        <EmptyState
+          icon={FileMusic}
           title="This file can't be played"
-          message="Delete this track, then add the file again."
+          message="If it fails again, delete this track and add the file once more."
+          action={{ label: 'Try again', onPress: () => void playback.load(track.fileUri) }}
         />
       ) : (
         <Column style={[styles.growing, isSideBySide && styles.sideBySide]}>
-          <Column flex={isSideBySide ? 2 : undefined} justify="center">
+          <Column style={isSideBySide && styles.narrowColumn} justify="center">
             <TrackReadout guide={guide} />
             {isSideBySide && seekBar}
             {isSideBySide && guideStatus}
@@ -115,5 +114,6 @@ export function SingingScreen({ track, onUpdateTrack }: TrackProps): ReactNode {
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   sideBySide: { flexDirection: 'row' },
+  narrowColumn: { flex: 2, minWidth: 270 },
   wideColumn: { flex: 3 },
 });

@@ -11,18 +11,28 @@ import { Text } from '../../../ui/text';
 const MIN_PERCENT = 50;
 const MAX_PERCENT = 125;
 const STEP_PERCENT = 5;
-const PRESETS = [MIN_PERCENT, 65, 80, 100, MAX_PERCENT].map((value) => ({
+const PRESETS = [MIN_PERCENT, 65, 80, 100].map((value) => ({
   value,
   label: `${value}%`,
 }));
 
-export function SpeedChip({ playback }: { playback: Playback }): ReactNode {
+interface SpeedChipProps {
+  playback: Playback;
+  hasShortLabel: boolean;
+}
+
+export function SpeedChip({ playback, hasShortLabel }: SpeedChipProps): ReactNode {
   const percent = useStore(playback.store, ({ rate }) => Math.round(100 * rate));
   const [isSheetOpen, setSheetOpen] = useState(false);
   const setPercent = (value: number): void => playback.setRate(value / 100);
+  const label = `Speed ${percent}%`;
   return (
     <>
-      <Chip label={`Speed ${percent}%`} onPress={() => setSheetOpen(true)} />
+      <Chip
+        label={hasShortLabel ? `${percent}%` : label}
+        accessibleLabel={label}
+        onPress={() => setSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet title="Slow down or speed up" onClose={() => setSheetOpen(false)}>
           <Text color="textMuted">The pitch stays the same.</Text>

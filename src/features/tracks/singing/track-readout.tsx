@@ -42,10 +42,11 @@ function GuideIntonation({ guide }: { guide: Guide }): ReactNode {
 
 /** The sung note, its distance from the guide or else from the nearest note, and the volume. */
 export function TrackReadout({ guide }: { guide: Guide | null }): ReactNode {
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isLarge } = useWindowLayout();
+  const phoneVariant = isCompact ? 'title' : 'hero';
   return (
     <Row>
-      <LiveNote variant={isCompact ? 'title' : 'hero'} />
+      <LiveNote variant={isLarge ? 'display' : phoneVariant} />
       <Column flex={1} gap="xs" align="flex-end">
         {guide ? <GuideIntonation guide={guide} /> : <LiveIntonation silenceText="Sing along" />}
         <View style={styles.meter}>

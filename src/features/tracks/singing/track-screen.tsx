@@ -1,14 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
+import FileMusic from 'lucide-react-native/icons/file-music';
 import { useCallback, type ReactNode } from 'react';
 
 import type { Track } from '../../../core/tracks/track';
 import { useTable } from '../../../live/storage/use-table';
 import { tracksTable } from '../../../storage/tracks';
+import { EmptyState } from '../../../ui/empty-state';
 import { Spinner } from '../../../ui/spinner';
 import { LoadFailureNotice } from '../../../widgets/load-failure-notice';
 import { StackScreen } from '../../../widgets/stack-screen';
+import { showTrackList } from './show-track-list';
 import { SingingScreen } from './singing-screen';
-import { UnavailableTrack } from './unavailable-track';
 
 /** Loads the track that the route names. */
 export function TrackScreen(): ReactNode {
@@ -29,7 +31,12 @@ export function TrackScreen(): ReactNode {
         <LoadFailureNotice subject="This track" onRetry={state.retry} />
       )}
       {state.status === 'ready' && (
-        <UnavailableTrack title="This track is not here" message="It may have been deleted." />
+        <EmptyState
+          icon={FileMusic}
+          title="This track is not here"
+          message="It may have been deleted."
+          action={{ label: 'Choose a track', onPress: showTrackList }}
+        />
       )}
     </StackScreen>
   );
