@@ -1,19 +1,23 @@
 import type { Recording } from '../model/recording';
 import { normalizeSearchText } from '../text/names';
 
-/** Rows are immutable, so each name is normalized once however often the query changes. */
-const searchTexts = new WeakMap<Recording, string>();
+const SEPARATOR = '\0';
 
-function getSearchText(take: Recording): string {
-  const searchText = searchTexts.get(take) ?? normalizeSearchText(take.name);
-  searchTexts.set(take, searchText);
-  return searchText;
+/** A list is immutable, so its names are normalized once however often the query changes. */
+const searchTextsByList = new WeakMap<readonly Recording[], string[]>();
+
+/** Normalizes all names in one call, which costs far less than one call for each. */
+function normalizeNames(takes: readonly Recording[]): string[] {
+  const names = takes.map(({ name }) => name.replaceAll(SEPARATOR, ''));
+  return normalizeSearchText(names.join(SEPARATOR)).split(SEPARATOR);
 }
 
 export function filterTakes(takes: readonly Recording[], query: string): readonly Recording[] {
   const searchText = normalizeSearchText(query);
   if (searchText === '') return takes;
-  return takes.filter((take) => getSearchText(take).includes(searchText));
+  const searchTexts = searchTextsByList.get(takes) ?? normalizeNames(takes);
+  searchTextsByList.set(takes, searchTexts);
+  return takes.filter((_, index) => searchTexts[index].includes(searchText));
 }
 
 export function sortNewestFirst(takes: readonly Recording[]): Recording[] {
