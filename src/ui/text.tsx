@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, TYPOGRAPHY, useColors } from './theme';
 
@@ -30,11 +30,9 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       {...nativeProps}
-      style={[
-        TYPOGRAPHY[variant],
-        { color: colors[color], textAlign: align, fontVariant: ['tabular-nums'] },
-        style,
-      ]}
+      style={[styles[variant], styles.text, { color: colors[color], textAlign: align }, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TYPOGRAPHY, text: { fontVariant: ['tabular-nums'] } });

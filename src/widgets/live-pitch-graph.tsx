@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { classifyByNearestNote, type PitchClassifier } from '../core/graph/trace';
 import type { PitchFrame } from '../core/pitch/pitch-frame';
+import { READOUT_INTERVAL_SEC } from '../live/listening/readout';
 import { useLiveTrace } from '../live/listening/use-live-trace';
-import { useRuntime } from '../live/runtime-context';
 import { useSettings } from '../live/storage/use-settings';
 import { PitchGraph, type PitchGraphProps } from '../ui/pitch-graph/pitch-graph';
 
@@ -26,21 +25,19 @@ export function LivePitchGraph({
   isFrameHidden,
   ...graphProps
 }: LivePitchGraphProps): ReactNode {
-  const { listening } = useRuntime();
   const { naming } = useSettings();
-  const isListening = useStore(listening.statusStore, (status) => status.phase === 'open');
-  const { timeSec, pitch, segments } = useLiveTrace(pastSec, classifyPitch, isFrameHidden);
-  const currentPitch = isListening ? pitch : null;
+  const trace = useLiveTrace(pastSec, classifyPitch, isFrameHidden);
   return (
     <PitchGraph
       {...graphProps}
       label={`Graph of your pitch over the last ${pastSec} seconds`}
-      timeSec={timeSec}
-      playbackRate={isListening ? 1 : 0}
+      // The line grows in steps but scrolls evenly; this keeps its end near the dot's center.
+      timeSec={trace.timeSec - READOUT_INTERVAL_SEC / 2}
+      playbackRate={trace.isRunning ? 1 : 0}
       pastSec={pastSec}
-      segments={segments}
-      voiceMidi={currentPitch?.midi}
-      bandMidi={graphProps.targets === undefined ? currentPitch?.noteMidi : undefined}
+      segments={trace.segments}
+      headStore={trace.headStore}
+      bandMidi={graphProps.targets === undefined ? trace.noteMidi : undefined}
       naming={naming}
     />
   );

@@ -31,6 +31,13 @@ export interface TraceSegment {
   sustainedRange: MidiRange | null;
 }
 
+/** The growing end of a live trace. */
+export interface TraceHead {
+  newestSegment?: TraceSegment;
+  /** Undefined in silence. */
+  voiceMidi?: number;
+}
+
 export type PitchClassifier = (pitch: Pitch, timeSec: number) => Intonation | null;
 
 export function classifyByNearestNote(pitch: Pitch): Intonation {

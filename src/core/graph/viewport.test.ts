@@ -37,6 +37,16 @@ test('fitting the same content again returns the same viewport', () => {
   );
 });
 
+test('both edges fall between two lanes', () => {
+  fc.assert(
+    fc.property(melodies, (midis) => {
+      const { lowMidi, highMidi } = fitViewport(INITIAL_VIEWPORT, createContent(midis));
+      return lowMidi % 1 === 0.5 && highMidi % 1 === 0.5;
+    }),
+    { seed: 3 },
+  );
+});
+
 test('silence does not move the viewport', () => {
   expect(fitViewport(INITIAL_VIEWPORT, createContent([]))).toBe(INITIAL_VIEWPORT);
 });

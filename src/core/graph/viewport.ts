@@ -84,8 +84,10 @@ export function fitViewport(viewport: MidiRange, content: GraphContent): MidiRan
   const span = requiredSpan > currentSpan ? roomySpan : Math.min(currentSpan, roomySpan);
 
   const centerMidi = getRangeCenter(range);
-  const maxOffset = Math.max((span - requiredSpan) / 2, MARGIN_SEMITONES / 4);
+  const maxOffset = Math.max((span - requiredSpan) / 2, 0.75 * MARGIN_SEMITONES);
   const isInView = Math.abs(centerMidi - getRangeCenter(viewport)) <= maxOffset;
   if (span === currentSpan && isInView) return viewport;
-  return { lowMidi: centerMidi - span / 2, highMidi: centerMidi + span / 2 };
+  // Both edges fall between two lanes, so that no label is cut.
+  const lowMidi = Math.floor(centerMidi - span / 2) + 0.5;
+  return { lowMidi, highMidi: lowMidi + span };
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { convertSensitivityToRms } from '../../core/pitch/sensitivity';
 import { useRuntime } from '../../live/runtime-context';
@@ -19,16 +20,18 @@ export function LiveWaveform(): ReactNode {
   const colors = useColors();
   const { isCompact } = useWindowLayout();
   const [size, handleLayout] = useLayoutSize();
-  const [levels, setLevels] = useState(() => Array<number>(LEVEL_COUNT).fill(0));
+  // A store, because React state would be committed separately from the readout.
+  const [store] = useState(() => createStore(() => Array<number>(LEVEL_COUNT).fill(0)));
+  const levels = useStore(store);
 
   useEffect(
     () =>
       readoutStore.subscribe(({ frame }) => {
         // The bars scale to the loudest level, which would magnify room noise.
         const level = frame !== null && frame.rms >= silenceRms ? frame.rms : 0;
-        setLevels((previous) => previous.slice(1).concat(level));
+        store.setState((previous) => previous.slice(1).concat(level), true);
       }),
-    [readoutStore, silenceRms],
+    [readoutStore, silenceRms, store],
   );
 
   return (

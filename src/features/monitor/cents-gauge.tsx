@@ -1,9 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { classifyIntonation, IN_TUNE_CENTS } from '../../core/music/tuning';
 import { formatSignedInteger } from '../../core/text/quantities';
+import { compositedStyle } from '../../ui/compositing';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { INTONATION_COLORS, RADIUS, SPACING, useColors } from '../../ui/theme';
@@ -12,26 +12,24 @@ import { MAX_DISPLAYED_CENTS, useLiveCents } from '../../widgets/live-readout/us
 
 const TICK_COUNT = 21;
 const MAJOR_TICK_INTERVAL = 5;
-const NEEDLE_ANIMATION_MS = 80;
 
 function Needle({ scaleWidth }: { scaleWidth: number }): ReactNode {
   const colors = useColors();
   const cents = useLiveCents();
-  const offsetX = useSharedValue(0);
-  const positionStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-
-  useEffect(() => {
-    if (cents === null) return;
-    const targetX = (cents / MAX_DISPLAYED_CENTS) * (scaleWidth / 2);
-    offsetX.set(withTiming(targetX, { duration: NEEDLE_ANIMATION_MS }));
-  }, [cents, offsetX, scaleWidth]);
-
   // Hidden in silence, because a centered needle would read as in tune.
-  const backgroundColor =
-    cents === null
-      ? 'transparent'
-      : colors[INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)]];
-  return <Animated.View style={[styles.needle, { backgroundColor }, positionStyle]} />;
+  if (cents === null) return null;
+  return (
+    <View
+      style={[
+        styles.needle,
+        compositedStyle,
+        {
+          backgroundColor: colors[INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)]],
+          transform: [{ translateX: (cents / MAX_DISPLAYED_CENTS) * (scaleWidth / 2) }],
+        },
+      ]}
+    />
+  );
 }
 
 /** Hidden from screen readers, because the text above it gives the same reading. */

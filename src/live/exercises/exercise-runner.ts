@@ -2,16 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEmitter } from '../../core/events/emitter';
 import type { Exercise, ExerciseEffect, ExerciseEvent } from '../../core/exercises/exercise';
-import { convertSecToFrames } from '../../core/exercises/frame-count';
 import { advanceOwnSound, NO_OWN_SOUND } from '../../core/exercises/own-sound';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import type { Runtime } from '../runtime';
 import { createCuePlayer } from './cue-player';
 
-const PUBLISH_INTERVAL_FRAMES = convertSecToFrames(0.05);
-
 export interface ExerciseRunner<State, Command, Result> {
-  /** Updated at once after a command or an effect, and otherwise every 50 ms. */
+  /** Updated at once after a command or an effect, and otherwise with the readout. */
   store: StoreApi<State>;
   dispatchCommand: (command: Command) => void;
   /** Starts feeding the open microphone's frames to the exercise. */
@@ -36,7 +33,6 @@ export function createExerciseRunner<State, Command, Result>(
   const cuePlayer = createCuePlayer(runtime, () => finishes.emit(undefined));
   let state = exercise.initialState;
   let ownSound = NO_OWN_SOUND;
-  let frameCount = 0;
   /** Null while no run is in progress. */
   let subscriptions: (() => void)[] | null = null;
 
@@ -73,7 +69,7 @@ export function createExerciseRunner<State, Command, Result>(
       outputDelaySec: storage.settings.get().outputDelayMs / 1000,
     });
     const frame = ownSound.phase === 'silent' ? heardFrame : { ...heardFrame, pitch: null };
-    const shouldPublish = ++frameCount % PUBLISH_INTERVAL_FRAMES === 0;
+    const shouldPublish = listening.isReadoutFrame(heardFrame);
     const cueStartSec = cuePlayer.getStartSec();
     dispatchEvent(
       { type: 'frame', frame, ownSoundPhase: ownSound.phase, cueStartSec },

@@ -24,6 +24,8 @@ export type FrameStageFactory = (options: StageContext & TrackerSettings) => Fra
 /** The one open microphone, shared by a voice tool and the recorder. It keeps the screen awake. */
 export interface Listening extends SharedCapture {
   readoutStore: StoreApi<Readout>;
+  /** True for a frame that refreshes the readout. A store updated then shares its React commit. */
+  isReadoutFrame: (frame: PitchFrame) => boolean;
   /** Subscriptions outlive a capture. Returns the unsubscribe function. */
   subscribeToFrames: (listener: (frame: PitchFrame) => void) => () => void;
   /** Delivers the unprocessed samples, whichever stage produces the frames. */
@@ -99,6 +101,7 @@ export function createListening({ services, storage }: Dependencies): Listening 
   return {
     ...sharedCapture,
     readoutStore: readout.store,
+    isReadoutFrame: (frame) => frame === readout.store.getState().frame,
     subscribeToFrames: frames.subscribe,
     subscribeToSamples: chunks.subscribe,
     getTimeSec: () => pipeline?.getTimeSec() ?? lastDurationSec,

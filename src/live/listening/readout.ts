@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createInputHintDetector, type InputHint } from '../../core/pitch/input-hint';
 import { FRAME_INTERVAL_SEC, type PitchFrame } from '../../core/pitch/pitch-frame';
 
-const REFRESH_INTERVAL_SEC = 0.05;
-const FRAMES_PER_REFRESH = Math.round(REFRESH_INTERVAL_SEC / FRAME_INTERVAL_SEC);
+export const READOUT_INTERVAL_SEC = 0.05;
+const FRAMES_PER_REFRESH = Math.round(READOUT_INTERVAL_SEC / FRAME_INTERVAL_SEC);
 
 export interface Readout {
   /** Null while the microphone is closed. */

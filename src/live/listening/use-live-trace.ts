@@ -1,34 +1,56 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import {
   createTraceBuilder,
   createTracePoint,
   type PitchClassifier,
+  SEGMENT_DURATION_SEC,
+  type TraceHead,
   type TraceSegment,
 } from '../../core/graph/trace';
-import type { Pitch, PitchFrame } from '../../core/pitch/pitch-frame';
+import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import { useRuntime } from '../runtime-context';
 
-/** The line grows every 30 ms; the scroll between two updates is animated. */
-const FRAMES_PER_UPDATE = 3;
+const SNAPSHOT_INTERVAL_SEC = SEGMENT_DURATION_SEC / 2;
 
-interface LiveTrace {
+interface TraceSnapshot {
   timeSec: number;
-  pitch: Pitch | null;
+  /** True from a capture's first frames to its end. */
+  isRunning: boolean;
+  noteMidi?: number;
   segments: readonly TraceSegment[];
 }
 
-/** The last `durationSec` of the microphone's pitch line. It is cleared when a new capture starts. */
+interface TraceState extends TraceHead {
+  snapshot: TraceSnapshot;
+}
+
+function isSnapshotStale(snapshot: TraceSnapshot, current: TraceSnapshot): boolean {
+  const getIntervalIndex = ({ timeSec }: TraceSnapshot): number =>
+    Math.floor(timeSec / SNAPSHOT_INTERVAL_SEC);
+  return (
+    getIntervalIndex(snapshot) !== getIntervalIndex(current) ||
+    snapshot.isRunning !== current.isRunning ||
+    snapshot.noteMidi !== current.noteMidi ||
+    snapshot.segments.at(-1)?.startSec !== current.segments.at(-1)?.startSec
+  );
+}
+
+/**
+ * The last `durationSec` of the microphone's pitch line, cleared when a new capture starts. The
+ * caller renders a few times a second; only `headStore` changes with each refresh of the readout.
+ */
 export function useLiveTrace(
   durationSec: number,
   classifyPitch: PitchClassifier,
   isFrameHidden?: (frame: PitchFrame) => boolean,
-): LiveTrace {
+): TraceSnapshot & { headStore: StoreApi<TraceHead> } {
   const { listening } = useRuntime();
-  // React state has a lower priority than the readout's store, and would lag behind it under load.
   const [store] = useState(() =>
-    createStore<LiveTrace>(() => ({ timeSec: listening.getTimeSec(), pitch: null, segments: [] })),
+    createStore<TraceState>(() => ({
+      snapshot: { timeSec: listening.getTimeSec(), isRunning: false, segments: [] },
+    })),
   );
   const convertFrame = useEffectEvent((frame: PitchFrame) =>
     isFrameHidden?.(frame) ? null : createTracePoint(frame, classifyPitch),
@@ -36,22 +58,33 @@ export function useLiveTrace(
 
   useEffect(() => {
     let builder = createTraceBuilder();
-    let previousTimeSec = -Infinity;
-    let frameCount = 0;
-    return listening.subscribeToFrames((frame) => {
-      if (frame.timeSec < previousTimeSec) builder = createTraceBuilder();
-      previousTimeSec = frame.timeSec;
-      const point = convertFrame(frame);
-      if (point !== null) builder.appendPoint(point);
-      if (++frameCount % FRAMES_PER_UPDATE !== 0) return;
-      builder.discardBefore(frame.timeSec - durationSec);
-      store.setState({
-        timeSec: frame.timeSec,
-        pitch: point && frame.pitch,
-        segments: builder.getSegments(),
-      });
-    });
+    let timeSec = listening.getTimeSec();
+
+    function publishTrace(isRunning: boolean, pitch: PitchFrame['pitch']): void {
+      builder.discardBefore(timeSec - durationSec);
+      const segments = builder.getSegments();
+      const current = { timeSec, isRunning, noteMidi: pitch?.noteMidi, segments };
+      store.setState(({ snapshot }) => ({
+        snapshot: isSnapshotStale(snapshot, current) ? current : snapshot,
+        newestSegment: segments.at(-1),
+        voiceMidi: pitch?.midi,
+      }));
+    }
+
+    const subscriptions = [
+      listening.subscribeToFrames((frame) => {
+        if (frame.timeSec < timeSec) builder = createTraceBuilder();
+        timeSec = frame.timeSec;
+        const point = convertFrame(frame);
+        if (point !== null) builder.appendPoint(point);
+        if (listening.isReadoutFrame(frame)) publishTrace(true, point && frame.pitch);
+      }),
+      listening.readoutStore.subscribe(({ frame }) => {
+        if (frame === null) publishTrace(false, null);
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [listening, durationSec, store]);
 
-  return useStore(store);
+  return { ...useStore(store, (state) => state.snapshot), headStore: store };
 }

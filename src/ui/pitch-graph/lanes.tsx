@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { MidiRange } from '../../core/graph/midi-range';
 import { listIntegers } from '../../core/math/numbers';
 import { getScalePitchClasses, type KeyMode } from '../../core/music/keys';
 import { formatNote, type NoteNaming } from '../../core/music/note-names';
@@ -10,13 +11,9 @@ import { SPACING, TYPOGRAPHY, useColors } from '../theme';
 
 export const LABEL_WIDTH = 46;
 
-/** The tracker's range, plus what a viewport centered on either end shows beyond it. */
-const LOWEST_LANE_MIDI = 28;
-export const HIGHEST_LANE_MIDI = 97;
-
 const LABEL_HEIGHT = 20;
 
-interface LanesProps {
+interface LanesProps extends MidiRange {
   pixelsPerSemitone: number;
   naming: NoteNaming;
   /** The key is passed as primitives, so that `memo` compares it by value. */
@@ -26,6 +23,8 @@ interface LanesProps {
 
 /** Names the notes of the key (the white keys without one) and shades the others. */
 export const Lanes = memo(function Lanes({
+  lowMidi,
+  highMidi,
   pixelsPerSemitone,
   naming,
   keyRoot,
@@ -37,7 +36,7 @@ export const Lanes = memo(function Lanes({
   const isInScale = (midi: number): boolean => scalePitchClasses.includes(getPitchClass(midi));
   const isDense = pixelsPerSemitone < TYPOGRAPHY.axis.fontSize;
 
-  return listIntegers(LOWEST_LANE_MIDI, HIGHEST_LANE_MIDI).map((midi) => {
+  return listIntegers(Math.floor(lowMidi), Math.ceil(highMidi)).map((midi) => {
     const y = -midi * pixelsPerSemitone;
     if (!isInScale(midi)) {
       const shade = {

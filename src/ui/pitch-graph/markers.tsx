@@ -3,10 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { GraphScale } from '../../core/graph/segment-shape';
 import { CENTS_PER_SEMITONE, IN_TUNE_CENTS } from '../../core/music/tuning';
-import { RADIUS, useColors } from '../theme';
+import { useColors } from '../theme';
 import { LABEL_WIDTH } from './lanes';
-
-const DOT_SIZE = 12;
 
 interface MarkerProps {
   midi: number;
@@ -25,21 +23,7 @@ export const Playhead = memo(function Playhead({ x }: { x: number }): ReactNode 
   return <View style={[styles.playhead, { left: x, backgroundColor: colors.textMuted }]} />;
 });
 
-export function VoiceDot({ x, midi, scale }: MarkerProps & { x: number }): ReactNode {
-  const colors = useColors();
-  const transform = [{ translateX: x }, { translateY: -midi * scale.pixelsPerSemitone }];
-  return <View style={[styles.dot, { transform, backgroundColor: colors.text }]} />;
-}
-
 const styles = StyleSheet.create({
   band: { position: 'absolute', left: LABEL_WIDTH, right: 0, opacity: 0.3 },
   playhead: { position: 'absolute', top: 0, bottom: 0, width: 1, opacity: 0.5 },
-  dot: {
-    position: 'absolute',
-    left: -DOT_SIZE / 2,
-    top: -DOT_SIZE / 2,
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: RADIUS.pill,
-  },
 });

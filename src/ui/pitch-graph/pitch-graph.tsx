@@ -2,9 +2,11 @@ import { scaleLinear } from 'd3-scale';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import type { StoreApi } from 'zustand';
 
+import { mergeRanges } from '../../core/graph/midi-range';
 import type { GraphScale } from '../../core/graph/segment-shape';
-import { SEGMENT_DURATION_SEC, type TraceSegment } from '../../core/graph/trace';
+import { SEGMENT_DURATION_SEC, type TraceHead, type TraceSegment } from '../../core/graph/trace';
 import {
   fitViewport,
   type GraphTarget,
@@ -13,18 +15,21 @@ import {
 } from '../../core/graph/viewport';
 import type { MusicalKey } from '../../core/music/keys';
 import type { NoteNaming } from '../../core/music/note-names';
+import { compositedStyle } from '../compositing';
 import { RADIUS, useColors } from '../theme';
 import { type Size, useLayoutSize } from '../use-layout-size';
-import { HIGHEST_LANE_MIDI, LABEL_WIDTH, Lanes } from './lanes';
-import { InTuneBand, Playhead, VoiceDot } from './markers';
+import { LABEL_WIDTH, Lanes } from './lanes';
+import { InTuneBand, Playhead } from './markers';
 import { SegmentLine } from './segment-line';
 import { TargetBar } from './target-bar';
-import { useTimeTransform, useViewportTransform } from './use-graph-transforms';
+import { NewestSegmentLine, VoiceDot } from './trace-head';
+import { useScrollStyle } from './use-scroll-style';
+import { useViewportStyle } from './use-viewport-style';
 
 export interface PitchGraphProps {
   /** Accessible description. */
   label: string;
-  /** Time at the playhead. */
+  /** Time at the playhead. While it advances, it must change at least four times a second. */
   timeSec: number;
   /** Rate at which `timeSec` advances; the graph scrolls smoothly between renders. 0 holds it still. */
   playbackRate: number;
@@ -34,8 +39,8 @@ export interface PitchGraphProps {
   futureSec?: number;
   segments: readonly TraceSegment[];
   targets?: readonly GraphTarget[];
-  /** Position of the dot on the playhead. */
-  voiceMidi?: number;
+  /** For a growing line: updates the last of `segments`, and a dot, without rendering the rest. */
+  headStore?: StoreApi<TraceHead>;
   /** Note to mark with the ±10 cent band. */
   bandMidi?: number;
   naming: NoteNaming;
@@ -46,6 +51,9 @@ export interface PitchGraphProps {
 /** Room for the voice dot when the playhead is at the right edge. */
 const RIGHT_MARGIN = 20;
 
+/** The tracker's highest note, plus what a viewport centered on it shows above it. */
+const HIGHEST_VISIBLE_MIDI = 97;
+
 function Plot({
   width,
   height,
@@ -55,7 +63,7 @@ function Plot({
   futureSec = 0,
   segments,
   targets = [],
-  voiceMidi,
+  headStore,
   bandMidi,
   naming,
   musicalKey,
@@ -72,9 +80,12 @@ function Plot({
     lastVisibleSec + SEGMENT_DURATION_SEC,
   );
 
-  const [previousViewport, setViewport] = useState(INITIAL_VIEWPORT);
-  const viewport = fitViewport(previousViewport, content);
-  if (viewport !== previousViewport) setViewport(viewport);
+  const [[previousViewport, viewport], setViewports] = useState([
+    INITIAL_VIEWPORT,
+    INITIAL_VIEWPORT,
+  ]);
+  const fittedViewport = fitViewport(viewport, content);
+  if (fittedViewport !== viewport) setViewports([viewport, fittedViewport]);
 
   const semitoneCount = Math.round(viewport.highMidi - viewport.lowMidi);
   const scale = useMemo<GraphScale>(
@@ -85,16 +96,27 @@ function Plot({
     [timeScale, semitoneCount, height],
   );
   const playheadX = timeScale(0);
-  const viewportTransform = useViewportTransform(viewport, scale);
-  const timeTransform = useTimeTransform(timeSec, playbackRate, scale);
+  const viewportStyle = useViewportStyle(viewport, scale);
+  const scrollStyle = useScrollStyle(timeSec, playbackRate, scale);
+  const fixedSegments = content.segments.filter(
+    (segment) => !headStore || segment !== segments.at(-1),
+  );
 
   function renderTarget(target: GraphTarget): ReactNode {
     return <TargetBar key={`${target.startSec}:${target.midi}`} {...target} scale={scale} />;
   }
 
   return (
-    <Animated.View style={[styles.origin, { top: height / 2, width }, viewportTransform]}>
+    <Animated.View
+      style={[
+        styles.origin,
+        compositedStyle,
+        { top: Math.round(height / 2), width },
+        viewportStyle,
+      ]}
+    >
       <Lanes
+        {...mergeRanges(previousViewport, viewport)}
         pixelsPerSemitone={scale.pixelsPerSemitone}
         naming={naming}
         keyRoot={musicalKey?.root}
@@ -102,20 +124,24 @@ function Plot({
       />
       {bandMidi !== undefined && <InTuneBand midi={bandMidi} scale={scale} />}
       {content.targets.filter((target) => target.startSec === undefined).map(renderTarget)}
-      <View style={[styles.clip, { height: HIGHEST_LANE_MIDI * scale.pixelsPerSemitone }]}>
+      <View style={[styles.clip, { height: HIGHEST_VISIBLE_MIDI * scale.pixelsPerSemitone }]}>
         <Animated.View
-          style={[styles.origin, { left: playheadX, top: '100%', width }, timeTransform]}
+          style={[
+            styles.origin,
+            compositedStyle,
+            { left: playheadX, top: '100%', width },
+            scrollStyle,
+          ]}
         >
           {content.targets.filter((target) => target.startSec !== undefined).map(renderTarget)}
-          {content.segments.map((segment) => (
+          {fixedSegments.map((segment) => (
             <SegmentLine key={segment.startSec} segment={segment} scale={scale} />
           ))}
+          {headStore && <NewestSegmentLine store={headStore} scale={scale} />}
         </Animated.View>
         {hasPlayhead && <Playhead x={playheadX} />}
       </View>
-      {voiceMidi !== undefined && (
-        <VoiceDot x={LABEL_WIDTH + playheadX} midi={voiceMidi} scale={scale} />
-      )}
+      {headStore && <VoiceDot x={LABEL_WIDTH + playheadX} store={headStore} scale={scale} />}
     </Animated.View>
   );
 }

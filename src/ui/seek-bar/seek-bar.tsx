@@ -11,6 +11,9 @@ import { Waveform, type WaveformProps } from './waveform';
 const MIN_STEP_COUNT = 10;
 const MAX_STEP_SEC = 5;
 
+/** About one for each pixel of the widest bar. A smaller move would be drawn but not seen. */
+const POSITION_COUNT = 1000;
+
 interface SeekBarProps extends WaveformProps {
   /** Must be stable. The position changes on every frame, so it is not a prop. */
   subscribeToPosition: (listener: (positionSec: number) => void) => () => void;
@@ -20,16 +23,17 @@ interface SeekBarProps extends WaveformProps {
 /** A drag previews the position, and seeks when it ends. */
 export function SeekBar({ subscribeToPosition, onSeek, ...waveform }: SeekBarProps): ReactNode {
   const { durationSec } = waveform;
+  const resolutionSec = Math.max(durationSec, 1) / POSITION_COUNT;
   const positionSec = useSharedValue(0);
   const [wholeSec, setWholeSec] = useState(0);
   const isDragging = useRef(false);
 
   const showPosition = useCallback(
     (valueSec: number) => {
-      positionSec.set(valueSec);
+      positionSec.set(valueSec - (valueSec % resolutionSec));
       setWholeSec(Math.floor(valueSec));
     },
-    [positionSec],
+    [positionSec, resolutionSec],
   );
 
   useEffect(

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { TimeRange } from '../../core/playback/time-range';
+import { compositedStyle } from '../compositing';
 import { MIN_TOUCH_SIZE, useColors } from '../theme';
 import { useLayoutSize } from '../use-layout-size';
 import { WaveformBars } from './waveform-bars';
@@ -48,13 +49,15 @@ export function Waveform({
         <WaveformBars {...size} peaks={peaks} color={colors.textMuted} />
       </View>
       <View style={styles.mask}>
-        <Animated.View style={[styles.mask, maskStyle]}>
-          <Animated.View style={playedStyle}>
+        <Animated.View style={[styles.mask, compositedStyle, maskStyle]}>
+          <Animated.View style={[compositedStyle, playedStyle]}>
             <WaveformBars {...size} peaks={peaks} color={colors.accent} />
           </Animated.View>
         </Animated.View>
       </View>
-      <Animated.View style={[styles.playhead, { backgroundColor: colors.text }, playheadStyle]} />
+      <Animated.View
+        style={[styles.playhead, compositedStyle, { backgroundColor: colors.text }, playheadStyle]}
+      />
     </View>
   );
 }

@@ -1,0 +1,44 @@
+import { screen } from 'expo-router/testing-library';
+
+import { rangeResultsTable } from '../../src/storage/results';
+import { advanceTime, pressButton, renderApp } from '../render-app';
+import { buildRange } from '../support/result-builders';
+import { createServicesWithData } from '../support/stored-data';
+import { TOOL_VISITS } from '../support/tool-visits';
+import { queueTrackFile } from '../support/track-fixtures';
+
+async function returnToHome() {
+  while (screen.queryByRole('button', { name: 'Back' })) await pressButton('Back');
+  await advanceTime(5000);
+}
+
+function listOpenResources({ microphone, playerFactory, wakeLock }) {
+  return {
+    isMicrophoneOpen: microphone.isOpen(),
+    isWakeLockHeld: wakeLock.isHeld(),
+    playerCount: playerFactory.players.filter((player) => !player.isReleased).length,
+    timerCount: jest.getTimerCount(),
+  };
+}
+
+test('no tool leaves a microphone, wake lock, player or timer open', async () => {
+  const services = await createServicesWithData((storage) =>
+    storage.getMonthlyTable(rangeResultsTable).putRow(buildRange('2026-01-05T10:00:00Z')),
+  );
+  const { runtime } = await renderApp('/', services);
+  queueTrackFile(services);
+  void runtime.trackLibrary.importTrack();
+  await returnToHome();
+  const resourcesAtHome = listOpenResources(services);
+
+  for (const buttonNames of TOOL_VISITS) {
+    for (const name of buttonNames) await pressButton(name);
+    await advanceTime(500);
+    expect(services.microphone.isOpen()).toBe(true);
+    await returnToHome();
+    expect({ buttonNames, ...listOpenResources(services) }).toEqual({
+      buttonNames,
+      ...resourcesAtHome,
+    });
+  }
+});
