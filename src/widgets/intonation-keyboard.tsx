@@ -22,7 +22,7 @@ interface IntonationKeyboardProps {
   marksOnlyErrors?: boolean;
 }
 
-/** Marks `notes` on keys that sound when pressed. */
+/** Marks `notes` on keys that sound when tapped. */
 export function IntonationKeyboard({
   notes,
   marksOnlyErrors = false,
@@ -44,6 +44,7 @@ export function IntonationKeyboard({
           lowMidi={isBlackKey(lowMidi) ? lowMidi - 1 : lowMidi}
           highMidi={isBlackKey(highMidi) ? highMidi + 1 : highMidi}
           naming={naming}
+          isTapOnly
           marks={markedNotes.map(({ midi, intonation }) => ({ midi, ...MARKS[intonation] }))}
           onNoteOn={tonePlayer.playTone}
         />

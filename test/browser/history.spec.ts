@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { generatePracticeHistory } from '../support/practice-history';
 import { expect, expectAccessiblePage, test } from './fixtures';
 import { writeStoredEntries } from './pages/stored-entries';
@@ -58,4 +60,46 @@ test('a stat tile does not break a word when its text is doubled', async ({ page
     return lastWord.getClientRects().length;
   });
   expect(lineCount).toBe(1);
+});
+
+test.describe('the keyboard of What to work on', () => {
+  test.use({ hasTouch: true });
+
+  async function locateKeyboardCenter(page: Page) {
+    await page.goto('/history');
+    const keyboard = page.getByRole('group', { name: 'Piano keyboard' });
+    await expect(page.getByRole('slider')).toHaveCount(2);
+    await keyboard.scrollIntoViewIfNeeded();
+    const { x, y, width, height } = await keyboard.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
+  test('lets a swipe scroll the screen', async ({ page }) => {
+    const { x, y } = await locateKeyboardCenter(page);
+    const devTools = await page.context().newCDPSession(page);
+    for (const distance of [0, 40, 80, 120, 160, 200]) {
+      const type = distance === 0 ? 'touchStart' : 'touchMove';
+      await devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: [{ x, y: y - distance }],
+      });
+    }
+    const keyboard = page.getByRole('group', { name: 'Piano keyboard' });
+    await expect.poll(async () => (await keyboard.boundingBox()).y).toBeLessThan(y - 150);
+  });
+
+  test('sounds a tapped key', async ({ page }) => {
+    const { x, y } = await locateKeyboardCenter(page);
+    const sounds = await page.evaluateHandle(() => {
+      const counter = { startCount: 0 };
+      const { start } = AudioBufferSourceNode.prototype;
+      AudioBufferSourceNode.prototype.start = function (...parameters) {
+        counter.startCount++;
+        start.apply(this, parameters);
+      };
+      return counter;
+    });
+    await page.touchscreen.tap(x, y);
+    await expect.poll(() => sounds.jsonValue()).toEqual({ startCount: 1 });
+  });
 });

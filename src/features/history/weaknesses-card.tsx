@@ -36,7 +36,7 @@ export function WeaknessesCard(): ReactNode {
     <Card title="What to work on">
       <Text>
         {descriptions.length > 0
-          ? descriptions.join('\n')
+          ? descriptions.join(' ')
           : 'No note runs flat or sharp so far. Keep it up!'}
       </Text>
       <IntonationKeyboard notes={notes} marksOnlyErrors={descriptions.length > 0} />

@@ -183,6 +183,12 @@ describe('singing over a progression', () => {
     expect(screen.getByText('Wear headphones to see your voice')).toBeVisible();
   });
 
+  it('gives no advice about the input level during a leak', async () => {
+    const { sing } = await startOnOutput('loudspeaker');
+    await sing({ midi: 55, durationSec: 2, rms: 0.005 });
+    expect(screen.queryByText(/^Too quiet/)).toBeNull();
+  });
+
   it('names the sung note if an unknown output does not leak', async () => {
     const { sing } = await startOnOutput('unknown');
     await sing({ midi: 55, durationSec: 1 });

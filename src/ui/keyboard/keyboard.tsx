@@ -14,6 +14,7 @@ import { usePressedKeys, type KeyboardHandle, type NoteHandlers } from './use-pr
 const ACTIVATION_DURATION_MS = 500;
 /** A touch must move this far past a key's edge to leave it, so a resting finger plays one note. */
 const SLIDE_HYSTERESIS = 4;
+const MAX_TAP_DISTANCE = 10;
 const MIN_SIZE_FOR_LARGE_MARKS = { width: 600, height: 240 };
 
 interface KeyboardProps extends NoteHandlers {
@@ -24,6 +25,8 @@ interface KeyboardProps extends NoteHandlers {
   marks?: KeyMark[];
   /** Keys that show a ring. */
   upcomingMidis?: number[];
+  /** Keys respond only to taps, so a swipe across them scrolls the screen. */
+  isTapOnly?: boolean;
   ref?: Ref<KeyboardHandle>;
 }
 
@@ -35,6 +38,7 @@ export function Keyboard({
   musicalKey,
   marks = [],
   upcomingMidis = [],
+  isTapOnly = false,
   ref,
   ...noteHandlers
 }: KeyboardProps): ReactNode {
@@ -74,7 +78,7 @@ export function Keyboard({
   }
 
   // A pan that activates at once keeps an enclosing scroll view from taking the touches.
-  const gesture = Gesture.Pan()
+  const pan = Gesture.Pan()
     .withTestId('keyboard')
     .runOnJS(true)
     .minDistance(0)
@@ -82,9 +86,16 @@ export function Keyboard({
     .onTouchesMove(slideTouches)
     .onTouchesUp(({ changedTouches }) => changedTouches.forEach(({ id }) => setInputKey(id, null)))
     .onFinalize(releaseTouches);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(({ x, y }) => {
+      const midi = findKey(x, y);
+      if (midi !== null) activateKey(midi);
+    });
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={isTapOnly ? tap : pan} touchAction={isTapOnly ? 'pan-y' : 'none'}>
       <View role="group" aria-label="Piano keyboard" style={styles.fill} onLayout={handleLayout}>
         {keys.map((layout, index) => (
           <PianoKey

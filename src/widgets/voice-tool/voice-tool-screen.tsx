@@ -15,13 +15,15 @@ import type { VoiceSession } from './use-voice-session';
 interface VoiceToolScreenProps extends StackScreenProps {
   session: VoiceSession;
   tool: SourceTool;
+  /** Set while the input level is not the singer's. */
+  isInputHintHidden?: boolean;
 }
 
 const TOOLS_WITH_OWN_RECORD_BUTTON: SourceTool[] = ['track', 'recorder'];
 
 /** The frame of every tool that listens. */
 export function VoiceToolScreen(props: VoiceToolScreenProps): ReactNode {
-  const { session, tool, actions, footer, children, ...screenProps } = props;
+  const { session, tool, isInputHintHidden, actions, footer, children, ...screenProps } = props;
   const { problem } = session;
   usePracticeMinutes(tool, session.isListening);
 
@@ -48,7 +50,7 @@ export function VoiceToolScreen(props: VoiceToolScreenProps): ReactNode {
       }
       footer={
         <Column>
-          <InputHintNotice />
+          {!isInputHintHidden && <InputHintNotice />}
           {footer}
         </Column>
       }

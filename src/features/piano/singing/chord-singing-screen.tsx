@@ -44,6 +44,7 @@ function ChordSinging({ progression, range }: ChordSingingProps): ReactNode {
       tool="progressions"
       title={`Sing over ${progression.name}`}
       parentHref="/progressions"
+      isInputHintHidden={leak.status !== 'no-leak'}
       footer={
         <Button
           label={isListening ? 'Stop' : 'Start'}

@@ -57,8 +57,7 @@ export function ProgramOverview({ program, parts, range }: ProgramOverviewProps)
         <Notice key={warmUp.id} message={`${describeMisfit(warmUp, range)} ${advice}`} />
       ))}
       <Text color="textMuted" align="center">
-        The piano plays a pattern once. Before each round it gives you the chord and the first note.
-        Breathe in, then sing as the notes reach the line.
+        Listen to the piano, breathe in, then sing as the notes reach the line.
       </Text>
     </>
   );
