@@ -8,6 +8,8 @@ import type { MenuAction } from './menu-sheet';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
 
+const ACTION_WIDTH = 72;
+
 interface SwipeRowProps {
   /** Hidden from the keyboard and screen readers: the row must also offer them in a menu. */
   actions: readonly MenuAction[];
@@ -19,6 +21,8 @@ interface SwipeRowProps {
 export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
   const colors = useColors();
   const [isSwiped, setIsSwiped] = useState(false);
+  // Fixed, because the actions are mounted only during a swipe: they would double a row's cost.
+  const actionsWidth = actions.length * (ACTION_WIDTH + SPACING.xs);
 
   function renderAction(action: MenuAction, { close }: SwipeableMethods): ReactNode {
     const { fill = 'line', content } = BUTTON_COLORS[action.isDestructive ? 'danger' : 'secondary'];
@@ -50,8 +54,8 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, methods) => (
-        <Row aria-hidden gap="xs" align="stretch" style={styles.actions}>
-          {actions.map((action) => renderAction(action, methods))}
+        <Row aria-hidden gap="xs" align="stretch" style={[styles.actions, { width: actionsWidth }]}>
+          {isSwiped && actions.map((action) => renderAction(action, methods))}
         </Row>
       )}
     >
@@ -63,7 +67,7 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
 const styles = StyleSheet.create({
   actions: { paddingLeft: SPACING.xs },
   action: {
-    width: 72,
+    width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, TYPOGRAPHY, useColors } from './theme';
@@ -18,7 +18,7 @@ const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   axis: 1.3,
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -33,6 +33,6 @@ export function Text({
       style={[styles[variant], styles.text, { color: colors[color], textAlign: align }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ ...TYPOGRAPHY, text: { fontVariant: ['tabular-nums'] } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { convertFramesToSec } from '../../core/exercises/frame-count';
 import { getDisplayedHoldSec } from '../../core/exercises/hold';
@@ -9,7 +9,7 @@ import { useWindowLayout } from '../../ui/use-window-layout';
 /** The text must stay inside the ring. */
 const MAX_FONT_SCALE = 1.3;
 
-export function HoldRing({
+export const HoldRing = memo(function HoldRing({
   heldFrames,
   goalSec,
 }: {
@@ -29,4 +29,4 @@ export function HoldRing({
       </Text>
     </ProgressRing>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Text } from '../../ui/text';
@@ -9,7 +9,7 @@ import { useWindowLayout } from '../../ui/use-window-layout';
 const MAX_ONE_LINE_FONT_SCALE = 1.15;
 
 /** The one line that says what to do now, or how it went. */
-export function PromptText({
+export const PromptText = memo(function PromptText({
   color,
   children,
 }: {
@@ -28,4 +28,4 @@ export function PromptText({
       {children}
     </Text>
   );
-}
+});

@@ -1,0 +1,47 @@
+import { act, renderHook } from '@testing-library/react-native';
+
+import { useScrollStyle } from './use-scroll-style';
+
+const RUNNING = { timeSec: 10, playbackRate: 1, pixelsPerSec: 100 };
+
+const drawFrame = () => act(() => jest.advanceTimersByTime(20));
+
+const createStyle = (translateX: number, transitionDuration: number) => ({
+  transform: [{ translateX }],
+  transitionDuration,
+});
+
+function renderRunningScroll() {
+  jest.useFakeTimers();
+  const hook = renderHook(
+    ({ timeSec, playbackRate, pixelsPerSec }) =>
+      useScrollStyle(timeSec, playbackRate, { pixelsPerSec, pixelsPerSemitone: 10 }),
+    { initialProps: RUNNING },
+  );
+  drawFrame();
+  return hook;
+}
+
+test('a running graph moves toward where it will be when the transition ends', () => {
+  const { result, rerender } = renderRunningScroll();
+  rerender({ ...RUNNING, timeSec: 10.25, playbackRate: 0.5 });
+  expect(result.current).toMatchObject(createStyle(-1050, 500));
+});
+
+test.each([
+  ['a pause', { playbackRate: 0 }, -1000],
+  ['a seek forward', { timeSec: 20 }, -2000],
+  ['a seek back', { timeSec: 9.75 }, -975],
+  ['a change of width', { pixelsPerSec: 200 }, -2000],
+])('%s is not animated', (_, changes, expectedX) => {
+  const { result, rerender } = renderRunningScroll();
+  rerender({ ...RUNNING, ...changes });
+  expect(result.current).toMatchObject(createStyle(expectedX, 0));
+});
+
+test('scrolling resumes one frame after a seek', () => {
+  const { result, rerender } = renderRunningScroll();
+  rerender({ ...RUNNING, timeSec: 20 });
+  drawFrame();
+  expect(result.current).toMatchObject(createStyle(-2050, 500));
+});
