@@ -1,4 +1,5 @@
 import { getRms, hasClippedSample } from '../dsp/level';
+import { clamp } from '../math/numbers';
 import { ANALYSIS_RATE_HZ } from '../pitch/analysis-constants';
 import { createAnalysisResampler } from '../pitch/analysis-resampler';
 import type { PitchFrame } from '../pitch/pitch-frame';
@@ -35,7 +36,6 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
     isClipping: false,
   }));
   let blockCount = 0;
-  let lastLeakRms = 0;
   let lastStatus: LeakStatus | null = null;
 
   function processBlock(block: Float32Array, original: Float32Array): Float32Array | null {
@@ -43,18 +43,25 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
     if (!Number.isFinite(getRms(block))) block.fill(0);
     const entry = history[blockCount++ % BLOCK_HISTORY_COUNT];
     const { status, samples, leakRms } = cancelLeak(block, blockCount * BLOCK_SEC);
-    // A frame's window reaches back into the block before its own.
-    entry.leakRms = Math.max(leakRms, lastLeakRms);
-    lastLeakRms = leakRms;
+    entry.leakRms = leakRms;
     entry.isClipping = hasClippedSample(original);
     if (status !== lastStatus) onStatusChange?.(status);
     lastStatus = status;
     return samples;
   }
 
+  function getEntry(timeSec: number): (typeof history)[number] {
+    const blockIndex = clamp(Math.floor(timeSec / BLOCK_SEC), 0, Math.max(0, blockCount - 1));
+    return history[blockIndex % BLOCK_HISTORY_COUNT];
+  }
+
   function emitFrame(frame: PitchFrame): void {
-    const blockIndex = Math.min(Math.floor(frame.timeSec / BLOCK_SEC), Math.max(0, blockCount - 1));
-    const { leakRms, isClipping } = history[blockIndex % BLOCK_HISTORY_COUNT];
+    const { isClipping } = getEntry(frame.timeSec);
+    // A frame's window overlaps the two nearest blocks.
+    const leakRms = Math.max(
+      getEntry(frame.timeSec - BLOCK_SEC / 2).leakRms,
+      getEntry(frame.timeSec + BLOCK_SEC / 2).leakRms,
+    );
     const isLeak = frame.rms < leakRms;
     onFrame(isLeak ? { ...frame, pitch: null, rms: 0, isClipping } : { ...frame, isClipping });
   }

@@ -125,7 +125,7 @@ describe('at a changed speed', () => {
     await singAlong(MIXTURE);
     await pressButton('Pause');
     await slowDown();
-    await pressButton('They are on');
+    await pressButton('I have them on');
 
     expect(getSungFraction(selectFrames(await singAlong(VOICE), 3.5))).toBe(1);
   });

@@ -12,7 +12,7 @@ import { Notice } from '../../ui/notice';
 const UNAVAILABLE_MESSAGES: Record<UnavailableReason, string> = {
   'too-long': 'Headphones are needed: this track is too long to filter out of the microphone.',
   'no-copy': 'Headphones are needed until this track has been analysed.',
-  'changed-speed': 'Headphones are needed at this speed. The track is only filtered out at 100%.',
+  'changed-speed': 'Headphones are needed at this speed. Filtering works at 100%.',
 };
 
 const STATUS_MESSAGES = {
@@ -39,7 +39,7 @@ export function HeadphoneNotice(props: LeakCancellingOptions): ReactNode {
     : getStatusMessage(status, output);
 
   if (isMuted) {
-    const action = { label: 'They are on', onPress: clearResult };
+    const action = { label: 'I have them on', onPress: clearResult };
     return <Notice severity="warning" message={message} action={output === 'loudspeaker' ? undefined : action} />;
   }
   if (dismissedTopics.includes(topic) || (output === 'headphones' && status !== 'cancelling')) return null;
