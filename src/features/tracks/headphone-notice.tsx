@@ -6,43 +6,35 @@ import {
   type UnavailableReason,
   useLeakCancelling,
 } from '../../live/leak/use-leak-cancelling';
-import type { AudioOutput } from '../../ports/audio-route';
 import { Notice } from '../../ui/notice';
 
-const UNAVAILABLE_MESSAGES: Record<UnavailableReason, string> = {
-  'too-long': 'Headphones are needed: this track is too long to filter out of the microphone.',
+const MESSAGES: Record<UnavailableReason | LeakCancelling['status'], string | null> = {
+  idle: 'Without headphones the track may leak into the microphone.',
+  locking: 'Listening for the track. Your pitch will show in a moment.',
+  cancelling: 'Filtering out the track. Headphones still work best.',
+  'no-leak': null,
+  'too-long': 'Headphones are needed: this track is too long to filter out.',
   'no-copy': 'Headphones are needed until this track has been analysed.',
-  'changed-speed': 'Headphones are needed at this speed. Filtering works at 100%.',
+  'changed-speed': 'Headphones are needed at this speed.',
 };
-
-const STATUS_MESSAGES = {
-  locking: 'Checking whether the microphone hears the track. Your pitch will show in a moment.',
-  cancelling: 'Filtering the track out of the microphone. Headphones still work best.',
-  'no-leak': 'The microphone does not hear the track, so there is nothing to filter out.',
-};
-
-function getStatusMessage(status: LeakCancelling['status'], output: AudioOutput): string {
-  if (status !== 'idle') return STATUS_MESSAGES[status];
-  const condition = output === 'loudspeaker' ? 'No headphones:' : 'Without headphones,';
-  return `${condition} the track may leak into the microphone. We will filter it out.`;
-}
 
 /** Runs the leak canceller, and says what it is doing or why headphones are needed. */
 export function HeadphoneNotice(props: LeakCancellingOptions): ReactNode {
   const { output } = props;
   const { status, unavailableReason, isMuted, clearResult } = useLeakCancelling(props);
-  // A dismissed notice returns with a new output or reason, but not with each change of status.
-  const topic = unavailableReason ?? output;
   const [dismissedTopics, setDismissedTopics] = useState<string[]>([]);
-  const message = unavailableReason
-    ? UNAVAILABLE_MESSAGES[unavailableReason]
-    : getStatusMessage(status, output);
+  const message = MESSAGES[unavailableReason ?? status];
+  if (message === null || (output === 'headphones' && status !== 'cancelling')) return null;
 
   if (isMuted) {
-    const action = { label: 'I have them on', onPress: clearResult };
-    return <Notice severity="warning" message={message} action={output === 'loudspeaker' ? undefined : action} />;
+    const action =
+      output === 'loudspeaker' ? undefined : { label: 'I have them on', onPress: clearResult };
+    return <Notice severity="warning" message={message} action={action} />;
   }
-  if (dismissedTopics.includes(topic) || (output === 'headphones' && status !== 'cancelling')) return null;
+
+  // A dismissed notice returns with a new output or reason, but not with each change of status.
+  const topic = unavailableReason ?? output;
+  if (dismissedTopics.includes(topic)) return null;
   return (
     <Notice
       severity={unavailableReason || status === 'idle' ? 'warning' : 'info'}
