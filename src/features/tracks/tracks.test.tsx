@@ -50,6 +50,18 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: 'Add a track' })).toBeBusy();
   });
 
+  test('accepts another file while a canceled import is still ending', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.files, 'importFile').mockReturnValueOnce(new Promise(() => undefined));
+    await addTrack({}, services);
+    await pressButton('Cancel');
+
+    queueTrackFile(services, { name: 'Alto.wav' });
+    await pressButton('Add a track');
+
+    expect(screen.getByRole('heading', { name: 'Alto' })).toBeOnTheScreen();
+  });
+
   test('names the formats that work when a file is unplayable', async () => {
     await addTrack({ bytes: new Uint8Array() });
 

@@ -135,6 +135,16 @@ describe('analysis', () => {
     expect(app.services.audioDecoder.decodedUrls).toHaveLength(expectedCount);
   });
 
+  test('an undecodable file is reported', async () => {
+    const app = await launchLibrary();
+    await app.addTrack();
+    app.services.audioDecoder.decodeFile = () => Promise.reject(new Error('No decoder'));
+
+    await app.analyzeTrack();
+
+    expect(app.library.analyzer.store.getState().failure).toBe('undecodable');
+  });
+
   test('resumes after the decoding stage', async () => {
     const app = await launchLibrary();
     await app.addTrack();

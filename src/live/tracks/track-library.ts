@@ -7,10 +7,18 @@ import type { Dependencies } from '../dependencies';
 import { importTrack, type ImportResult } from './import-track';
 import { createTrackAnalyzer, type TrackAnalyzer } from './track-analyzer';
 
+interface ImportState {
+  /** Includes the seconds in which a phone's picker has closed but is still copying the file. */
+  isPicking: boolean;
+  /** Null while no file is being stored. */
+  progress: number | null;
+}
+
+const IDLE_IMPORT_STATE: ImportState = { isPicking: false, progress: null };
+
 export interface TrackLibrary {
   analyzer: TrackAnalyzer;
-  /** `progress` is null while no file is being imported. */
-  importStore: StoreApi<{ progress: number | null }>;
+  importStore: StoreApi<ImportState>;
   /** Opens the picker. Never rejects. */
   importTrack(): Promise<ImportResult>;
   cancelImport(): void;
@@ -36,7 +44,7 @@ async function cleanUpAtLaunch(dependencies: Dependencies): Promise<void> {
 export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
   const { services, storage } = dependencies;
   const analyzer = createTrackAnalyzer(dependencies);
-  const importStore = createStore<{ progress: number | null }>(() => ({ progress: null }));
+  const importStore = createStore(() => IDLE_IMPORT_STATE);
   let importController = new AbortController();
 
   // If this fails, the next launch repeats it.
@@ -45,7 +53,7 @@ export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
   function cancelImport(): void {
     importController.abort();
     importController = new AbortController();
-    importStore.setState({ progress: null });
+    importStore.setState(IDLE_IMPORT_STATE);
   }
 
   return {
@@ -55,8 +63,9 @@ export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
     async importTrack() {
       const { signal } = importController;
       const setProgress = (progress: number | null): void => {
-        if (!signal.aborted) importStore.setState({ progress });
+        if (!signal.aborted) importStore.setState({ isPicking: false, progress });
       };
+      importStore.setState({ isPicking: true });
       const result = await importTrack(dependencies, { signal, onProgress: setProgress });
       setProgress(null);
       return result;

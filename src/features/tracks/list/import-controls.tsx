@@ -19,20 +19,17 @@ interface ImportControlsProps {
 
 export function ImportControls({ tracks, onOpenTrack }: ImportControlsProps): ReactNode {
   const { trackLibrary } = useRuntime();
-  const { progress } = useStore(trackLibrary.importStore);
+  const { isPicking, progress } = useStore(trackLibrary.importStore);
   const [result, setResult] = useState<ImportResult | null>(null);
-  // A phone's picker closes before it has copied the file, which can take many seconds.
-  const [isPicking, setPicking] = useState(false);
   const dismissResult = (): void => setResult(null);
   useFocusEffect(useCallback(() => trackLibrary.cancelImport, [trackLibrary]));
 
   async function addTrack(): Promise<void> {
     dismissResult();
-    setPicking(true);
     const newResult = await trackLibrary.importTrack();
-    setPicking(false);
     if (newResult.status === 'imported') onOpenTrack(newResult.trackId);
-    else setResult(newResult);
+    // A canceled import can end after the next one, whose result must stay.
+    else if (newResult.status !== 'canceled') setResult(newResult);
   }
 
   if (progress !== null) {

@@ -82,7 +82,7 @@ export function SingingScreen(props: TrackProps): ReactNode {
         />
       ) : (
         <Column style={[styles.growing, isSideBySide && styles.sideBySide]}>
-          <Column style={isSideBySide && styles.narrowColumn} justify="center">
+          <Column style={isSideBySide && styles.narrowColumn}>
             <TrackReadout guide={guide} />
             {isSideBySide && seekBar}
             {isSideBySide && guideStatus}
