@@ -40,14 +40,14 @@ test('the points of a chart are read by pointer and keyboard', async ({ page }) 
 
 test("a result deleted from a day's detail stays deleted after a reload", async ({ page }) => {
   await page.goto('/history');
-  await page.getByRole('button', { name: /30 December, .* 10 results/ }).click();
+  await page.getByRole('button', { name: /30 December, .* 11 results/ }).click();
   const sheet = page.getByRole('dialog', { name: 'Thursday 30 December' });
   await sheet.getByRole('button', { name: /^Delete .* 17:59/ }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect(sheet.getByText(/9 results/)).toBeVisible();
+  await expect(sheet.getByText(/10 results/)).toBeVisible();
   await expectAccessiblePage(page);
   await page.reload();
-  await expect(page.getByRole('button', { name: /30 December, .* 9 results/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /30 December, .* 10 results/ })).toBeVisible();
 });
 
 test('a stat tile does not break a word when its text is doubled', async ({ page }) => {

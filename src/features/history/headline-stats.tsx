@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { formatNoteRange } from '../../core/history/result-descriptions';
 import { formatSeconds } from '../../core/text/quantities';
@@ -7,7 +7,7 @@ import { useSummary } from '../../live/storage/use-summary';
 import { longToneResultsTable, rangeResultsTable } from '../../storage/results';
 import { StatTiles } from '../../ui/stat-tiles';
 
-export function HeadlineStats(): ReactNode {
+export const HeadlineStats = memo(function HeadlineStats(): ReactNode {
   const { naming } = useSettings();
   const ranges = useSummary(rangeResultsTable);
   const tones = useSummary(longToneResultsTable);
@@ -23,4 +23,4 @@ export function HeadlineStats(): ReactNode {
       ]}
     />
   );
-}
+});

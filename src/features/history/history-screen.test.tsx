@@ -150,7 +150,7 @@ describe('charts', () => {
   it('switches from duration to stability', async () => {
     await renderHistory({ owned: true });
     await pressButton('Stability');
-    expect(getChartText(/Lower is steadier/)).toBe('±6 cents, 7 Jan 2027');
+    expect(getChartText(/^Average stability/)).toBe('±6 cents, 7 Jan 2027');
   });
 });
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { formatLongMonth } from '../../core/history/calendar';
 import { PRACTICE_TOOL_LABELS, type PracticeTool } from '../../core/model/practice-day';
@@ -9,7 +9,11 @@ import type { HistoryMonth } from './month-query';
 import { RESULT_KINDS } from './result-kinds';
 import { ResultList } from './result-list';
 
-export function ResultsCard({ month: { monthKey, results } }: { month: HistoryMonth }): ReactNode {
+export const ResultsCard = memo(function ResultsCard({
+  month: { monthKey, results },
+}: {
+  month: HistoryMonth;
+}): ReactNode {
   const [chosenTool, setChosenTool] = useState<PracticeTool | null>(null);
   const tools = RESULT_KINDS.map(({ tool }) => tool).filter((tool) =>
     results.some((result) => result.tool === tool),
@@ -38,4 +42,4 @@ export function ResultsCard({ month: { monthKey, results } }: { month: HistoryMo
       />
     </Card>
   );
-}
+});

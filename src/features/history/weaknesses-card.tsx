@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { isInTargetRange } from '../../core/exercises/target-notes';
 import { assessNotes, describeWeaknesses, findWeakestNote } from '../../core/history/weaknesses';
@@ -19,7 +19,7 @@ import { Text } from '../../ui/text';
 import { IntonationKeyboard } from '../../widgets/intonation-keyboard';
 
 /** Reads only the tables' total summaries, so its cost does not depend on the number of results. */
-export function WeaknessesCard(): ReactNode {
+export const WeaknessesCard = memo(function WeaknessesCard(): ReactNode {
   const { naming } = useSettings();
   const offsets = [
     useSummary(longToneResultsTable),
@@ -49,4 +49,4 @@ export function WeaknessesCard(): ReactNode {
       )}
     </Card>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/button';
@@ -19,7 +19,7 @@ const PREVIEW_POINTS = [7, 8, 7.5, 9, 10, 9.5, 12, 12.5, 14].map((value, index) 
   values: [value],
 }));
 
-export function LockedCharts(): ReactNode {
+export const LockedCharts = memo(function LockedCharts(): ReactNode {
   const colors = useColors();
   const [{ width }, handleLayout] = useLayoutSize();
   return (
@@ -44,7 +44,7 @@ export function LockedCharts(): ReactNode {
       <Button label="Unlock with Premium" onPress={() => router.navigate('/premium')} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   preview: { opacity: 0.4 },

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 
 import { useQuery } from '../../../live/storage/use-query';
 import { useSettings } from '../../../live/storage/use-settings';
@@ -68,7 +68,7 @@ function ChartCards({ period }: { period: ChartPeriod }): ReactNode {
   );
 }
 
-export function ProgressCharts(): ReactNode {
+export const ProgressCharts = memo(function ProgressCharts(): ReactNode {
   const [period, setPeriod] = useState<ChartPeriod>('all-time');
   return (
     <>
@@ -81,4 +81,4 @@ export function ProgressCharts(): ReactNode {
       <ChartCards period={period} />
     </>
   );
-}
+});
