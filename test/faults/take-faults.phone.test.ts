@@ -98,6 +98,22 @@ test('a kill between the end of the file and the save of the row keeps the whole
   expect(relaunched.takeLibrary.recoveryStore.getState().recoveredTakes).toEqual([take]);
 });
 
+test('launch recovers a take that ended when neither a file nor a row could be created', async () => {
+  const app = await launchPhone();
+  await app.recordTake();
+  await app.startTake();
+  await app.singFor(2);
+  phoneDisk.canCreateFiles = false;
+  app.services.database.write = () => new Promise(() => undefined);
+  app.recorder.stop();
+  const take = await app.waitForTake();
+
+  const relaunched = await relaunchPhone(app);
+  await relaunched.waitForCleanup();
+
+  expect(relaunched.takeLibrary.recoveryStore.getState().recoveredTakes).toEqual([take]);
+});
+
 test('after the container moves, a take still plays, shares and deletes', async () => {
   const app = await launchPhone();
   const take = await app.recordTake();

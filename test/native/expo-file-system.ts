@@ -9,7 +9,13 @@ const DISK_FULL_MESSAGE = Platform.select({
   default: "Unable to write to a file handle: 'write failed: ENOSPC (No space left on device)'",
 });
 
+/** The printable ASCII characters that java.net.URI rejects in a path. */
+const ILLEGAL_ANDROID_CHARACTER = /[ "<>[\\\]^`{|}]/;
+
 function getPath(uri: string) {
+  if (Platform.OS === 'android' && ILLEGAL_ANDROID_CHARACTER.test(uri)) {
+    throw new Error(`Illegal character in path: ${uri}`);
+  }
   return decodeURIComponent(new URL(uri).pathname).replace(/\/$/, '');
 }
 
@@ -72,10 +78,13 @@ class FileSystemFile extends FileSystemPath {
     requireParent(this.path, intermediates);
     if (this.exists && !overwrite) throw new Error(`EEXIST: ${this.path}`);
     phoneDisk.files.delete(this.path);
+    if (!phoneDisk.canCreateFiles) throw new Error(DISK_FULL_MESSAGE);
     phoneDisk.files.create(this.path);
   }
   write(bytes: Uint8Array) {
-    this.create({ overwrite: true });
+    requireParent(this.path);
+    phoneDisk.files.delete(this.path);
+    phoneDisk.files.create(this.path);
     writeBytes(this.path, 0, bytes);
   }
   async bytes() {

@@ -8,6 +8,7 @@ function createPhoneDisk() {
     directoriesExcludedFromBackup: new Set<string>(),
     containerPath: '/containers/A',
     openHandleCount: 0,
+    canCreateFiles: true,
   };
 }
 

@@ -90,6 +90,16 @@ describe('the list', () => {
       entries.set('recordings', entries.get('recordings').replace('durationSec', 'damaged'));
     });
 
+    await advanceTime(2000);
+
+    expect(screen.getByRole('button', { name: /^More for 8 Jan 2027/ })).toBeOnTheScreen();
+  });
+
+  test('a take that lost both its row and its marker is listed again', async () => {
+    await renderWithTake('/recordings', ({ database }) => database.entries.delete('recordings'));
+
+    await advanceTime(2000);
+
     expect(screen.getByRole('button', { name: /^More for 8 Jan 2027/ })).toBeOnTheScreen();
   });
 

@@ -1,18 +1,22 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
 import type { Recording } from '../../core/model/recording';
 import { useRuntime } from '../../live/runtime-context';
 import { type TableState, useTable } from '../../live/storage/use-table';
 import { recordingsTable } from '../../storage/recordings';
 
-/** Every take. A damaged row is rebuilt from its file. */
+/** Keeps the listing of the files from delaying the screen's first render. */
+const RECONCILE_DELAY_MS = 1500;
+
+/** Every take. A file whose row is damaged, or was lost along with its marker, gets a new row. */
 export function useTakes(): TableState<Recording> {
   const { takeLibrary } = useRuntime();
-  const takes = useTable(recordingsTable);
-  const hasInvalidRow =
-    takes.status === 'ready' && takes.table.getStoredIds().length > takes.rows.length;
-  useEffect(() => {
-    if (hasInvalidRow) void takeLibrary.reconcileRows();
-  }, [takeLibrary, hasInvalidRow]);
-  return takes;
+  useFocusEffect(
+    useCallback(() => {
+      const timer = setTimeout(() => void takeLibrary.reconcileRows(), RECONCILE_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [takeLibrary]),
+  );
+  return useTable(recordingsTable);
 }

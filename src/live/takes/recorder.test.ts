@@ -90,6 +90,22 @@ test('a finished take holds no microphone, wake lock or file open', async () => 
   ]);
 });
 
+test('a browser asks before closing the tab only during a take', async () => {
+  const app = await launchTakeHarness();
+  let isUnloadPrevented = false;
+  app.services.appLifecycle.preventUnload = () => {
+    isUnloadPrevented = true;
+    return () => void (isUnloadPrevented = false);
+  };
+
+  await app.startTake();
+  expect(isUnloadPrevented).toBe(true);
+
+  app.recorder.stop();
+  await app.waitForOutcome();
+  expect(isUnloadPrevented).toBe(false);
+});
+
 describe('inside a tool that is already listening', () => {
   async function launchListening() {
     const app = await launchTakeHarness();

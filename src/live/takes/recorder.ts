@@ -105,7 +105,9 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     const limitSec = getTakeLimitSec(storage.settings.get().isPremium);
     store.setState({ ...IDLE_RECORDER_STATE, status: 'starting', takeId: id, limitSec });
 
+    const allowUnload = services.appLifecycle.preventUnload();
     const take = await recordTake(metadata, limitSec).catch(handleStorageError);
+    allowUnload();
 
     const needsRecovery = take === undefined && activeWriter !== null;
     if (!needsRecovery) void clearMarker(dependencies, getMarkerPath(id));

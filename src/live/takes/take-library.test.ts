@@ -73,6 +73,32 @@ test('a take that one launch cannot read is recovered by the next', async () => 
   expect(relaunched.takeLibrary.recoveryStore.getState().recoveredTakes).toHaveLength(1);
 });
 
+test.each([null, 0])('recovery keeps a take whose size is reported as %s', async (size) => {
+  const app = await launchTakeHarness();
+  await app.startTake();
+  await app.singFor(1);
+  const durable = killProcess(app.services);
+  durable.files.getSize = async () => size;
+  const failedLaunch = await launchTakeHarness(durable);
+  await failedLaunch.waitForCleanup();
+
+  const relaunched = await launchTakeHarness(killProcess(failedLaunch.services));
+
+  expect(await relaunched.listTakes()).toMatchObject([{ durationSec: 1 }]);
+});
+
+test('a take that a listing omits keeps its row', async () => {
+  const app = await launchTakeHarness();
+  const take = await app.recordTake();
+  await app.waitForCleanup();
+  const durable = killProcess(app.services);
+  durable.files.list = async () => [];
+
+  const relaunched = await launchTakeHarness(durable);
+
+  expect(await relaunched.listTakes()).toEqual([take]);
+});
+
 test('an ordinary launch does not list the takes', async () => {
   const app = await launchTakeHarness();
   await app.recordTake();

@@ -45,12 +45,8 @@ export function createTakeLibrary(
   let lastRequest: SummaryRequest | null = null;
 
   async function recoverTakes(): Promise<void> {
-    const markerPaths = new Set(await files.list(MARKER_DIRECTORY));
-    const { recoveredTakes, isComplete } = await reconcileTakes(dependencies, excludedTakeIds);
+    const recoveredTakes = await reconcileTakes(dependencies, excludedTakeIds);
     if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
-    if (!isComplete) return;
-    for (const takeId of excludedTakeIds) markerPaths.delete(getMarkerPath(takeId));
-    for (const path of markerPaths) void clearMarker(dependencies, path);
   }
 
   function reconcileRows(): Promise<void> {

@@ -3,13 +3,8 @@ import { parseAudioPath, type TakeMetadata, TAKES_DIRECTORY } from '../../core/t
 import { recordingsTable } from '../../storage/recordings';
 import { tracksTable } from '../../storage/tracks';
 import type { Dependencies } from '../dependencies';
+import { clearMarker, getMarkerPath, MARKER_DIRECTORY } from './pending-marker';
 import { repairTake } from './take-files';
-
-interface Reconciliation {
-  recoveredTakes: Recording[];
-  /** False if a file could not be read or deleted. It stays where it is. */
-  isComplete: boolean;
-}
 
 async function recoverTake(
   { services, storage }: Dependencies,
@@ -26,21 +21,26 @@ async function recoverTake(
 }
 
 /**
- * Makes the rows agree with the files.
- * A file without a row is an unfinished take; a row without a file is an unfinished deletion.
+ * Adds a row for each file that has none, and returns those rows. A row without a file is deleted
+ * only if a marker shows an unfinished deletion, because a listing can omit an unreadable file.
  */
 export async function reconcileTakes(
   dependencies: Dependencies,
   excludedTakeIds: ReadonlySet<string>,
-): Promise<Reconciliation> {
+): Promise<Recording[]> {
+  const { files } = dependencies.services;
   const table = await dependencies.storage.loadTable(recordingsTable);
-  const unlistedPaths = new Set(await dependencies.services.files.list(TAKES_DIRECTORY));
+  const markerPaths = new Set(await files.list(MARKER_DIRECTORY));
+  const orphanPaths = new Set(await files.list(TAKES_DIRECTORY));
+  for (const takeId of excludedTakeIds) markerPaths.delete(getMarkerPath(takeId));
+
   for (const { id, fileUri } of table.getRows()) {
-    if (!unlistedPaths.delete(fileUri) && !excludedTakeIds.has(id)) table.deleteRow(id);
+    const hasFile = orphanPaths.delete(fileUri);
+    if (!hasFile && markerPaths.has(getMarkerPath(id))) table.deleteRow(id);
   }
 
   const results = await Promise.allSettled(
-    [...unlistedPaths]
+    [...orphanPaths]
       .map(parseAudioPath)
       .filter((metadata) => metadata !== null)
       .filter(({ id }) => !excludedTakeIds.has(id))
@@ -49,5 +49,10 @@ export async function reconcileTakes(
   const successes = results.filter((result) => result.status === 'fulfilled');
   const recoveredTakes = successes.map(({ value }) => value).filter((take) => take !== null);
   for (const take of recoveredTakes) table.putRow(take);
-  return { recoveredTakes, isComplete: successes.length === results.length };
+
+  // After a failure the markers stay, so that the next launch tries again.
+  if (successes.length === results.length) {
+    for (const path of markerPaths) void clearMarker(dependencies, path);
+  }
+  return recoveredTakes;
 }

@@ -61,12 +61,17 @@ export function createWavStream(
   };
 }
 
-/** Takes the length from the file's size, not its header. Returns null if it holds no sample. */
+/**
+ * Takes the length from the file's size, not its header. Returns null only if a read finds no
+ * sample: a phone reports a size that it cannot determine as null or 0.
+ */
 export async function readWavFormat(files: Files, path: string): Promise<WavFormat | null> {
+  const byteCount = WAV_HEADER_BYTES + BYTES_PER_SAMPLE;
+  const firstBytes = await files.read(path, { offset: 0, byteCount });
+  if (firstBytes.length < byteCount) return null;
   const sampleCount = getSampleCount((await files.getSize(path)) ?? 0);
-  if (sampleCount <= 0) return null;
-  const header = await files.read(path, HEADER_RANGE);
-  return { rateHz: decodeWavRate(header) || FALLBACK_RATE_HZ, sampleCount };
+  if (sampleCount <= 0) throw new Error(`Cannot determine the size of ${path}`);
+  return { rateHz: decodeWavRate(firstBytes) || FALLBACK_RATE_HZ, sampleCount };
 }
 
 export async function repairWavHeader(

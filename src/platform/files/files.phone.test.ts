@@ -45,7 +45,7 @@ describe('sharing', () => {
     return new File(jest.mocked(shareAsync).mock.lastCall?.[0] ?? '');
   }
 
-  test.each(['Étude.wav', 'Take #1 at 100%.wav', '🎤 שיר.wav'])(
+  test.each(['Étude.wav', 'Take #1 at 100%.wav', '🎤 שיר.wav', 'Aria [live] {2} ^.wav'])(
     'the share sheet receives a copy named %s',
     async (fileName) => {
       const copy = await shareAs(fileName);

@@ -26,8 +26,13 @@ async function runWrite<T>(path: string, write: () => T | Promise<T>): Promise<T
   }
 }
 
-function openWriter(file: File, path: string): FileWriter {
+/** Avoids `overwrite`, which deletes the file first: a kill or a full disk could leave none. */
+function ensureFile(file: File): void {
   if (!file.exists) file.create({ intermediates: true });
+}
+
+function openWriter(file: File, path: string): FileWriter {
+  ensureFile(file);
   const handle = file.open(FileMode.ReadWrite);
   return {
     write: (offset, bytes) =>
@@ -70,7 +75,7 @@ export function createFiles(): Files {
     write: (path, bytes) =>
       runWrite(path, async () => {
         const file = await getFile(path);
-        file.create({ intermediates: true, overwrite: true });
+        ensureFile(file);
         file.write(bytes);
       }),
     async read(path, range) {

@@ -12,15 +12,19 @@ async function deleteCopies(): Promise<void> {
   if (directory.exists) directory.delete();
 }
 
+/** `new File(directory, name)` leaves `[` and `]` unescaped, and Android's URI parser rejects them. */
+function getCopyFile(fileName: string): File {
+  return new File(`${getCopyDirectory().uri}/${encodeURIComponent(fileName)}`);
+}
+
 export function createSharing(): Sharing {
   return {
     async shareFile({ url, fileName, mimeType }) {
       await deleteCopies();
-      const directory = getCopyDirectory();
-      directory.create();
+      getCopyDirectory().create();
       // The share sheet shows the name on disk. The copy outlives the sheet because an Android
       // receiver may read it later.
-      const copy = new File(directory, fileName);
+      const copy = getCopyFile(fileName);
       await new File(url).copy(copy);
       await shareAsync(copy.uri, { mimeType, dialogTitle: fileName });
     },
