@@ -120,9 +120,7 @@ test('removing an output that was listed after the screen opened pauses the trac
   await expect.poll(() => listPlayingElements(page)).toEqual([]);
 });
 
-test('a take plays back with the passage that it was sung to', async ({ page }) => {
-  await openTrack();
-  await tracks.clickSeekBar(0.5);
+async function recordAndReviewWithTrack(page) {
   await tracks.getButton('Play').click();
   await tracks.getButton('Record').click();
   await expect(page.getByText(/^Recording 0:0[3-9]/)).toBeVisible();
@@ -131,6 +129,26 @@ test('a take plays back with the passage that it was sung to', async ({ page }) 
   await tracks.getButton(/^Take saved/).click();
   await tracks.getButton('With track').click();
   await tracks.getButton('Play').click();
+}
+
+test('a loud track is lowered under a quiet take', async ({ page }) => {
+  const loudPart = PART.map((segment) => ({ ...segment, durationSec: 6, rms: 0.21 }));
+  await tracks.addTrack(createTrackFile('Loud.wav', loudPart));
+  await expect(page.getByText('Follow the guide')).toBeVisible();
+  await new Singer(page).startSinging([{ midi: 62, durationSec: 60, rms: 0.03 }]);
+
+  await recordAndReviewWithTrack(page);
+
+  await expect
+    .poll(() => page.evaluate(() => [...globalThis.playedElements].map(({ volume }) => volume)))
+    .toContainEqual(expect.closeTo(0.1, 1));
+});
+
+test('a take plays back with the passage that it was sung to', async ({ page }) => {
+  await openTrack();
+  await tracks.clickSeekBar(0.5);
+
+  await recordAndReviewWithTrack(page);
 
   await expect
     .poll(async () => (await listPlayingElements(page)).map(({ currentTime }) => currentTime > 31))

@@ -1,7 +1,7 @@
 /** More than the bar count of the widest seek bar. The overview holds up to twice as many. */
 const MIN_PEAK_COUNT = 400;
 
-const PEAK_SCALE = 10_000;
+export const PEAK_SCALE = 10_000;
 
 interface LevelOverview {
   pushLevel(rms: number): void;

@@ -2,8 +2,6 @@ import type { Files, FileWriter, ImportOptions } from '../../ports/files';
 import { getDirectoryHandle, getFileHandle, removeFile } from './opfs.web';
 import { createWriterClient } from './writer-client.web';
 
-const IMPORT_CHUNK_BYTES = 4_000_000;
-
 function ignoreNotFound(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
   throw error;
@@ -21,12 +19,18 @@ async function deleteFile(path: string): Promise<void> {
   await removeFile(path).catch(ignoreNotFound);
 }
 
-async function copyBlob(blob: Blob, writer: FileWriter, options: ImportOptions): Promise<void> {
-  for (let offset = 0; offset < blob.size; offset += IMPORT_CHUNK_BYTES) {
-    const bytes = await readBlob(blob.slice(offset, offset + IMPORT_CHUNK_BYTES));
-    await writer.write(offset, bytes);
+/** Streams the body, because `response.blob()` would first copy all of it. */
+async function copyUrl(url: string, writer: FileWriter, options: ImportOptions): Promise<void> {
+  const { body, headers } = await fetch(url, { signal: options.signal });
+  if (body === null) throw new Error(`Response for ${url} has no body`);
+  const byteCount = Number(headers.get('Content-Length'));
+  const reader = body.getReader();
+  let offset = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    await writer.write(offset, chunk.value);
+    offset += chunk.value.length;
     options.signal?.throwIfAborted();
-    options.onProgress?.((offset + bytes.length) / blob.size);
+    options.onProgress?.(offset / byteCount);
   }
 }
 
@@ -69,8 +73,7 @@ export function createFiles(): Files {
     delete: deleteFile,
     async importFile(sourceUri, path, options = {}) {
       try {
-        const blob = await (await fetch(sourceUri)).blob();
-        await replaceFile(path, (writer) => copyBlob(blob, writer, options));
+        await replaceFile(path, (writer) => copyUrl(sourceUri, writer, options));
       } catch (error) {
         await deleteFile(path);
         throw error;

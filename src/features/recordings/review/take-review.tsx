@@ -70,7 +70,7 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
       >
         <PitchPanel takeId={take.id} state={summaryState} playback={playback} />
         <PlaybackSeekBar playback={playback} peaks={summary?.peaks} />
-        <TakeTrackSwitch take={take} playback={playback} />
+        <TakeTrackSwitch take={take} takePeaks={summary?.peaks} playback={playback} />
       </SplitLayout>
       {!hasTallSidebar && tendencyList}
     </StackScreen>
