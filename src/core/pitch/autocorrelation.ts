@@ -21,7 +21,7 @@ const MAX_LAG = Math.ceil(ANALYSIS_RATE_HZ / MIN_PITCH_HZ) + 3;
 const MIN_PERIODICITY = 0.02;
 
 /** Undoing only part of the window's taper favors a period over its multiples. */
-const TAPER_COMPENSATION_EXPONENT = 0.4;
+const TAPER_COMPENSATION_EXPONENT = 0.51;
 
 /** The transform of a magnitude spectrum tapers with lag as the window does from its center. */
 const TAPER_COMPENSATION = Float64Array.from(

@@ -7,10 +7,10 @@ export interface BackgroundProfile {
 }
 
 /** Until the room has been heard, it is assumed to be full of periodic sounds. */
-const INITIAL_PERIODICITY = 0.33;
+const INITIAL_PERIODICITY = 0.29;
 
 /** Per frame: a time constant of 1.2 s. */
-const LEARNING_RATE = 0.017;
+const LEARNING_RATE = 0.022;
 
 export function createBackgroundProfile(): BackgroundProfile {
   return { periodicity: INITIAL_PERIODICITY, residualSum: 0 };

@@ -2,7 +2,7 @@ import { BIN_COUNT, BIN_WIDTH_HZ, MIN_PITCH_HZ } from './analysis-constants';
 import type { VoiceProfile } from './voice-profile';
 
 /** Weights fall 6 dB per octave above this: low harmonics stay sharp in slides and vibrato. */
-const LOW_PASS_HZ = 250;
+const LOW_PASS_HZ = 390;
 
 /** Weights fall below this, where there is only rumble. */
 const HIGH_PASS_HZ = 50;
@@ -11,10 +11,10 @@ const HIGH_PASS_HZ = 50;
 const FADE_BIN_COUNT = 32;
 
 /** A bin's weight halves where the voice is this many times as strong as the noise. */
-const HALF_WEIGHT_VOICE_TO_NOISE_RATIO = 0.39;
+const HALF_WEIGHT_VOICE_TO_NOISE_RATIO = 0.24;
 
 /** Share of its mean magnitude that the voice is assumed to reach in every bin. */
-const MIN_VOICE_SHARE = 0.021;
+const MIN_VOICE_SHARE = 0.035;
 
 const BASE_WEIGHTS = Float64Array.from({ length: BIN_COUNT }, (_, bin) => {
   const hz = bin * BIN_WIDTH_HZ;
@@ -24,7 +24,7 @@ const BASE_WEIGHTS = Float64Array.from({ length: BIN_COUNT }, (_, bin) => {
   return lowPassGain * highPassGain * Math.min(1, (BIN_COUNT - bin) / FADE_BIN_COUNT);
 });
 
-interface BandWeights {
+export interface BandWeights {
   weights: Float64Array;
   /** Sum of the noise magnitudes under these weights. */
   weightedNoiseSum: number;

@@ -14,7 +14,7 @@ export interface Candidate extends CorrelationPeak {
 interface FrameContext {
   voice: VoiceProfile;
   threshold: number;
-  quietnessPenalty: number;
+  levelPenalty: number;
 }
 
 /** The path search costs the square of this; more candidates do not lower the error. */
@@ -24,22 +24,29 @@ const MAX_CANDIDATE_COUNT = 5;
 const MIN_RELATIVE_PERIODICITY = 0.4;
 
 /** Every multiple of a period is also a peak, so each loses this share of the best shorter one. */
-const SUBHARMONIC_PENALTY = 0.18;
+const SUBHARMONIC_PENALTY = 0.2;
+
+/** Above this, small differences count extra: they tell a faint fundamental from a missing one. */
+const CLEAR_PERIODICITY = 0.85;
+const CLEAR_BONUS = 0.7;
 
 /** Scores `peaks`, which are ordered by ascending lag, and returns the best few, best first. */
 export function rankCandidates(
   peaks: readonly CorrelationPeak[],
-  { voice, threshold, quietnessPenalty }: FrameContext,
+  { voice, threshold, levelPenalty }: FrameContext,
 ): Candidate[] {
   const candidates: Candidate[] = [];
   let bestShorterPeriodicity = 0;
   for (const { lag, periodicity } of peaks) {
     if (periodicity < MIN_RELATIVE_PERIODICITY * bestShorterPeriodicity) continue;
     const midi = convertHzToMidi(ANALYSIS_RATE_HZ / lag, STANDARD_A4_HZ);
-    const evidence = periodicity - SUBHARMONIC_PENALTY * bestShorterPeriodicity;
+    const evidence =
+      periodicity +
+      CLEAR_BONUS * Math.max(0, periodicity - CLEAR_PERIODICITY) -
+      SUBHARMONIC_PENALTY * bestShorterPeriodicity;
     // Context decides only doubtful frames: its penalties vanish for a clear note.
     const doubt = 2 * (1 - periodicity);
-    const penalty = doubt * (quietnessPenalty + computeDistancePenalty(midi, voice));
+    const penalty = doubt * (levelPenalty + computeDistancePenalty(midi, voice));
     candidates.push({ lag, periodicity, midi, score: evidence - threshold - penalty });
     if (periodicity > bestShorterPeriodicity) bestShorterPeriodicity = periodicity;
   }

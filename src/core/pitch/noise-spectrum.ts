@@ -17,30 +17,34 @@ const INITIAL_OBSERVATION_COUNT = 2;
 
 // A spectral line may be a harmonic that the mask misses. It is therefore limited to a multiple of
 // the spectrum just outside its lobe, with the two exceptions below.
-const MAX_LINE_PROMINENCE = 13;
+const MAX_LINE_PROMINENCE = 6.4;
 const VALLEY_DISTANCE = 3;
 
 /** A line that persists beside a note is a machine's: its limit is this multiple of its estimate. */
-const MAX_GROWTH_RATIO = 3;
+const MAX_GROWTH_RATIO = 4.3;
 
 /** A line under this share of the silence gate is too weak to be a note by itself. */
 const INAUDIBLE_LINE_SHARE = 0.15;
 
-/** In steady noise, up to this share of the bins is below half of its estimate. */
-const EXPECTED_QUIET_SHARE = 0.12;
+/** In steady noise, about this share of the bins is below half of its estimate. */
+const EXPECTED_QUIET_SHARE = 0.14;
+
+/** Masked bins cannot rise again while the note lasts, so only a clear excess lowers them. */
+const MASKED_QUIET_SHARE = 0.25;
 
 /** Decay per update and per unit of excess quiet share: forgets a noise within 0.2 s of its end. */
-const DECAY_RATE = 1.1;
+const DECAY_RATE = 0.63;
 
 /** Lowers every bin, including those under a note, when the room has become quieter. */
-function decayBins(magnitudes: Float64Array, observed: Float64Array): void {
+function decayBins(magnitudes: Float64Array, observed: Float64Array, mask: Uint8Array): void {
   let quietCount = 0;
   for (let bin = 0; bin < BIN_COUNT; bin++) {
     if (observed[bin] < 0.5 * magnitudes[bin]) quietCount++;
   }
-  const excessShare = quietCount / BIN_COUNT - EXPECTED_QUIET_SHARE;
-  if (excessShare <= 0) return;
-  for (let bin = 0; bin < BIN_COUNT; bin++) magnitudes[bin] *= 1 - DECAY_RATE * excessShare;
+  const quietShare = quietCount / BIN_COUNT;
+  const gain = 1 - DECAY_RATE * Math.max(0, quietShare - EXPECTED_QUIET_SHARE);
+  const maskedGain = 1 - DECAY_RATE * Math.max(0, quietShare - MASKED_QUIET_SHARE);
+  for (let bin = 0; bin < BIN_COUNT; bin++) magnitudes[bin] *= mask[bin] ? maskedGain : gain;
 }
 
 function limitLine(observed: Float64Array, bin: number, allowedMagnitude: number): number {
@@ -86,7 +90,7 @@ export function createNoiseSpectrum(silenceRms: number): NoiseSpectrum {
       harmonicMask.fill(0);
       if (noteLag !== null) maskHarmonics(harmonicMask, observed, noteLag);
       averageBins(observed, noteLag !== null);
-      decayBins(magnitudes, observed);
+      decayBins(magnitudes, observed, harmonicMask);
     },
   };
 }

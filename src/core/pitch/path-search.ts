@@ -17,11 +17,11 @@ interface Survivor {
 // Costs are in the unit of candidate scores: a clear frame scores about 0.6.
 
 /** Starting or ending a note. Outweighs a click, and bridges a brief masking by noise. */
-const VOICING_CHANGE_COST = 0.63;
+const VOICING_CHANGE_COST = 0.74;
 
 /** Vibrato and slides move less than this between frames, and cost nothing. */
-const FREE_STEP_SEMITONES = 0.69;
-const STEP_COST_PER_SEMITONE = 0.22;
+const FREE_STEP_SEMITONES = 0.96;
+const STEP_COST_PER_SEMITONE = 0.21;
 
 /** Bounds the cost of a leap, so that a real one wins within a few frames. */
 const MAX_STEP_COST = 1.1;

@@ -3,7 +3,7 @@ import { createPeakFinder } from './autocorrelation';
 import { createBackgroundProfile, learnBackground } from './background-profile';
 import { createBandWeights, updateBandWeights } from './band-weights';
 import { type Candidate, rankCandidates } from './candidates';
-import { computeQuietnessPenalty } from './context-penalties';
+import { computeGatePenalty, computeQuietnessPenalty } from './context-penalties';
 import { createNoiseFilter, type FilteredSpectrum } from './noise-filter';
 import { createNoiseSpectrum } from './noise-spectrum';
 import { createPathSearch } from './path-search';
@@ -26,20 +26,20 @@ interface AnalyzedFrame extends Spectrum {
 
 // Periodicity is normalized as if these shares of the noise and of its usual residue were still
 // present. Otherwise a single peak that survives the subtraction would look like a clear note.
-const NOISE_NORMALIZER_SHARE = 0.13;
-const RESIDUAL_NORMALIZER_SHARE = 0.7;
+const NOISE_NORMALIZER_SHARE = 0.073;
+const RESIDUAL_NORMALIZER_SHARE = 0.6;
 
 /** A note less periodic than this is only bridged by the path, and says nothing about the voice. */
-const MIN_LEARNING_PERIODICITY = 0.19;
+const MIN_LEARNING_PERIODICITY = 0.21;
 
 /** A candidate above this score is kept out of the noise estimate before the path reaches it. */
-const ONSET_SCORE = 0.02;
+const ONSET_SCORE = 0.11;
 
 /** A tone below this share of the silence gate is learned as noise: a hum, not a soft note. */
 const MIN_MASKED_GATE_SHARE = 0.7;
 
-/** The analyzed band is empty when its strongest bin is below this share of the silence gate. */
-const EMPTY_BAND_GATE_SHARE = 0.02;
+/** The analyzed band is empty when its level is this far below the silence gate. */
+const EMPTY_BAND_DB = -30;
 
 /** Spectra are learned from every fourth frame; those in between overlap it and add little. */
 const UPDATE_INTERVAL_FRAME_COUNT = 4;
@@ -60,22 +60,24 @@ export function createPitchEstimator(
   const findPeaks = createPeakFinder();
   const pathSearch = createPathSearch();
   const smoother = createPitchSmoother(silenceRms);
+  const gateDb = 20 * Math.log10(silenceRms);
   let frameIndex = 0;
   let nextUpdateIndex = FIRST_COMPLETE_FRAME_INDEX;
 
-  function findCandidates(filtered: FilteredSpectrum, rms: number): Candidate[] {
-    const { weighted, weightedSum, levelDb, maxPower } = filtered;
-    if (Math.min(rms, Math.sqrt(maxPower)) <= EMPTY_BAND_GATE_SHARE * silenceRms) return [];
+  function findCandidates({ weighted, weightedSum, levelDb }: FilteredSpectrum): Candidate[] {
+    const levelOverGateDb = levelDb - gateDb;
+    if (levelOverGateDb < EMPTY_BAND_DB) return [];
     const noiseSum = NOISE_NORMALIZER_SHARE * band.weightedNoiseSum;
     const normalizer = weightedSum + noiseSum + RESIDUAL_NORMALIZER_SHARE * background.residualSum;
-    const quietnessPenalty = computeQuietnessPenalty(levelDb, voice);
+    const noiseShare = noiseSum / normalizer;
+    const levelPenalty =
+      computeQuietnessPenalty(levelDb, voice) + computeGatePenalty(levelOverGateDb, noiseShare);
     const threshold = computeVoicingThreshold({
       backgroundPeriodicity: background.periodicity,
       voiceConfidence: voice.confidence,
-      noiseShare: noiseSum / normalizer,
-      peakShare: maxPower / (rms * rms),
+      noiseShare,
     });
-    return rankCandidates(findPeaks(weighted, normalizer), { voice, threshold, quietnessPenalty });
+    return rankCandidates(findPeaks(weighted, normalizer), { voice, threshold, levelPenalty });
   }
 
   function isSung(note: Candidate, rms: number): boolean {
@@ -100,9 +102,10 @@ export function createPitchEstimator(
     updateBandWeights(band, { voice, noise: noise.magnitudes, observed: magnitudes });
   }
 
-  function pushSpectrum({ magnitudes, rms }: Spectrum): void {
-    const filtered = filterNoise(magnitudes, noise.magnitudes, band.weights);
-    const candidates = findCandidates(filtered, rms);
+  function pushSpectrum(spectrum: Spectrum): void {
+    const { magnitudes, rms } = spectrum;
+    const filtered = filterNoise(spectrum, noise.magnitudes, band);
+    const candidates = findCandidates(filtered);
     const path = pathSearch.extendPaths(candidates);
 
     const note = path[LOOKAHEAD_FRAME_COUNT];

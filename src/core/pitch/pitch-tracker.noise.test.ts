@@ -86,6 +86,21 @@ test.each([60, 62, 64, 67])('detects MIDI %i over a 100 Hz hum that is below the
   expect(listDisplayedNotes(trackMixture(voice, hum), 2.1, 3.9)).toEqual([midi]);
 });
 
+test('detects a high note over a low, changing murmur', () => {
+  const murmur = [45, 52, 47, 55, 43, 50].map((midi) => ({
+    midi,
+    endMidi: midi - 3,
+    timbre: 'u' as const,
+    rms: 0.02,
+    durationSec: 0.3,
+  }));
+  const voice = synthesize([createRest(0.5), { midi: 84, durationSec: 1.3 }]);
+
+  const frames = trackMixture(voice, synthesize(murmur, 0.03));
+
+  expect(listDisplayedNotes(frames, 0.7, 1.7)).toEqual([84]);
+});
+
 test('stops mistaking a loud 100 Hz hum for the fundamental of E4', () => {
   const hum = synthesize([{ ...HUM, rms: 0.03 }], 0.01);
   const voice = synthesize([createRest(2), { midi: 64, durationSec: 2 }]);

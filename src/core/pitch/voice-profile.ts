@@ -13,13 +13,13 @@ export interface VoiceProfile {
 }
 
 /** Per sung frame: a time constant of 1.5 s, about one phrase. */
-const LEARNING_RATE = 0.0084;
+const LEARNING_RATE = 0.016;
 
 /** Per frame without a note: a time constant of 3 s, after which another person may sing. */
 const FORGETTING_RATE = 0.003;
 
 /** Per envelope update: a time constant of 1 s. */
-const ENVELOPE_LEARNING_RATE = 0.025;
+const ENVELOPE_LEARNING_RATE = 0.041;
 
 /** Smoothing over frequency spreads each harmonic over the pitches that may follow it. */
 const ENVELOPE_SMOOTHING_BIN_COUNT = 3;
