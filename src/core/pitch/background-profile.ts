@@ -6,10 +6,10 @@ export interface BackgroundProfile {
   residualSum: number;
 }
 
-/** Until the room has been heard, it is assumed to be full of periodic sounds. */
+/** Until the room has been heard, it is assumed to be as periodic as distant talk. */
 const INITIAL_PERIODICITY = 0.29;
 
-/** Per frame: a time constant of 1.2 s. */
+/** Per frame: a time constant of 0.45 s. */
 const LEARNING_RATE = 0.022;
 
 export function createBackgroundProfile(): BackgroundProfile {

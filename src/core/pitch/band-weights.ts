@@ -11,7 +11,7 @@ const HIGH_PASS_HZ = 50;
 const FADE_BIN_COUNT = 32;
 
 /** A bin's weight halves where the voice is this many times as strong as the noise. */
-const HALF_WEIGHT_VOICE_TO_NOISE_RATIO = 0.24;
+const HALF_WEIGHT_VOICE_TO_NOISE_RATIO = 0.45;
 
 /** Share of its mean magnitude that the voice is assumed to reach in every bin. */
 const MIN_VOICE_SHARE = 0.035;

@@ -9,7 +9,7 @@ interface NoiseSpectrum {
   updateEstimate: (observed: Float64Array, noteLag: number | null) => void;
 }
 
-/** Each bin is a running mean, and then an exponential one over this many updates, about 1 s. */
+/** Each bin is a running mean, and then an exponential one over this many updates, 0.8 s. */
 const MAX_OBSERVATION_COUNT = 20;
 
 /** Each bin starts as if it had observed silence this often, so one frame cannot define it. */
@@ -32,7 +32,7 @@ const EXPECTED_QUIET_SHARE = 0.14;
 /** Masked bins cannot rise again while the note lasts, so only a clear excess lowers them. */
 const MASKED_QUIET_SHARE = 0.25;
 
-/** Decay per update and per unit of excess quiet share: forgets a noise within 0.2 s of its end. */
+/** Decay per update and per unit of excess quiet share: forgets a noise within 0.3 s of its end. */
 const DECAY_RATE = 0.63;
 
 /** Lowers every bin, including those under a note, when the room has become quieter. */

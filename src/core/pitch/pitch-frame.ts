@@ -13,7 +13,7 @@ export interface Pitch {
   midi: number;
   /** Pitch with vibrato averaged out; the cents readout and every judgement use this. */
   centerMidi: number;
-  /** Integer note to display. It changes only when `centerMidi` is 75 cents away. */
+  /** Integer note to display. While held, it stays until `centerMidi` is 75 cents away. */
   noteMidi: number;
   vibrato: Vibrato | null;
 }
@@ -23,6 +23,8 @@ export interface PitchFrame {
   timeSec: number;
   /** Null when no note is detected. */
   pitch: Pitch | null;
+  /** Set instead of `pitch` while the sound may be the app's own track: drawn, but never judged. */
+  unverifiedMidi?: number;
   /** Level of the voice band, without DC offset: 0 to 1. */
   rms: number;
   isClipping: boolean;

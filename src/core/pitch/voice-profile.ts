@@ -12,7 +12,7 @@ export interface VoiceProfile {
   envelope: Float64Array;
 }
 
-/** Per sung frame: a time constant of 1.5 s, about one phrase. */
+/** Per sung frame: a time constant of 0.6 s, a note or two. */
 const LEARNING_RATE = 0.016;
 
 /** Per frame without a note: a time constant of 3 s, after which another person may sing. */
