@@ -1,12 +1,7 @@
-import { router } from 'expo-router';
-import ListMusic from 'lucide-react-native/icons/list-music';
 import type { ReactNode } from 'react';
 
 import type { Progression } from '../../core/model/progression';
-import { EmptyState } from '../../ui/empty-state';
-import { Spinner } from '../../ui/spinner';
-import { LoadFailureNotice } from '../../widgets/load-failure-notice';
-import { StackScreen } from '../../widgets/stack-screen';
+import { UnavailableItemScreen } from '../../widgets/unavailable-item-screen';
 import { useProgressions } from './use-progressions';
 
 interface ProgressionLoaderProps {
@@ -21,22 +16,11 @@ export function ProgressionLoader({ id, children }: ProgressionLoaderProps): Rea
   if (progression) return children(progression);
 
   return (
-    <StackScreen title="Progression" parentHref="/progressions">
-      {tableState.status === 'loading' && <Spinner label="Loading the progression" />}
-      {tableState.status === 'failed' && (
-        <LoadFailureNotice subject="This progression" onRetry={tableState.retry} />
-      )}
-      {tableState.status === 'ready' && (
-        <EmptyState
-          icon={ListMusic}
-          title="This progression isn’t here"
-          message="It may have been deleted."
-          action={{
-            label: 'See all progressions',
-            onPress: () => router.dismissTo('/progressions'),
-          }}
-        />
-      )}
-    </StackScreen>
+    <UnavailableItemScreen
+      itemType="Progression"
+      tableState={tableState}
+      listHref="/progressions"
+      listLabel="See all progressions"
+    />
   );
 }

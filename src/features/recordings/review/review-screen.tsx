@@ -1,10 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '../../../ui/empty-state';
-import { StackScreen } from '../../../widgets/stack-screen';
-import { TakesPlaceholder } from '../takes-placeholder';
+import { UnavailableItemScreen } from '../../../widgets/unavailable-item-screen';
 import { useTakes } from '../use-takes';
 import { TakeReview } from './take-review';
 
@@ -14,17 +11,11 @@ export function ReviewScreen(): ReactNode {
   const take = takes.status === 'ready' ? takes.rows.find((row) => row.id === id) : undefined;
   if (take !== undefined) return <TakeReview key={take.id} take={take} />;
   return (
-    <StackScreen title="Take" parentHref="/recordings">
-      {takes.status === 'ready' ? (
-        <EmptyState
-          icon={AudioLines}
-          title="This take isn’t here"
-          message="It was deleted, or it was recorded on another device."
-          action={{ label: 'Show recordings', onPress: () => router.dismissTo('/recordings') }}
-        />
-      ) : (
-        <TakesPlaceholder state={takes} />
-      )}
-    </StackScreen>
+    <UnavailableItemScreen
+      itemType="Take"
+      tableState={takes}
+      listHref="/recordings"
+      listLabel="Show recordings"
+    />
   );
 }
