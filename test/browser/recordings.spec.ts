@@ -58,7 +58,7 @@ test('a swipe offers Delete, which leaves no file', async ({ page }) => {
 
   await app.getRows().dragTo(app.getButton(/^Play /), { steps: 10 });
   await page.getByText('Delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await app.confirmDeletion();
 
   await expect(page.getByText('No takes yet — tap record')).toBeVisible();
   await expect.poll(() => app.listStoredFiles()).toEqual([]);

@@ -49,7 +49,7 @@ export function RecorderScreen(): ReactNode {
         )
       }
     >
-      <TakeNotices onPlay={session.stopListening} />
+      {!isRecording && <TakeNotices onPlay={session.stopListening} />}
       <SplitLayout
         summary={
           <>

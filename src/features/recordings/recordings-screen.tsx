@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import { usePlayback } from '../../live/playback/use-playback';
 import { Button } from '../../ui/button';
-import { TakeNotices } from '../../widgets/recorder/take-notices';
 import { TakePlaybackError } from '../../widgets/recorder/take-play-button';
 import { StackScreen } from '../../widgets/stack-screen';
 import { TakeList } from './take-list';
@@ -29,7 +28,6 @@ export function RecordingsScreen(): ReactNode {
         />
       }
     >
-      <TakeNotices playback={playback} />
       <TakePlaybackError playback={playback} />
       {feedback}
       {takes.status === 'ready' ? (

@@ -126,11 +126,22 @@ describe('the list', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  test('a double tap on Delete does not also confirm it', async () => {
+    const { services, take } = await renderWithTake('/recordings');
+
+    await chooseAction('Delete');
+    await advanceTime(200);
+    await pressButton('Delete');
+
+    expect(await services.files.list('takes')).toEqual([take.fileUri]);
+  });
+
   test('deleting a take that is playing stops it', async () => {
     const { services } = await renderWithTake('/recordings');
     await pressButton('Play Étude');
 
     await chooseAction('Delete');
+    await advanceTime(1000);
     await pressButton('Delete');
 
     expect(screen.getByText('No takes yet — tap record')).toBeOnTheScreen();

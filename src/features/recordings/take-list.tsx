@@ -9,8 +9,10 @@ import { formatCount } from '../../core/text/quantities';
 import type { Playback } from '../../live/playback/playback';
 import { Announcement } from '../../ui/announcement';
 import { EmptyState } from '../../ui/empty-state';
+import { Column } from '../../ui/layout';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme';
+import { TakeNotices } from '../../widgets/recorder/take-notices';
 import type { OpenTakeDialog } from './take-dialog';
 import { TakeRow } from './take-row';
 
@@ -28,46 +30,57 @@ export function TakeList({ takes, ...rowProps }: TakeListProps): ReactNode {
     () => filterTakes(sortedTakes, deferredQuery),
     [sortedTakes, deferredQuery],
   );
+  const hasTakes = takes.length > 0;
 
-  if (takes.length === 0) {
-    return (
-      <EmptyState
-        icon={AudioLines}
-        title="No takes yet — tap record"
-        message="Sing anything, then listen back and see which notes were in tune."
-      />
-    );
-  }
+  // The header scrolls with the rows, since with large text it can fill the screen.
+  const header = (
+    <Column>
+      <TakeNotices playback={rowProps.playback} />
+      {hasTakes && (
+        <TextField
+          label="Search takes"
+          placeholder={`Search ${formatCount(takes.length, 'take')}`}
+          isLabelHidden
+          role="searchbox"
+          value={query}
+          onChangeText={setQuery}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          returnKeyType="search"
+        />
+      )}
+    </Column>
+  );
+
+  const emptyState = hasTakes ? (
+    <EmptyState
+      icon={Search}
+      title="No take has that name"
+      message="Check the spelling, or try fewer letters."
+    />
+  ) : (
+    <EmptyState
+      icon={AudioLines}
+      title="No takes yet — tap record"
+      message="Sing anything, then listen back and see which notes were in tune."
+    />
+  );
 
   return (
     <>
-      <TextField
-        label="Search takes"
-        placeholder={`Search ${formatCount(takes.length, 'take')}`}
-        isLabelHidden
-        role="searchbox"
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        returnKeyType="search"
-      />
       <Announcement message={query === '' ? '' : `${formatCount(matches.length, 'take')} found`} />
       <FlatList
         data={matches}
         keyExtractor={(take) => take.id}
         renderItem={({ item }) => <TakeRow take={item} {...rowProps} />}
         windowSize={3}
+        // Android's default detaches the header off screen, which takes the focus from its field.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title="No take has that name"
-            message="Check the spelling, or try fewer letters."
-          />
-        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
       />
     </>
   );
