@@ -1,4 +1,4 @@
-export const DEFAULT_SENSITIVITY = 0.5;
+const DEFAULT_SENSITIVITY = 0.5;
 export const DEFAULT_SILENCE_RMS = 0.01;
 
 /** Ratio of the silence gate at sensitivity 0 to the gate at sensitivity 1: 28 dB. */
