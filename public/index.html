@@ -35,6 +35,10 @@
       #root {
         display: flex;
       }
+      /* An inactive tab stays mounted behind the active one and must not receive keyboard focus. */
+      [aria-hidden='true'] :is(main, aside) {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -16,6 +17,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
   isSelected?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** The base of every control: role, accessible name and state, and press feedback. */

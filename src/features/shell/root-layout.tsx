@@ -19,6 +19,7 @@ export function RootLayout(): ReactNode {
   const { theme } = useSettings();
   const { systemUi } = useRuntime().services;
   useEffect(() => systemUi.applyTheme(theme, background), [systemUi, theme, background]);
+  useEffect(() => systemUi.startFocusRecovery?.(), [systemUi]);
   return (
     // The navigators' own background shows during transitions.
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>

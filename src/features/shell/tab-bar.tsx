@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Piano from 'lucide-react-native/icons/piano';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Row } from '../../ui/layout';
@@ -23,6 +23,9 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const TAB_LIST_PROPS: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
+/** The keys of an ARIA tab list. `Pressable` handles only Enter for this role. */
+const TAB_OFFSET_BY_KEY: Partial<Record<string, number>> = { ArrowLeft: -1, ' ': 0, ArrowRight: 1 };
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const { isLandscape } = useWindowLayout();
@@ -30,12 +33,29 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     TABS.find((tab) => tab.routeName === state.routes[state.index].name) ?? TABS[0];
   useDocumentTitle(currentTab.label);
 
-  function renderTab({ routeName, label, Icon }: (typeof TABS)[number]): ReactNode {
+  const tabRefs = useRef<(View | null)[]>([]);
+
+  function handleKeyDown(key: string, tabIndex: number): void {
+    const offset = TAB_OFFSET_BY_KEY[key];
+    if (offset === undefined) return;
+    const nextIndex = (tabIndex + offset + TABS.length) % TABS.length;
+    tabRefs.current[nextIndex]?.focus();
+    navigation.navigate(TABS[nextIndex].routeName);
+  }
+
+  function renderTab({ routeName, label, Icon }: (typeof TABS)[number], index: number): ReactNode {
+    const browserProps: object = {
+      onKeyDown: ({ key }: { key: string }) => handleKeyDown(key, index),
+    };
     const isCurrent = routeName === currentTab.routeName;
     const color = isCurrent ? 'accent' : 'textMuted';
     return (
       <Touchable
         key={routeName}
+        ref={(view) => {
+          tabRefs.current[index] = view;
+        }}
+        {...(Platform.OS === 'web' && browserProps)}
         role={TAB_ROLE}
         label={label}
         aria-selected={isCurrent}

@@ -1,4 +1,5 @@
 import type { SystemUi } from '../../ports/system-ui';
+import { startFocusRecovery } from './focus-recovery.web';
 
 /** The theme reaches the browser's toolbar, focus rings, scroll bars and the page's margins. */
 export function createSystemUi(): SystemUi {
@@ -14,5 +15,6 @@ export function createSystemUi(): SystemUi {
     setWindowTitle(title) {
       document.title = title;
     },
+    startFocusRecovery,
   };
 }
