@@ -59,6 +59,18 @@ describe('recording in a voice tool', () => {
   });
 });
 
+test('the Recorder offers no recovered take to play during a new one', async () => {
+  const harness = await launchTakeHarness();
+  await harness.startTake();
+  harness.singSegments(MELODY);
+  await renderApp('/record', { ...createFakeServices(), ...killProcess(harness.services) });
+  await screen.findByRole('button', { name: /^Play / });
+
+  await pressButton('Record');
+
+  expect(screen.queryByRole('button', { name: /^Play / })).toBeNull();
+});
+
 describe('the list', () => {
   async function chooseAction(label: string) {
     await pressButton('More for Étude');

@@ -1,12 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
+import type { Recording } from '../../core/model/recording';
 import type { TableState } from '../../live/storage/use-table';
 import { EmptyState } from '../../ui/empty-state';
 import { Spinner } from '../../ui/spinner';
 
 /** Shown while the takes load, or if they cannot. */
-export function TakesPlaceholder({ state }: { state: TableState<unknown> }): ReactNode {
+export function TakesPlaceholder({ state }: { state: TableState<Recording> }): ReactNode {
   if (state.status !== 'failed') return <Spinner label="Loading your takes" />;
   return (
     <EmptyState
