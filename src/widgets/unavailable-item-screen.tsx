@@ -8,17 +8,17 @@ import { Spinner } from '../ui/spinner';
 import { LoadFailureNotice } from './load-failure-notice';
 import { StackScreen } from './stack-screen';
 
-interface UnavailableItemScreenProps {
+interface UnavailableItemScreenProps<Row> {
   /** The kind of item, capitalized, such as `Track`. */
   itemType: string;
-  tableState: TableState<unknown>;
+  tableState: TableState<Row>;
   listHref: Href;
   /** Label of the button that leads to `listHref`. */
   listLabel: string;
 }
 
 /** Replaces a detail screen while its table loads, if that fails, or if it has no such row. */
-export function UnavailableItemScreen(props: UnavailableItemScreenProps): ReactNode {
+export function UnavailableItemScreen<Row>(props: UnavailableItemScreenProps<Row>): ReactNode {
   const { itemType, tableState, listHref, listLabel } = props;
   const noun = itemType.toLowerCase();
   return (
