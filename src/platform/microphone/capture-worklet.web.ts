@@ -1,7 +1,7 @@
 const PROCESSOR_NAME = 'microphone-capture';
 
-/** About 11 ms, so that each chunk yields about one pitch frame. */
-const CHUNK_LENGTH = 512;
+/** About 21 ms, as on a phone. A message costs the main thread more than tracking its pitch. */
+const CHUNK_LENGTH = 1024;
 
 // Metro cannot bundle an AudioWorklet module, so its source is loaded from a Blob URL.
 const PROCESSOR_SOURCE = `

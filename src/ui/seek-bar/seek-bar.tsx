@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { clamp } from '../../core/math/numbers';
@@ -11,9 +12,6 @@ import { Waveform, type WaveformProps } from './waveform';
 const MIN_STEP_COUNT = 10;
 const MAX_STEP_SEC = 5;
 
-/** About one for each pixel of the widest bar. A smaller move would be drawn but not seen. */
-const POSITION_COUNT = 1000;
-
 interface SeekBarProps extends WaveformProps {
   /** Must be stable. The position changes on every frame, so it is not a prop. */
   subscribeToPosition: (listener: (positionSec: number) => void) => () => void;
@@ -23,7 +21,8 @@ interface SeekBarProps extends WaveformProps {
 /** A drag previews the position, and seeks when it ends. */
 export function SeekBar({ subscribeToPosition, onSeek, ...waveform }: SeekBarProps): ReactNode {
   const { durationSec } = waveform;
-  const resolutionSec = Math.max(durationSec, 1) / POSITION_COUNT;
+  // A move of less than a point would cost a frame's work and not be seen.
+  const resolutionSec = Math.max(durationSec, 1) / useWindowDimensions().width;
   const positionSec = useSharedValue(0);
   const [wholeSec, setWholeSec] = useState(0);
   const isDragging = useRef(false);

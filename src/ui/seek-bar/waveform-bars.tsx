@@ -18,12 +18,15 @@ interface WaveformBarsProps extends Size {
 
 function buildBarsPath(peaks: ArrayLike<number>, { width, height }: Size): string {
   const barCount = Math.floor(width / BAR_SPACING);
+  const firstX = Math.round((width - (barCount - 1) * BAR_SPACING) / 2);
+  const centerY = Math.round(height / 2);
   return fitPeaks(peaks, barCount)
     .map((level, index) => {
-      const x = ((index + 0.5) * width) / barCount;
+      // Integers, because a live waveform formats them 20 times a second and fractions are slow.
+      const x = firstX + index * BAR_SPACING;
+      const halfLength = Math.round(level * MAX_HEIGHT_SHARE * centerY);
       // A line of no length is not drawn on every platform.
-      const length = Math.max(0.1, level * MAX_HEIGHT_SHARE * height);
-      return `M${x.toFixed(1)} ${((height - length) / 2).toFixed(1)}v${length.toFixed(1)}`;
+      return `M${x} ${centerY - halfLength}v${Math.max(0.1, 2 * halfLength)}`;
     })
     .join('');
 }
