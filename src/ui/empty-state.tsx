@@ -21,7 +21,7 @@ export function EmptyState({ icon: Icon, title, message, action }: EmptyStatePro
   return (
     <Column align="center" justify="center" style={styles.container}>
       <View style={[styles.icon, { backgroundColor: colors.card }]}>
-        <Icon size={32} color={colors.accent} />
+        <Icon aria-hidden size={32} color={colors.accent} />
       </View>
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}

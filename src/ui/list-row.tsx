@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useCardStyle } from './card';
 import { Row } from './layout';
@@ -15,9 +15,17 @@ interface ListRowProps {
   /** Controls here are siblings of the pressable text, so screen readers reach each one. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ListRow({ title, subtitle, onPress, leading, trailing }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  onPress,
+  leading,
+  trailing,
+  style,
+}: ListRowProps): ReactNode {
   const colors = useColors();
   const text = (
     <View style={styles.text}>
@@ -28,7 +36,7 @@ export function ListRow({ title, subtitle, onPress, leading, trailing }: ListRow
     </View>
   );
   return (
-    <Row gap="none" style={[useCardStyle(), styles.row]}>
+    <Row gap="none" style={[useCardStyle(), styles.row, style]}>
       {leading}
       {onPress ? (
         <Touchable label={`${title}, ${subtitle}`} onPress={onPress} style={styles.pressable}>

@@ -18,6 +18,7 @@ export interface ModalProps {
   hasUnsavedInput?: boolean;
   /** Set it to false, instead of unmounting, to receive `onDismiss`. */
   isVisible?: boolean;
+  onShow?: () => void;
   /** Called when iOS has removed the panel's view controller. */
   onDismiss?: () => void;
   children: ReactNode;
@@ -34,6 +35,7 @@ export function ModalPanel({
   onClose,
   hasUnsavedInput = false,
   isVisible = true,
+  onShow,
   onDismiss,
   placement,
   maxWidth,
@@ -51,6 +53,7 @@ export function ModalPanel({
       aria-label={title}
       visible={isVisible}
       onRequestClose={onClose}
+      onShow={onShow}
       onDismiss={onDismiss}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}

@@ -42,7 +42,7 @@ export function Notice({ message, severity = 'info', action, onDismiss }: Notice
       gap="none"
       style={[styles.notice, { backgroundColor: colors.card, borderColor: colors.line }]}
     >
-      <Icon size={20} color={colors[color]} />
+      <Icon aria-hidden size={20} color={colors[color]} />
       <View style={styles.content}>
         <Text
           role={severity === 'error' ? 'alert' : 'status'}

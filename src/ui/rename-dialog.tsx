@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { parseName } from '../core/text/names';
 import { Button } from './button';
@@ -24,6 +25,7 @@ export function RenameDialog({
 }: RenameDialogProps): ReactNode {
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const result = parseName(text, maxLength);
 
   function submitName(): void {
@@ -32,8 +34,15 @@ export function RenameDialog({
   }
 
   return (
-    <Dialog title={title} onClose={onCancel} hasUnsavedInput={text !== initialName}>
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      hasUnsavedInput={text !== initialName}
+      // In a browser, the menu that opened this dialog takes focus back after `autoFocus`.
+      onShow={() => inputRef.current?.focus()}
+    >
       <TextField
+        ref={inputRef}
         label="Name"
         value={text}
         onChangeText={setText}

@@ -33,6 +33,12 @@ export function Screen({
     paddingBottom: headerProps.onBack ? insets.bottom : 0,
   };
   const columnStyle = [styles.column, { maxWidth: isWide ? 1120 : 720 }];
+  // Keyboard users must be able to scroll content that has no focusable element.
+  const scrollRegionProps = {
+    tabIndex: 0,
+    role: 'region',
+    'aria-label': headerProps.title,
+  } as const;
   return (
     <View role="main" style={[styles.fill, frameStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -41,8 +47,7 @@ export function Screen({
         </View>
         {isScrollable ? (
           <ScrollView
-            // Keyboard users must be able to scroll content that has no focusable element.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+            {...(Platform.OS === 'web' && scrollRegionProps)}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={[columnStyle, styles.scrollContent]}

@@ -40,16 +40,24 @@ test('the controls of an inactive tab are not in the tab order', async ({ page }
   await expect(page.getByRole('tablist').locator(':focus')).toHaveCount(1);
 });
 
-test('a dialog that was opened from a menu returns focus to the menu button', async ({ page }) => {
-  const app = new RecordingsPage(page);
-  await app.open('/record');
-  await app.recordTake();
-  await app.showList();
-  await app.chooseAction('Rename');
+test.describe('a rename dialog that was opened from a menu', () => {
+  test.beforeEach(async ({ page }) => {
+    const app = new RecordingsPage(page);
+    await app.open('/record');
+    await app.recordTake();
+    await app.showList();
+    await app.chooseAction('Rename');
+  });
 
-  await page.getByRole('textbox', { name: 'Name' }).press('Escape');
+  test('focuses its text field', async ({ page }) => {
+    await expect(page.getByRole('dialog').getByRole('textbox', { name: 'Name' })).toBeFocused();
+  });
 
-  await expect(app.getButton(/^More for /)).toBeFocused();
+  test('returns focus to the menu button', async ({ page }) => {
+    await page.getByRole('textbox', { name: 'Name' }).press('Escape');
+
+    await expect(page.getByRole('button', { name: /^More for / })).toBeFocused();
+  });
 });
 
 test('a button that was disabled while focused regains focus when enabled', async ({ page }) => {

@@ -4,6 +4,7 @@ import { expect, test } from './fixtures';
 import { ExercisePage } from './pages/exercise-page';
 import { RecordingsPage } from './pages/recordings';
 import { Singer } from './pages/singer';
+import { createTrackFile, TracksPage } from './pages/tracks-page';
 
 /** Sings A3 without a gap in portrait, landscape and portrait, for `durationSec` in each. */
 async function singThroughRotations(page: Page, durationSec: number) {
@@ -53,4 +54,15 @@ test('a Pitch Match hold continues across rotations', async ({ page }) => {
   await singThroughRotations(page, 0.9);
 
   await match.expectText('Matched. Well done!');
+});
+
+test('the speed sheet of a track stays open across rotations', async ({ page }) => {
+  const tracks = new TracksPage(page);
+  await page.goto('/tracks?scripted');
+  await tracks.addTrack(createTrackFile('Part.wav', [{ midi: 57, durationSec: 2 }]));
+  await tracks.getButton('Speed 100%').click();
+
+  await singThroughRotations(page, 0.1);
+
+  await expect(page.getByRole('dialog', { name: 'Slow down or speed up' })).toBeVisible();
 });

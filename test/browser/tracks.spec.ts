@@ -159,7 +159,7 @@ test('deleting a track removes its files', async ({ page }) => {
   await openTrack();
   await tracks.getButton('All tracks').click();
 
-  await tracks.getButton(/^Actions for/).click();
+  await tracks.getButton(/^More for/).click();
   await tracks.getButton('Delete').click();
   await expect(page.getByText('Delete this track?')).toBeVisible();
   await tracks.getButton('Delete').click();

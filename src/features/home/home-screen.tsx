@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../ui/icon-button';
-import { Row } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { Banner } from '../../widgets/banner';
 import { TakeNotices } from '../../widgets/recorder/take-notices';
 import { MonitorTile } from './monitor-tile';
@@ -15,6 +17,8 @@ import { WarmUpsTile } from './warm-ups-tile';
 
 export function HomeScreen(): ReactNode {
   const tools = useTools();
+  const { isLandscape, isLarge } = useWindowLayout();
+  const columnFlex = isLandscape ? 1 : undefined;
   return (
     <>
       <Screen
@@ -29,9 +33,15 @@ export function HomeScreen(): ReactNode {
       >
         <TakeNotices />
         <PracticeWeek />
-        <MonitorTile />
-        <WarmUpsTile />
-        <Row gap="md" align="stretch" canWrap>
+        <Column style={isLandscape && styles.sideBySide}>
+          <Column flex={columnFlex}>
+            <MonitorTile />
+          </Column>
+          <Column flex={columnFlex}>
+            <WarmUpsTile />
+          </Column>
+        </Column>
+        <Row gap="md" align="stretch" canWrap style={isLarge && styles.largeGrid}>
           {tools.map((tool) => (
             <ToolTile key={tool.title} {...tool} />
           ))}
@@ -41,3 +51,8 @@ export function HomeScreen(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  largeGrid: { flexGrow: 1, alignContent: 'stretch' },
+});

@@ -40,6 +40,7 @@ export function MonitorTile(): ReactNode {
 
 const styles = StyleSheet.create({
   tile: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -27,6 +27,7 @@ export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode
     // Three tiles fit in a row in landscape, two in portrait, and one with large text.
     flexBasis: isLandscape ? '30%' : '40%',
     minWidth: MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2),
+    justifyContent: isLarge ? 'space-between' : 'flex-start',
     gap: isLarge ? SPACING.xl : SPACING.sm,
     paddingVertical: isLarge ? SPACING.xl : SPACING.lg,
   } as const;

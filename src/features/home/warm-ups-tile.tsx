@@ -24,6 +24,7 @@ export function WarmUpsTile(): ReactNode {
       subtitle={`${routine.name} · ${formatMinutes(routine.minutes)}${rangeText}`}
       onPress={() => router.navigate('/warm-ups')}
       trailing={<StartRoutineButton routine={routine} />}
+      style={{ flexGrow: 1 }}
     />
   );
 }

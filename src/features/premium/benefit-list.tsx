@@ -22,7 +22,7 @@ export function BenefitList(): ReactNode {
     <Card style={{ gap: SPACING.lg }}>
       {BENEFITS.map(({ Icon, title, detail }) => (
         <Row key={title} gap="lg" accessible>
-          <Icon size={24} color={colors.accent} />
+          <Icon aria-hidden size={24} color={colors.accent} />
           <Column gap="none" flex={1}>
             <Text variant="label">{title}</Text>
             <Text variant="caption" color="textMuted">

@@ -12,6 +12,7 @@ import {
   type ScaleState,
 } from '../../core/exercises/scale';
 import type { ExerciseRunner } from '../../live/exercises/exercise-runner';
+import { Announcement } from '../../ui/announcement';
 import { SplitLayout } from '../../ui/split-layout';
 import { useWindowLayout } from '../../ui/use-window-layout';
 import { AttemptReadout } from '../../widgets/exercise/attempt-readout';
@@ -19,6 +20,8 @@ import { NoteAndRing } from '../../widgets/exercise/note-and-ring';
 import { PromptText } from '../../widgets/exercise/prompt-text';
 import { TargetGraph } from '../../widgets/exercise/target-graph';
 import { ScaleLadder } from './scale-ladder';
+
+const HIT_MESSAGE = 'That’s it!';
 
 export interface ScaleRunnerProps {
   runner: ExerciseRunner<ScaleState, ScaleCommand, ScaleDraft>;
@@ -47,7 +50,7 @@ function Readout({ runner }: ScaleRunnerProps): ReactNode {
         midi={targetMidis[index]}
         heldFrames={convertSecToFrames(SCALE_HOLD_SEC)}
       />
-      <PromptText color="inTune">That’s it!</PromptText>
+      <PromptText color="inTune">{HIT_MESSAGE}</PromptText>
     </>
   );
 }
@@ -68,6 +71,7 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
   const summary = (
     <>
       <Readout runner={runner} />
+      <Announcement message={index < notes.length ? HIT_MESSAGE : ''} />
       <View style={isLarge && styles.largeLadder}>
         <ScaleLadder
           musicalKey={key}

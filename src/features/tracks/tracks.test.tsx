@@ -47,7 +47,7 @@ describe('the list', () => {
     await addTrack();
     await pressButton('All tracks');
 
-    await pressButton('Actions for Shenandoah');
+    await pressButton('More for Shenandoah');
     await pressButton('Rename');
     fireEvent.changeText(screen.getByDisplayValue('Shenandoah'), 'Bass part');
     await pressButton('Save');

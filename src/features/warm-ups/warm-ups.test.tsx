@@ -197,7 +197,7 @@ describe('singing over a progression', () => {
 
   it('names the sung note once headphones have ended the leak', async () => {
     const { services } = await startOnOutput('unknown', LOUDSPEAKER_LEAK);
-    await pressButton('They are on');
+    await pressButton('I have them on');
     await act(() => singInRoom(services, [createRest(2)]));
     await act(() => singInRoom(services, [{ midi: 55, durationSec: 1 }]));
     expect(screen.getByText('You’re singing the fifth')).toBeVisible();

@@ -185,6 +185,14 @@ describe('Scale', () => {
     return tool;
   }
 
+  test('a screen reader hears once that a note was hit', async () => {
+    const { sing } = await startTool('/scale');
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await sing(createRest(1.2), { midi: 60, durationSec: 1.3 });
+    await sing(createRest(1));
+    expect(announce.mock.calls).toEqual([['That’s it!']]);
+  });
+
   test('Resume continues at the interrupted note', async () => {
     await interruptAfterFirstNote();
     await pressButton('Resume');

@@ -74,7 +74,7 @@ export function ChordRow({
     >
       <GestureDetector gesture={drag}>
         <View style={styles.handle}>
-          <GripVertical size={20} color={colors.textMuted} />
+          <GripVertical aria-hidden size={20} color={colors.textMuted} />
         </View>
       </GestureDetector>
       <Touchable label={`Change ${subject}`} onPress={onOpen} style={styles.chord}>

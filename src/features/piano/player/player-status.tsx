@@ -54,7 +54,7 @@ export function PlayerStatus(props: PlayerStatusProps): ReactNode {
       </Column>
       {player.nextChordIndex !== null && (
         <Row gap="xs">
-          <Circle size={10} strokeWidth={4} color={colors.textMuted} />
+          <Circle aria-hidden size={10} strokeWidth={4} color={colors.textMuted} />
           <Text color="textMuted">
             Next: {formatChordSymbol(chords[player.nextChordIndex], namingOptions)}
           </Text>

@@ -10,7 +10,7 @@ export function HeadphoneRequest({ output, status, repeatProbe }: PianoLeak): Re
       <Notice
         severity="warning"
         message="The microphone hears the piano. Please wear headphones."
-        action={{ label: 'They are on', onPress: repeatProbe }}
+        action={{ label: 'I have them on', onPress: repeatProbe }}
       />
     );
   }

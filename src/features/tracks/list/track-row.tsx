@@ -39,7 +39,7 @@ export function TrackRow({ track, onOpen, onRename, onDelete }: TrackRowProps): 
         onPress={onOpen}
         trailing={
           <IconButton
-            label={`Actions for ${displayName}`}
+            label={`More for ${displayName}`}
             icon={Ellipsis}
             color="textMuted"
             onPress={() => setPanel('menu')}

@@ -1,6 +1,6 @@
 import FileMusic from 'lucide-react-native/icons/file-music';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -16,8 +16,10 @@ import { RecordButton } from '../../../widgets/recorder/record-button';
 import { VoiceToolScreen } from '../../../widgets/voice-tool/voice-tool-screen';
 import { HeadphoneNotice } from '../headphone-notice';
 import { GuideStatus } from './guide-status';
-import { PracticeChips } from './practice-chips';
+import { LoopSheet } from './loop-sheet';
+import { PracticeChips, type PracticeSheet } from './practice-chips';
 import { showTrackList } from './show-track-list';
+import { SpeedSheet } from './speed-sheet';
 import { TrackGraph } from './track-graph';
 import type { TrackProps } from './track-props';
 import { TrackReadout } from './track-readout';
@@ -38,6 +40,8 @@ export function SingingScreen(props: TrackProps): ReactNode {
   const { peaks, notes, retryAnalysis } = useTrackAnalysis(props);
   const guide = useGuide(track.isGuideOn ? notes : undefined, follower);
   const loopControls = useLoopControls(props, playback);
+  const [openSheet, setOpenSheet] = useState<PracticeSheet | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   useEffect(
     () => onUpdateTrack({ openedAt: formatTimestamp(clock.getDate()) }),
@@ -53,7 +57,14 @@ export function SingingScreen(props: TrackProps): ReactNode {
     />
   );
   const guideStatus = <GuideStatus track={track} notes={notes} retryAnalysis={retryAnalysis} />;
-  const chips = <PracticeChips {...props} playback={playback} loopControls={loopControls} />;
+  const chips = (
+    <PracticeChips
+      {...props}
+      playback={playback}
+      loopControls={loopControls}
+      onOpenSheet={setOpenSheet}
+    />
+  );
   const footer = (
     <Row justify="center">
       {isSideBySide && <Column flex={1}>{chips}</Column>}
@@ -106,6 +117,10 @@ export function SingingScreen(props: TrackProps): ReactNode {
             )}
           </Column>
         </Column>
+      )}
+      {openSheet === 'speed' && <SpeedSheet playback={playback} onClose={closeSheet} />}
+      {openSheet === 'loop' && track.loop && (
+        <LoopSheet {...props} playback={playback} loop={track.loop} onClose={closeSheet} />
       )}
     </VoiceToolScreen>
   );

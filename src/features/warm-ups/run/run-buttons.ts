@@ -42,7 +42,7 @@ export function getRunButtons(
     case 'finished':
       return {
         secondary: {
-          label: 'Again',
+          label: 'Sing again',
           icon: RotateCcw,
           onPress: () => dispatchCommand({ type: 'reset' }),
         },

@@ -42,8 +42,8 @@ export function RunSummary({ run }: { run: WarmUpRun }): ReactNode {
     return (
       <EmptyState
         icon={MicOff}
-        title="No singing was heard"
-        message="Try again a little nearer the microphone, and come in when the notes reach the line."
+        title="Nothing was scored"
+        message="Come in when a note reaches the line, and sing it to its end. If your voice did not show, move nearer the microphone."
       />
     );
   }
