@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
 
+import { mixToMono } from '../src/core/sound/mix-to-mono';
 import { decodePcm16 } from '../src/core/sound/wav';
 
-interface MonoAudio {
+interface WavAudio {
+  channels: Float32Array[];
+  /** The mean of the channels. */
   samples: Float32Array;
   sampleRate: number;
 }
@@ -19,13 +22,14 @@ interface WavFormat {
 
 const FLOAT_FORMAT_CODE = 3;
 
-function averageChannels(interleaved: Float32Array, channelCount: number): Float32Array {
-  if (channelCount === 1) return interleaved;
-  const samples = new Float32Array(Math.floor(interleaved.length / channelCount));
-  interleaved.forEach((sample, index) => {
-    samples[Math.floor(index / channelCount)] += sample / channelCount;
+function splitChannels(interleaved: Float32Array, channelCount: number): Float32Array[] {
+  return Array.from({ length: channelCount }, (_, channelIndex) => {
+    const channel = new Float32Array(Math.floor(interleaved.length / channelCount));
+    for (let index = 0; index < channel.length; index++) {
+      channel[index] = interleaved[index * channelCount + channelIndex];
+    }
+    return channel;
   });
-  return samples;
 }
 
 function decodeSamples(wav: WaveFile): Float32Array {
@@ -40,8 +44,9 @@ function decodeSamples(wav: WaveFile): Float32Array {
 }
 
 /** Reads a WAV file of any bit depth and channel count. */
-export function readWavFile(path: string): MonoAudio {
+export function readWavFile(path: string): WavAudio {
   const wav = new WaveFile(readFileSync(path));
   const { sampleRate, numChannels } = wav.fmt as WavFormat;
-  return { samples: averageChannels(decodeSamples(wav), numChannels), sampleRate };
+  const channels = splitChannels(decodeSamples(wav), numChannels);
+  return { channels, samples: mixToMono(channels, 0, channels[0].length), sampleRate };
 }

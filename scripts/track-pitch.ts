@@ -3,6 +3,7 @@ import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createBufferedTrack } from '../dev/buffered-track';
+import { classifyByNearestNote, createTracePoint } from '../src/core/graph/trace';
 import { createLeakCancellingTracker } from '../src/core/leak/leak-cancelling-tracker';
 import { convertMidiToHz, STANDARD_A4_HZ } from '../src/core/music/tuning';
 import type { PitchFrame } from '../src/core/pitch/pitch-frame';
@@ -19,9 +20,11 @@ const USAGE = 'Usage: npm run -s pitch -- --out DIRECTORY FILE.wav...';
 /** A typical microphone chunk. */
 const CHUNK_LENGTH = 1024;
 
-function formatRow({ timeSec, pitch }: PitchFrame): string {
-  const hz = pitch === null ? 0 : convertMidiToHz(pitch.midi, STANDARD_A4_HZ);
-  return `${timeSec.toFixed(3)},${hz.toFixed(3)}\n`;
+/** A row holds the point that the app's graph draws. */
+function formatRow(frame: PitchFrame): string {
+  const point = createTracePoint(frame, classifyByNearestNote);
+  const hz = point === null ? 0 : convertMidiToHz(point.midi, STANDARD_A4_HZ);
+  return `${frame.timeSec.toFixed(3)},${hz.toFixed(3)}\n`;
 }
 
 /** `x.track.wav` beside `x.wav` is what the app was playing, from the first sample on. */
@@ -29,12 +32,10 @@ function createTracker(wavPath: string, options: PitchTrackerOptions): PitchTrac
   const { dir, name } = parse(wavPath);
   const trackPath = join(dir, `${name}.track.wav`);
   if (!existsSync(trackPath)) return createPitchTracker(options);
-  const { samples, sampleRate } = readWavFile(trackPath);
+  const { channels, sampleRate } = readWavFile(trackPath);
   return createLeakCancellingTracker({
     ...options,
-    track: createBufferedTrack(samples, sampleRate),
-    // Hides nothing during the first search, so every frame of the file is measured.
-    expectsLeak: false,
+    track: createBufferedTrack(channels, sampleRate),
   });
 }
 

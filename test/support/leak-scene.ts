@@ -15,6 +15,9 @@ export const SUNG_MIDI = 58;
 const CHUNK_SEC = 0.02;
 const POSITION_JITTER_SEC = 0.08;
 
+/** Relative to the left one. */
+const RIGHT_LOUDSPEAKER = { delaySec: 0.0004, gain: 0.3 };
+
 const DEFAULT_SCENE = {
   sampleRate: 8000,
   durationSec: 4,
@@ -25,7 +28,8 @@ const DEFAULT_SCENE = {
   ] as VoiceSegment[],
   /** Defaults to synthetic music. */
   track: null as Float32Array | null,
-  expectsLeak: true,
+  /** Makes `track` the left channel, and plays from a second, more distant loudspeaker. */
+  rightChannel: null as Float32Array | null,
   getPositionSec: (timeSec: number): number | null => timeSec,
   getDelaySec: (_timeSec: number): number => 0.1203,
   getVolume: (_timeSec: number): number => 1.5,
@@ -35,12 +39,20 @@ const DEFAULT_SCENE = {
 /** Simulates singing along with a loudspeaker, and runs the result through the canceller. */
 export function runLeakScene(overrides: Partial<typeof DEFAULT_SCENE> = {}) {
   const scene = { ...DEFAULT_SCENE, ...overrides };
-  const { sampleRate, durationSec, seed, getPositionSec, getDelaySec, getVolume } = scene;
+  const { sampleRate, durationSec, seed, rightChannel, getPositionSec, getDelaySec, getVolume } =
+    scene;
   const track = scene.track ?? synthesizeMusic({ sampleRate, durationSec: durationSec + 5, seed });
   const voice = createSyntheticVoice(scene.voice, { sampleRate, noiseRms: 0.001, isLooping: true });
   const microphone = voice.readSamples(Math.round(durationSec * sampleRate));
   const getTrackSec = (timeSec: number) => getPositionSec(timeSec - getDelaySec(timeSec));
   addLoudspeakerSound(microphone, track, { sampleRate, getTrackSec, getVolume });
+  if (rightChannel) {
+    addLoudspeakerSound(microphone, rightChannel, {
+      sampleRate,
+      getTrackSec: (timeSec) => getTrackSec(timeSec - RIGHT_LOUDSPEAKER.delaySec),
+      getVolume: (timeSec) => RIGHT_LOUDSPEAKER.gain * getVolume(timeSec),
+    });
+  }
   scene.editMicrophone(microphone);
 
   const getRandom = createSeededRandom(seed);
@@ -50,12 +62,13 @@ export function runLeakScene(overrides: Partial<typeof DEFAULT_SCENE> = {}) {
     sampleRate,
     a4Hz: STANDARD_A4_HZ,
     silenceRms: DEFAULT_SILENCE_RMS,
-    expectsLeak: scene.expectsLeak,
     track: {
-      ...createBufferedTrack(track, sampleRate),
+      ...createBufferedTrack(rightChannel ? [track, rightChannel] : [track], sampleRate),
       getPositionSec(timeSec) {
         const positionSec = getPositionSec(timeSec);
-        return positionSec === null ? null : positionSec + POSITION_JITTER_SEC * (getRandom() - 0.5);
+        return positionSec === null
+          ? null
+          : positionSec + POSITION_JITTER_SEC * (getRandom() - 0.5);
       },
     },
     onFrame: (frame) => frames.push(frame),

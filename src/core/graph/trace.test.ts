@@ -1,5 +1,5 @@
 import { buildSegmentShape } from './segment-shape';
-import { buildTrace, createTraceBuilder } from './trace';
+import { buildTrace, createTraceBuilder, createTracePoint } from './trace';
 
 const SCALE = { pixelsPerSec: 100, pixelsPerSemitone: 20 };
 
@@ -17,6 +17,15 @@ test('a finished segment keeps its identity when points are appended', () => {
   const [finishedSegment] = builder.getSegments();
   createPoints({ startSec: 0.6, count: 10 }).forEach(builder.appendPoint);
   expect(builder.getSegments()[0]).toBe(finishedSegment);
+});
+
+test('an unverified pitch is drawn but not judged', () => {
+  const frame = { timeSec: 1, pitch: null, unverifiedMidi: 60, rms: 0.1, isClipping: false };
+  expect(createTracePoint(frame, () => 'in-tune')).toEqual({
+    timeSec: 1,
+    midi: 60,
+    intonation: null,
+  });
 });
 
 test('the line continues across a segment boundary', () => {

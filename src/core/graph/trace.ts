@@ -45,9 +45,10 @@ export function classifyByNearestNote(pitch: Pitch): Intonation {
 }
 
 export function createTracePoint(
-  { timeSec, pitch }: PitchFrame,
+  { timeSec, pitch, unverifiedMidi }: PitchFrame,
   classifyPitch: PitchClassifier,
 ): TracePoint | null {
+  if (unverifiedMidi !== undefined) return { timeSec, midi: unverifiedMidi, intonation: null };
   return pitch && { timeSec, midi: pitch.midi, intonation: classifyPitch(pitch, timeSec) };
 }
 

@@ -39,10 +39,13 @@ export const MAX_DELAY_SEC = MIN_DELAY_SEC + SEARCH_LAG_COUNT / CANCELLER_RATE_H
 /** A peak must be this many times higher to replace the current one, so a reflection does not. */
 const MIN_IMPROVEMENT = 1.4;
 
+/** 1.25 ms. The filter absorbs a smaller error, so that is no reason to discard it. */
+const MIN_SHIFT_LENGTH = 5;
+
 /** Finds the track in the microphone's sound, since the two share no clock. */
 export function createDelayFinder(track: TrackReference): DelayFinder {
   const correlate = createCorrelator();
-  const readReference = createReferenceReader(track, CORRELATION_LENGTH);
+  const readReference = createReferenceReader(track.readMidSamples, CORRELATION_LENGTH);
   const history = new Float32Array(VERIFICATION_LENGTH);
   const recentHistory = history.subarray(-SEARCH_LENGTH);
 
@@ -79,7 +82,8 @@ export function createDelayFinder(track: TrackReference): DelayFinder {
       const startSec = trackSec - (VERIFICATION_LENGTH + currentIndex) / CANCELLER_RATE_HZ;
       return matchTrack(startSec, history, null, (correlation) => {
         const peakIndex = findClearPeak(correlation, VERIFICATION_LAG_COUNT, true);
-        if (peakIndex === null) return null;
+        if (peakIndex === null || Math.abs(peakIndex - currentIndex) < MIN_SHIFT_LENGTH)
+          return null;
         const minHeight = MIN_IMPROVEMENT * getPeakHeight(correlation, currentIndex);
         return getPeakHeight(correlation, peakIndex) > minHeight ? peakIndex : null;
       });

@@ -1,7 +1,8 @@
 import { type Alignment, correctAlignment } from './alignment';
+import { PARTITION_COUNT } from './channel-filter';
 import { createDelayFinder, type EchoMatch } from './delay-finder';
 import { PRECURSOR_SEC } from './direct-path';
-import { createEchoFilter, type FilteredBlock, PARTITION_COUNT } from './echo-filter';
+import { createEchoFilter, type FilteredBlock } from './echo-filter';
 import { type EchoFit, measureEchoFit } from './echo-fit';
 import { BLOCK_LENGTH, BLOCK_SEC } from './leak-constants';
 import { createReferenceReader, type TrackReference } from './track-reference';
@@ -34,15 +35,21 @@ const MAX_VOTES = 4;
 export function createEchoModel(track: TrackReference): EchoModel {
   const finder = createDelayFinder(track);
   const filter = createEchoFilter();
-  const readReference = createReferenceReader(track, BLOCK_LENGTH);
+  const readMidBlock = createReferenceReader(track.readMidSamples, BLOCK_LENGTH);
+  const readSideBlock = createReferenceReader(track.readSideSamples, BLOCK_LENGTH);
   let alignment: Alignment | null = null;
   let confirmed: Alignment | null = null;
   let offsetVotes = 0;
 
   function pushReference(timeSec: number, { offsetSec, gain }: Alignment): void {
-    const samples = readReference(timeSec - BLOCK_SEC + offsetSec);
-    for (let index = 0; index < BLOCK_LENGTH; index++) samples[index] *= gain;
-    filter.pushReference(samples);
+    const startSec = timeSec - BLOCK_SEC + offsetSec;
+    const midSamples = readMidBlock(startSec);
+    const sideSamples = readSideBlock(startSec);
+    for (let index = 0; index < BLOCK_LENGTH; index++) {
+      midSamples[index] *= gain;
+      sideSamples[index] *= gain;
+    }
+    filter.pushReference(midSamples, sideSamples);
   }
 
   function setAlignment(timeSec: number, next: Alignment): void {
@@ -83,7 +90,9 @@ export function createEchoModel(track: TrackReference): EchoModel {
     improveOffset(timeSec) {
       const match =
         alignment && finder.findBetterEcho(timeSec + alignment.offsetSec - PRECURSOR_SEC);
-      offsetVotes = match ? offsetVotes - VOTES_PER_FAILED_CHECK : Math.min(offsetVotes + 1, MAX_VOTES);
+      offsetVotes = match
+        ? offsetVotes - VOTES_PER_FAILED_CHECK
+        : Math.min(offsetVotes + 1, MAX_VOTES);
       if (match === null || offsetVotes >= 0) return false;
       startModel(timeSec, match);
       return true;

@@ -9,8 +9,6 @@ import type { TrackReference } from './track-reference';
 export interface LeakCancellerOptions {
   track: TrackReference;
   silenceRms: number;
-  /** If true, the status starts as `locking` instead of `detecting`. */
-  expectsLeak: boolean;
 }
 
 interface CancelledBlock {
@@ -19,6 +17,8 @@ interface CancelledBlock {
   samples: Float32Array | null;
   /** Sound up to this level may be what is left of the track. */
   leakRms: number;
+  /** False while that leak is only suspected: the sound may equally be a singer with headphones. */
+  isLeakKnown: boolean;
 }
 
 /** `timeSec` is the end of `block` on the microphone's clock. */
@@ -26,6 +26,9 @@ type LeakCanceller = (block: Float32Array, timeSec: number) => CancelledBlock;
 
 /** An echo below this share of the silence gate, as from open headphones, is harmless. */
 const AUDIBLE_ECHO_RATIO = 0.5;
+
+/** A singer in unison with the track rarely cancels this well, even for one block. */
+const CONCLUSIVE_BENEFIT = 0.5;
 
 /** A block that fits this badly is the wrong music, and the filter must not learn from it. */
 const MIN_ADAPTATION_BENEFIT = -0.1;
@@ -44,10 +47,10 @@ function estimateLeakRms({ echoRms, uncertaintyRms }: FilteredBlock): number {
 
 /** Decides for each block whether to search, whether to learn, and what to trust. */
 export function createLeakCanceller(options: LeakCancellerOptions): LeakCanceller {
-  const { track, silenceRms, expectsLeak } = options;
+  const { track, silenceRms } = options;
   const model = createEchoModel(track);
   const detector = createLockDetector();
-  const state = createLockState(expectsLeak ? 'locking' : 'detecting');
+  const state = createLockState();
   const observePlayer = createPlayerMonitor(track);
 
   function searchEcho(timeSec: number, positionSec: number): void {
@@ -60,12 +63,12 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
   }
 
   function learnFromBlock(benefit: number, echoRms: number): void {
-    const verdict = detector.judgeBenefit(benefit);
+    const verdict = detector.judgeBenefit(benefit, state.isProven() && state.isEchoMasked());
     if (verdict === 'locked' && (state.isProven() || echoRms > AUDIBLE_ECHO_RATIO * silenceRms)) {
       state.recordLockedBlock();
       model.confirmModel();
     } else if (verdict === 'lost') {
-      state.recordMismatch();
+      state.releaseLock();
       if (!state.isProven()) model.resetModel();
     }
     // A filter that keeps adapting can follow even a singer, if the note is steady.
@@ -74,16 +77,22 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
     if (isAligned || !state.isProven() || !model.getConfirmedAlignment()) model.adaptFilter();
   }
 
+  function createUnchangedBlock(leakRms: number): CancelledBlock {
+    const status = state.getStatus();
+    const isLeakKnown = status === 'locking' && !state.isEchoMasked();
+    return { status, samples: null, leakRms, isLeakKnown };
+  }
+
   return (block, timeSec) => {
     const alignment = state.getStatus() === 'cancelling' ? model.getConfirmedAlignment() : null;
     const player = observePlayer(timeSec, alignment?.offsetSec ?? null);
     model.pushMicrophone(block);
     if (player.hasJumpArrived) {
-      state.recordJump();
+      state.releaseLock();
       detector.resetEvidence();
     }
     if (player.isSounding && state.advanceTimeout()) model.resetModel();
-    if (!player.canLeak) return { status: state.getStatus(), samples: null, leakRms: 0 };
+    if (!player.canLeak) return createUnchangedBlock(0);
 
     const { positionSec } = player;
     if (positionSec !== null && state.advanceSearchTimer()) searchEcho(timeSec, positionSec);
@@ -91,14 +100,13 @@ export function createLeakCanceller(options: LeakCancellerOptions): LeakCancelle
     if (result) learnFromBlock(result.benefit, result.echoRms);
     const status = state.getStatus();
     if (result && status === 'cancelling') {
-      // With headphones, an unproven match is likely a singer in unison, who must not be hidden.
-      const isTrusted = expectsLeak || state.isProven();
       return {
         status,
         samples: result.residualSamples,
-        leakRms: isTrusted ? estimateLeakRms(result) : 0,
+        leakRms: estimateLeakRms(result),
+        isLeakKnown: state.isProven() || result.benefit > CONCLUSIVE_BENEFIT,
       };
     }
-    return { status, samples: null, leakRms: status === 'locking' ? Infinity : 0 };
+    return createUnchangedBlock(status === 'no-leak' ? 0 : Infinity);
   };
 }

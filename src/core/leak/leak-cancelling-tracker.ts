@@ -20,7 +20,10 @@ interface LeakCancellingOptions extends PitchTrackerOptions, LeakCancellerOption
 /** Covers the tracker's latency, so a frame still finds the block that it describes. */
 const BLOCK_HISTORY_COUNT = 8;
 
-/** A pitch tracker that hears the singer and not `track`. Frames keep the microphone's time. */
+/**
+ * A pitch tracker that removes `track` from its input. Frames keep the microphone's time. A pitch
+ * that may be the track's is dropped if the leak is known, and is `unverifiedMidi` otherwise.
+ */
 export function createLeakCancellingTracker(options: LeakCancellingOptions): PitchTracker {
   const { sampleRate, onFrame, onStatusChange } = options;
   const resampler = createAnalysisResampler(sampleRate);
@@ -33,6 +36,7 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
   const stream = createBlockStream({ processBlock, onSamples: tracker.pushSamples });
   const history = Array.from({ length: BLOCK_HISTORY_COUNT }, () => ({
     leakRms: 0,
+    isLeakKnown: false,
     isClipping: false,
   }));
   let blockCount = 0;
@@ -42,8 +46,9 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
     // One NaN or infinite sample would stay in the filter's weights.
     if (!Number.isFinite(getRms(block))) block.fill(0);
     const entry = history[blockCount++ % BLOCK_HISTORY_COUNT];
-    const { status, samples, leakRms } = cancelLeak(block, blockCount * BLOCK_SEC);
+    const { status, samples, leakRms, isLeakKnown } = cancelLeak(block, blockCount * BLOCK_SEC);
     entry.leakRms = leakRms;
+    entry.isLeakKnown = isLeakKnown;
     entry.isClipping = hasClippedSample(original);
     if (status !== lastStatus) onStatusChange?.(status);
     lastStatus = status;
@@ -56,14 +61,15 @@ export function createLeakCancellingTracker(options: LeakCancellingOptions): Pit
   }
 
   function emitFrame(frame: PitchFrame): void {
-    const { isClipping } = getEntry(frame.timeSec);
+    const { isClipping, isLeakKnown } = getEntry(frame.timeSec);
     // A frame's window overlaps the two nearest blocks.
     const leakRms = Math.max(
       getEntry(frame.timeSec - BLOCK_SEC / 2).leakRms,
       getEntry(frame.timeSec + BLOCK_SEC / 2).leakRms,
     );
-    const isLeak = frame.rms < leakRms;
-    onFrame(isLeak ? { ...frame, pitch: null, rms: 0, isClipping } : { ...frame, isClipping });
+    if (frame.rms >= leakRms) onFrame({ ...frame, isClipping });
+    else if (isLeakKnown) onFrame({ ...frame, isClipping, pitch: null, rms: 0 });
+    else onFrame({ ...frame, isClipping, pitch: null, unverifiedMidi: frame.pitch?.midi });
   }
 
   return {

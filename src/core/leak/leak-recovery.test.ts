@@ -66,14 +66,14 @@ test('holds through 100 ppm of clock drift for 5 minutes', () => {
     durationSec: 300,
     getDelaySec: (timeSec) => 0.1 + 100e-6 * timeSec,
   });
-  expect(statuses).toEqual(['locking', 'cancelling']);
+  expect(statuses).toEqual(['detecting', 'cancelling']);
   expect(getSungFraction(frames)).toBeGreaterThan(0.99);
 });
 
 test('waits for a track that starts with silence', () => {
   const track = synthesizeMusic({ sampleRate: 8000, durationSec: 5 }).fill(0, 0, 3 * 8000);
   const { frames, statuses } = runLeakScene({ track, durationSec: 5 });
-  expect(statuses).toEqual(['locking', 'cancelling']);
+  expect(statuses).toEqual(['detecting', 'cancelling']);
   expect(getSungFraction(selectFrames(frames, 0.1, 2.8))).toBe(1);
 });
 
@@ -91,4 +91,10 @@ describe('with a pause from 3 to 5 s', () => {
   test('is right 0.5 s after the track resumes', () => {
     expect(getSungFraction(selectFrames(frames, 5.5))).toBeGreaterThan(0.97);
   });
+});
+
+test('keeps the filter after a seek when the best offset differs by only 1 ms', () => {
+  // With this music the first lock is 1 ms off, which the filter absorbs.
+  const { statuses } = runSeek(-2.3456, 5);
+  expect(statuses).toEqual(['detecting', 'cancelling', 'locking', 'cancelling']);
 });

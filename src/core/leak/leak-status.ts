@@ -1,6 +1,6 @@
 /**
- * - `detecting`: no leak is expected, and the sound passes unchanged while that is checked.
- * - `locking`: a leak is expected but not yet aligned, so the singer cannot be told from the track.
+ * - `detecting`: it is not yet known whether the track leaks, so nothing is judged.
+ * - `locking`: a known leak has lost its alignment, so the singer cannot be told from the track.
  * - `cancelling`: the track is being subtracted.
  * - `no-leak`: the microphone does not hear the track, and the sound passes unchanged.
  */

@@ -11,22 +11,29 @@ function playTrack(state: LockState, durationSec: number, { isLocked }: { isLock
   }
 }
 
-test.each<[LeakStatus, number, LeakStatus]>([
-  ['locking', 0.3, 'locking'],
-  ['detecting', 0.3, 'no-leak'],
-  ['detecting', 2, 'locking'],
-])(
-  'from %s, a mismatch after %f s of cancelling gives %s',
-  (initialStatus, lockedSec, expected) => {
-    const state = createLockState(initialStatus);
-    playTrack(state, lockedSec, { isLocked: true });
-    state.recordMismatch();
-    expect(state.getStatus()).toBe(expected);
-  },
-);
+test.each<[number, LeakStatus]>([
+  [0.3, 'detecting'],
+  [2, 'locking'],
+])('a mismatch after %f s of cancelling gives %s', (lockedSec, expected) => {
+  const state = createLockState();
+  playTrack(state, lockedSec, { isLocked: true });
+  state.releaseLock();
+  expect(state.getStatus()).toBe(expected);
+});
+
+test.each([
+  [0.2, false],
+  [0.4, true],
+])('%f s after a jump with no new offset, isEchoMasked is %s', (unlockedSec, expected) => {
+  const state = createLockState();
+  playTrack(state, 2, { isLocked: true });
+  state.releaseLock();
+  playTrack(state, unlockedSec, { isLocked: false });
+  expect(state.isEchoMasked()).toBe(expected);
+});
 
 test('once no leak was found, only a lasting match starts cancelling', () => {
-  const state = createLockState('locking');
+  const state = createLockState();
   playTrack(state, 2, { isLocked: false });
   playTrack(state, 0.5, { isLocked: true });
   expect(state.getStatus()).toBe('no-leak');
@@ -35,7 +42,7 @@ test('once no leak was found, only a lasting match starts cancelling', () => {
 });
 
 test('a stream of false matches cannot hide the singer for long', () => {
-  const state = createLockState('locking');
+  const state = createLockState();
   playTrack(state, 2, { isLocked: true });
   for (let matchIndex = 0; matchIndex < 8; matchIndex++) {
     state.recordNewOffset();

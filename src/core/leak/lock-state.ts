@@ -10,12 +10,14 @@ interface LockState {
   isLocked: () => boolean;
   /** The second half of the proof, in which the filter must predict without adapting. */
   isValidating: () => boolean;
+  /** A known leak was not found again in the usual time, so the voice is likely the louder. */
+  isEchoMasked: () => boolean;
   advanceSearchTimer: () => boolean;
   advanceTimeout: () => boolean;
   recordNewOffset: () => void;
   recordLockedBlock: () => void;
-  recordJump: () => void;
-  recordMismatch: () => void;
+  /** Call after a jump in the track, or when the current offset stops working. */
+  releaseLock: () => void;
 }
 
 /**
@@ -23,6 +25,9 @@ interface LockState {
  * briefly. Only the right offset of a real echo does for this long.
  */
 const PROOF_SEC = 0.8;
+
+/** An unmasked track is found again within this time. */
+const RELOCK_SEC = 0.3;
 
 /** A loud voice can hide the echo for this long without the offset being doubted. */
 const LOCK_HOLD_SEC = 0.5;
@@ -44,8 +49,8 @@ const NEW_MODEL_TRIAL_SEC = 0.5;
 const EXPECTATION_SEC = 3;
 
 /** The canceller's state machine. */
-export function createLockState(initialStatus: LeakStatus): LockState {
-  let status = initialStatus;
+export function createLockState(): LockState {
+  let status: LeakStatus = 'detecting';
   let playedSec = 0;
   let sinceSearchSec = 0;
   let unlockedSec = 0;
@@ -65,10 +70,12 @@ export function createLockState(initialStatus: LeakStatus): LockState {
     unlockedSec = 0;
   }
 
-  function releaseLock(nextStatus: LeakStatus): void {
+  function releaseLock(): void {
     offsetLockedSec = 0;
     if (!isProven()) modelLockedSec = 0;
-    if (status === 'cancelling') enterStatus(nextStatus);
+    if (status !== 'cancelling') return;
+    if (isProven()) enterStatus('locking');
+    else enterStatus(playedSec < EXPECTATION_SEC ? 'detecting' : 'no-leak');
   }
 
   return {
@@ -76,6 +83,7 @@ export function createLockState(initialStatus: LeakStatus): LockState {
     isProven,
     isLocked,
     isValidating: () => modelLockedSec >= PROOF_SEC / 2 && !isProven() && isLocked(),
+    isEchoMasked: () => status === 'locking' && unlockedSec >= RELOCK_SEC,
     advanceSearchTimer() {
       sinceSearchSec += BLOCK_SEC;
       if (sinceSearchSec < getSearchIntervalSec()) return false;
@@ -94,7 +102,7 @@ export function createLockState(initialStatus: LeakStatus): LockState {
     },
     recordNewOffset() {
       if (isLocked()) sinceSearchSec = -CONVERGENCE_SEC;
-      releaseLock(isProven() ? 'locking' : initialStatus);
+      releaseLock();
       if (status === 'no-leak') unlockedSec = 0;
     },
     recordLockedBlock() {
@@ -102,10 +110,6 @@ export function createLockState(initialStatus: LeakStatus): LockState {
       offsetLockedSec += BLOCK_SEC;
       enterStatus(status === 'no-leak' && !isProven() ? 'no-leak' : 'cancelling');
     },
-    recordJump: () => releaseLock('locking'),
-    recordMismatch() {
-      const isLeakExpected = initialStatus === 'locking' && playedSec < EXPECTATION_SEC;
-      releaseLock(isProven() || isLeakExpected ? 'locking' : 'no-leak');
-    },
+    releaseLock,
   };
 }

@@ -34,7 +34,7 @@ export function createPlayerMonitor(track: TrackReference): PlayerMonitor {
   let jumpArrivalSec: number | null = null;
 
   function isSoundingAt(positionSec: number): boolean {
-    track.readSamples(Math.round(positionSec * ANALYSIS_RATE_HZ), excerpt);
+    track.readMidSamples(Math.round(positionSec * ANALYSIS_RATE_HZ), excerpt);
     return getRms(excerpt) >= MIN_TRACK_RMS;
   }
 

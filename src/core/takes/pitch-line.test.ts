@@ -14,6 +14,12 @@ test('a frame without pitch keeps its level', () => {
   expect(decodeFrames(encodeFrame(FRAME), 0)).toEqual([{ ...FRAME, rms: expect.closeTo(0.25, 4) }]);
 });
 
+test('an unverified pitch stays unverified', () => {
+  const [decoded] = decodeFrames(encodeFrame({ ...FRAME, unverifiedMidi: 60.5 }), 0);
+
+  expect(decoded).toMatchObject({ pitch: null, unverifiedMidi: 60.5 });
+});
+
 test('times count from firstFrameIndex, and an incomplete frame is ignored', () => {
   const times = decodeFrames(new Uint8Array(19), 150).map(({ timeSec }) => timeSec);
 

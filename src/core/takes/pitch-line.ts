@@ -11,11 +11,11 @@ export const BYTES_PER_FRAME = VALUES_PER_FRAME * Uint16Array.BYTES_PER_ELEMENT;
 const MIDI_SCALE = 500;
 const RMS_SCALE = 0xffff;
 
-/** A frame without pitch is stored with a `noteMidi` of 0. */
-export function encodeFrame({ pitch, rms }: PitchFrame): Uint8Array {
+/** A frame without pitch is stored with a `noteMidi` of 0, and any `unverifiedMidi` as `midi`. */
+export function encodeFrame({ pitch, unverifiedMidi = 0, rms }: PitchFrame): Uint8Array {
   const values = new Uint16Array(VALUES_PER_FRAME);
+  values[0] = Math.round((pitch?.midi ?? unverifiedMidi) * MIDI_SCALE);
   if (pitch !== null) {
-    values[0] = Math.round(pitch.midi * MIDI_SCALE);
     values[1] = Math.round(pitch.centerMidi * MIDI_SCALE);
     values[2] = pitch.noteMidi;
   }
@@ -35,6 +35,7 @@ export function decodeFrames(bytes: Uint8Array, firstFrameIndex: number): PitchF
     return {
       timeSec: (firstFrameIndex + index) * FRAME_INTERVAL_SEC,
       pitch: noteMidi === 0 ? null : { midi, centerMidi, noteMidi, vibrato: null },
+      unverifiedMidi: noteMidi === 0 && midi > 0 ? midi : undefined,
       rms: values[offset + 3] / RMS_SCALE,
       isClipping: false,
     };

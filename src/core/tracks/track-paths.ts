@@ -9,9 +9,12 @@ export function parseTrackId(path: string): string {
   return path.slice(TRACKS_DIRECTORY.length + 1).split('.')[0];
 }
 
-/** Headerless mono 16-bit PCM at `TRACK_COPY_RATE_HZ`. */
-export function getSampleCopyPath(trackId: string): string {
-  return getTrackPath(trackId, 'pcm');
+/** `mid` is the mono mix; `side` is half the difference of the left and right channels. */
+export type CopyChannel = 'mid' | 'side';
+
+/** Headerless 16-bit PCM at `TRACK_COPY_RATE_HZ`. The `side` file of a mono track is empty. */
+export function getSampleCopyPath(trackId: string, channel: CopyChannel = 'mid'): string {
+  return getTrackPath(trackId, channel === 'mid' ? 'pcm' : 'side');
 }
 
 export function getPeaksPath(trackId: string): string {

@@ -7,7 +7,7 @@ export const MAX_TRACK_BYTE_COUNT = MAX_TRACK_MEGABYTES * 2 ** 20;
 export const MAX_ANALYZED_MINUTES = 15;
 export const MAX_TRACK_NAME_LENGTH = 60;
 
-/** Sample rate of the mono copy that the waveform, the guide and the leak canceller read. */
+/** Sample rate of the copy that the waveform, the guide and the leak canceller read. */
 export const TRACK_COPY_RATE_HZ = 8000;
 
 const secondsSchema = v.pipe(v.number(), v.minValue(0));

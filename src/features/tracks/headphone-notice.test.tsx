@@ -102,15 +102,26 @@ test('asks for headphones with a track that is too long to analyze', async () =>
   expect(screen.getByText(/^Headphones are needed: this track is too long/)).toBeOnTheScreen();
 });
 
-describe('at a changed speed', () => {
-  test('on the loudspeaker it asks for headphones and shows no pitch', async () => {
-    const { singAlong } = await openTrack('loudspeaker');
-    await slowDown();
-    const frames = await singAlong(MIXTURE);
+test('asks for headphones when the stored copy cannot be read', async () => {
+  const { singAlong, services } = await openTrack('loudspeaker');
+  jest.spyOn(services.files, 'read').mockRejectedValue(new Error('I/O error'));
+  await singAlong(MIXTURE.subarray(0, SAMPLE_RATE / 2));
 
-    expect(screen.getByText(/^Headphones are needed at this speed/)).toBeOnTheScreen();
-    expect(new Set(frames.map(({ pitch }) => pitch))).toEqual(new Set([null]));
-  });
+  expect(screen.getByText(/could not be filtered out/)).toBeOnTheScreen();
+});
+
+describe('at a changed speed', () => {
+  test.each<AudioOutput>(['loudspeaker', 'unknown'])(
+    'with the output %s it asks for headphones and shows no pitch',
+    async (output) => {
+      const { singAlong } = await openTrack(output);
+      await slowDown();
+      const frames = await singAlong(MIXTURE);
+
+      expect(screen.getByText(/^Headphones are needed at this speed/)).toBeOnTheScreen();
+      expect(new Set(frames.map(({ pitch }) => pitch))).toEqual(new Set([null]));
+    },
+  );
 
   test('with headphones it follows the singer and asks for nothing', async () => {
     const { singAlong } = await openTrack('headphones');

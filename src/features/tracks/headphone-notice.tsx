@@ -10,25 +10,28 @@ import { Notice } from '../../ui/notice';
 
 const MESSAGES: Record<UnavailableReason | LeakCancelling['status'], string | null> = {
   idle: 'Without headphones the track may leak into the microphone.',
-  locking: 'Listening for the track. Your pitch will show in a moment.',
+  detecting: 'Checking whether the microphone hears the track.',
   cancelling: 'Filtering out the track. Headphones still work best.',
   'no-leak': null,
   'too-long': 'Headphones are needed: this track is too long to filter out.',
   'no-copy': 'Headphones are needed until this track has been analysed.',
+  'read-failed': 'Headphones are needed: this track could not be filtered out.',
   'changed-speed': 'Headphones are needed at this speed.',
 };
 
 /** Runs the leak canceller, and says what it is doing or why headphones are needed. */
 export function HeadphoneNotice(props: LeakCancellingOptions): ReactNode {
   const { output } = props;
-  const { status, unavailableReason, isMuted, clearResult } = useLeakCancelling(props);
+  const { status, unavailableReason, isMuted, confirmHeadphones } = useLeakCancelling(props);
   const [dismissedTopics, setDismissedTopics] = useState<string[]>([]);
   const message = MESSAGES[unavailableReason ?? status];
   if (message === null || (output === 'headphones' && status !== 'cancelling')) return null;
 
   if (isMuted) {
     const action =
-      output === 'loudspeaker' ? undefined : { label: 'I have them on', onPress: clearResult };
+      output === 'loudspeaker'
+        ? undefined
+        : { label: 'I have them on', onPress: confirmHeadphones };
     return <Notice severity="warning" message={message} action={action} />;
   }
 

@@ -61,10 +61,10 @@ describe('the guide', () => {
     const { services } = await addTrack();
     await pressButton('Play');
 
-    await singFor(services, 62, 1);
+    await singFor(services, 62, 1.5);
     expect(screen.getByText(/^In tune/)).toBeOnTheScreen();
 
-    await singFor(services, 62, 1.5);
+    await singFor(services, 62, 1);
     expect(screen.getByText('Go higher · 2 semitones')).toBeOnTheScreen();
   });
 

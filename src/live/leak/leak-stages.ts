@@ -15,7 +15,6 @@ interface StageDependencies extends Dependencies {
 
 interface CancellingOptions {
   trackId: string;
-  expectsLeak: boolean;
   onStatusChange: (status: LeakStatus) => void;
   onReadError: () => void;
 }
@@ -33,23 +32,29 @@ function locatePlayer(
 /** Stages that subtract the track, read from its stored copy, before tracking pitch. */
 export function createCancellingStageFactory(
   dependencies: StageDependencies,
-  { trackId, expectsLeak, onStatusChange, onReadError }: CancellingOptions,
+  { trackId, onStatusChange, onReadError }: CancellingOptions,
 ): FrameStageFactory {
-  const { readSamples, prefetchSamples } = createSampleCache({
-    loadSamples: (startIndex, sampleCount) =>
-      readSampleCopy(dependencies.services.files, trackId, startIndex, sampleCount),
-    onError: onReadError,
-  });
+  const [midCache, sideCache] = (['mid', 'side'] as const).map((channel) =>
+    createSampleCache({
+      loadSamples: (startIndex, sampleCount) =>
+        readSampleCopy(dependencies.services.files, trackId, startIndex, sampleCount, channel),
+      onError: onReadError,
+    }),
+  );
   return (options) => {
     const getPositionSec = (timeSec: number): number | null => {
       const point = locatePlayer(dependencies, options.startTimeSec + timeSec);
       if (point === null) return null;
-      if (point.rate > 0) return point.trackSec;
-      prefetchSamples(point.trackSec);
-      return null;
+      midCache.prefetchSamples(point.trackSec);
+      sideCache.prefetchSamples(point.trackSec);
+      return point.rate > 0 ? point.trackSec : null;
     };
-    const track = { getPositionSec, readSamples };
-    return createLeakCancellingTracker({ ...options, track, expectsLeak, onStatusChange });
+    const track = {
+      getPositionSec,
+      readMidSamples: midCache.readSamples,
+      readSideSamples: sideCache.readSamples,
+    };
+    return createLeakCancellingTracker({ ...options, track, onStatusChange });
   };
 }
 

@@ -1,4 +1,4 @@
-import { copyOverlap, type TrackReference } from '../../core/leak/track-reference';
+import { copyOverlap, type SampleReader } from '../../core/leak/track-reference';
 import { TRACK_COPY_RATE_HZ } from '../../core/tracks/track';
 
 /** One second of the track. */
@@ -15,7 +15,8 @@ interface Page {
   samples?: Float32Array;
 }
 
-interface SampleCache extends Pick<TrackReference, 'readSamples'> {
+interface SampleCache {
+  readSamples: SampleReader;
   prefetchSamples: (positionSec: number) => void;
 }
 

@@ -16,19 +16,19 @@ export interface LeakCancellingOptions {
   output: AudioOutput;
 }
 
-export type UnavailableReason = 'too-long' | 'no-copy' | 'changed-speed';
+export type UnavailableReason = 'too-long' | 'no-copy' | 'read-failed' | 'changed-speed';
 
 /** The last result for the current output. It stays while the canceller locks on after a seek. */
 type LeakResult = 'cancelling' | 'no-leak';
 
 export interface LeakCancelling {
-  status: 'idle' | 'locking' | LeakResult;
+  status: 'idle' | 'detecting' | LeakResult;
   /** Null if the track can be cancelled. */
   unavailableReason: UnavailableReason | null;
-  /** The track leaks and cannot be cancelled, so frames have no pitch while it plays. */
+  /** The track may leak and cannot be cancelled, so frames have no pitch while it plays. */
   isMuted: boolean;
   /** Call when the singer has put on headphones that the system does not report. */
-  clearResult: () => void;
+  confirmHeadphones: () => void;
 }
 
 function getUnavailableReason(
@@ -37,7 +37,8 @@ function getUnavailableReason(
   hasReadFailed: boolean,
 ): UnavailableReason | null {
   if (isTooLongToAnalyze(track)) return 'too-long';
-  if (hasReadFailed || !hasSampleCopy(track)) return 'no-copy';
+  if (!hasSampleCopy(track)) return 'no-copy';
+  if (hasReadFailed) return 'read-failed';
   // The player's time stretching changes the waveform, so the stored copy no longer matches it.
   return rate === 1 ? null : 'changed-speed';
 }
@@ -57,8 +58,8 @@ export function useLeakCancelling({
   const result = latest?.output === output ? latest.result : null;
   const unavailableReason = getUnavailableReason(track, rate, hasReadFailed);
   const canCancel = unavailableReason === null;
-  const hasLeak = result === null ? output === 'loudspeaker' : result === 'cancelling';
-  const isMuted = !canCancel && hasLeak;
+  const mayLeak = result === null ? output !== 'headphones' : result === 'cancelling';
+  const isMuted = !canCancel && mayLeak;
   const trackId = track.id;
 
   useFocusEffect(
@@ -69,17 +70,22 @@ export function useLeakCancelling({
       return listening.overrideFrameStage(
         createCancellingStageFactory(dependencies, {
           trackId,
-          expectsLeak: output !== 'headphones',
           onReadError: () => setHasReadFailed(true),
           onStatusChange(status) {
-            if (status === 'cancelling' || status === 'no-leak')
+            if (status === 'cancelling' || status === 'no-leak') {
               setLatest({ output, result: status });
+            }
           },
         }),
       );
     }, [listening, services, storage, follower, trackId, output, canCancel, isMuted]),
   );
 
-  const status = result ?? (isPlaying ? 'locking' : 'idle');
-  return { status, unavailableReason, isMuted, clearResult: () => setLatest(null) };
+  const status = result ?? (isPlaying ? 'detecting' : 'idle');
+  return {
+    status,
+    unavailableReason,
+    isMuted,
+    confirmHeadphones: () => setLatest({ output, result: 'no-leak' }),
+  };
 }

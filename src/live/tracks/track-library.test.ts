@@ -121,6 +121,28 @@ describe('analysis', () => {
   });
 
   test.each([
+    [
+      'half the difference of a stereo track',
+      [
+        [0, 0.25],
+        [0, 0.75],
+      ],
+      -0.25,
+    ],
+    ['zero for a mono track', [[0, 0.25]], 0],
+  ])('the side copy is %s', async (_name, channels, expected) => {
+    const app = await launchLibrary();
+    await app.addTrack();
+    app.services.audioDecoder.renderChannels = () =>
+      channels.map((values) => Float32Array.from(values));
+    await app.analyzeTrack();
+
+    const [sample] = await readSampleCopy(app.services.files, 'id-1', 1, 1, 'side');
+
+    expect(sample).toBeCloseTo(expected);
+  });
+
+  test.each([
     [900.05, 1],
     [901, 0],
     [3600, 0],
