@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = ['d3-[a-z-]+', 'internmap', 'tinybase', 'lucide-react-native', 'pitchy'];
 const NATIVE_PACKAGES = [
   '(jest-)?react-native.*',
@@ -12,14 +14,22 @@ function createProject(displayName, platform, options) {
     displayName,
     roots: ['src', 'dev', 'test', 'bench', 'scripts'],
     modulePathIgnorePatterns: ['/dist/'],
-    // Without this, every Math call crosses the sandbox boundary and numeric tests run 18x slower.
-    sandboxInjectedGlobals: ['Math'],
+    // Any other global is looked up across the sandbox boundary, which slows numeric code 18x.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'Float32Array',
+      'Infinity',
+      'Math',
+      'Number',
+      'Object',
+    ],
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
         {
-          presets: [require.resolve('expo/internal/babel-preset')],
-          caller: { name: 'metro', bundler: 'metro', platform },
+          configFile: require.resolve('./test/setup/babel.config.js'),
+          caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
         },
       ],
     },
@@ -46,6 +56,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // Jest's default leaves one core free, which on two cores doubles the duration.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first screen test of a run also compiles React Native.
   testTimeout: 120_000,
   projects: [

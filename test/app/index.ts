@@ -6,12 +6,14 @@ import { registerOfflineCache } from '../../src/platform/offline-cache/offline-c
 import { startApp } from '../../src/start-app';
 import { createFakePremiumGate } from '../stand-ins/fake-premium-gate';
 import { createCaptureClockServices } from './capture-clock';
+import { observeDatabase } from './observed-database';
 import { createScriptedMicrophone } from './scripted-microphone';
 
 const deviceServices = createDeviceServices();
 
 startApp({
   ...deviceServices,
+  database: observeDatabase(deviceServices.database),
   microphone: hasUrlParameter('scripted') ? createScriptedMicrophone() : deviceServices.microphone,
   ...(hasUrlParameter('capture-clock') && createCaptureClockServices()),
   createPremiumGate: hasUrlParameter('premium')

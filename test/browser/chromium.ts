@@ -3,6 +3,27 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+const DISABLED_FEATURES = [
+  // These render the address bar's popups in each new context, which costs as much as the app.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's own, so these repeat its defaults.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
@@ -16,5 +37,8 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(args: string[] = []): { executablePath: string; args: string[] } {
-  return { executablePath: findChromium(), args: ['--disable-quic', ...args] };
+  return {
+    executablePath: findChromium(),
+    args: ['--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`, ...args],
+  };
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { generatePracticeHistory } from '../support/practice-history';
 import { expect, expectAccessiblePage, test } from './fixtures';
-import { writeStoredEntries } from './pages/stored-entries';
+import { waitForSaves, writeStoredEntries } from './pages/stored-entries';
 
 const NOW = new Date(2027, 11, 30, 18);
 
@@ -46,6 +46,7 @@ test("a result deleted from a day's detail stays deleted after a reload", async 
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(sheet.getByText(/10 results/)).toBeVisible();
   await expectAccessiblePage(page);
+  await waitForSaves(page);
   await page.reload();
   await expect(page.getByRole('button', { name: /30 December, .* 10 results/ })).toBeVisible();
 });

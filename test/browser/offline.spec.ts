@@ -102,7 +102,6 @@ test.describe('acceptance check 11: with the network off', () => {
   test('the piano sounds', async () => {
     const piano = new PianoPage(page);
     await piano.open('/piano');
-    await piano.pressButtons('I, C major');
-    await piano.waitForSoundingNotes([60, 64, 67]);
+    await piano.expectButtonToSound('I, C major', [60, 64, 67]);
   });
 });

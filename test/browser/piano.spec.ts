@@ -12,8 +12,8 @@ test('acceptance check 9: V of G major shows D, F♯ and A with fingers 1, 3 and
   page,
 }) => {
   await piano.open('/piano');
-  await piano.pressButtons('Key: C major', 'G major', 'V, D major');
-  await piano.waitForSoundingNotes([62, 66, 69]);
+  await piano.pressButtons('Key: C major', 'G major');
+  await piano.expectButtonToSound('V, D major', [62, 66, 69]);
   await piano.expectFingering(['D4, finger 1', 'F sharp 4, finger 3', 'A4, finger 5']);
   await expectAccessiblePage(page);
 });
@@ -31,8 +31,7 @@ test('acceptance check 10: a saved progression is listed and plays after a relau
 
   await expect(page).toHaveURL('/progressions');
   await page.reload();
-  await piano.pressButtons('Play Mine');
-  await piano.waitForSoundingNotes([60, 64, 67]);
+  await piano.expectButtonToSound('Play Mine', [60, 64, 67]);
   await expectAccessiblePage(page);
 });
 

@@ -1,4 +1,5 @@
 import { expect, expectAccessiblePage, test } from './fixtures';
+import { waitForSaves } from './pages/stored-entries';
 
 test('a purchase removes the banner and survives a reload', async ({ page }) => {
   const banner = page.getByRole('complementary', { name: 'Advertisement' });
@@ -11,6 +12,7 @@ test('a purchase removes the banner and survives a reload', async ({ page }) => 
   await expect(page.getByText('You have Premium')).toBeVisible();
   await expectAccessiblePage(page);
 
+  await waitForSaves(page);
   await page.reload();
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByRole('heading', { name: 'Voice' })).toBeVisible();

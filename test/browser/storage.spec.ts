@@ -1,4 +1,5 @@
 import { expect, expectAccessiblePage, test } from './fixtures';
+import { waitForSaves } from './pages/stored-entries';
 
 test("a second tab waits, then opens with the first tab's changes", async ({ page, context }) => {
   await page.goto('/settings');
@@ -9,6 +10,7 @@ test("a second tab waits, then opens with the first tab's changes", async ({ pag
   await expectAccessiblePage(secondPage);
 
   await page.getByRole('button', { name: 'Do Re Mi' }).click();
+  await waitForSaves(page);
   await page.close();
   await expect(secondPage.getByRole('button', { name: 'Do Re Mi', pressed: true })).toBeVisible();
 });
@@ -21,6 +23,7 @@ test('minutes in a voice tool reach Home and survive a reload', async ({ page })
   for (let step = 0; step < 4; step++) await page.clock.fastForward(30_000);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByText('2 min today')).toBeVisible();
+  await waitForSaves(page);
   await page.reload();
   await expect(page.getByText('2 min today')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { PART } from '../support/track-fixtures';
 import { expect, expectAccessiblePage, test } from './fixtures';
 import { Singer } from './pages/singer';
+import { waitForSaves } from './pages/stored-entries';
 import { createTrackFile, TracksPage } from './pages/tracks-page';
 
 /** 64 s long. Silence is quick to analyze. */
@@ -61,7 +62,7 @@ test('a text file named .mp3 is refused and leaves nothing', async ({ page }) =>
   await tracks.addTrack({ name: 'lyrics.mp3', buffer: Buffer.from('Oh Shenandoah') });
 
   await expect(page.getByRole('alert')).toContainText("This file can't be played");
-  expect(await tracks.listStoredFiles()).toEqual([]);
+  await expect.poll(() => tracks.listStoredFiles()).toEqual([]);
   await expectAccessiblePage(page);
 });
 
@@ -74,6 +75,7 @@ test('a loop that was set on the waveform wraps after a reload', async ({ page }
   await tracks.getButton('Play').click();
   await expect(tracks.getSeekBar()).toHaveAttribute('aria-valuenow', /4[3-9]/);
 
+  await waitForSaves(page);
   await page.goto(`${page.url()}?scripted`);
   await expect(tracks.getButton('Play')).toBeEnabled();
   await expect(tracks.getSeekBar()).toHaveAttribute('aria-valuenow', '42');
@@ -91,9 +93,9 @@ test('a slowed track keeps its pitch', async ({ page }) => {
   await tracks.getButton('Speed 100%').click();
   await tracks.getButton('80%').click();
 
-  expect(await listPlayingElements(page)).toMatchObject([
-    { playbackRate: 0.8, preservesPitch: true },
-  ]);
+  await expect
+    .poll(() => listPlayingElements(page))
+    .toMatchObject([{ playbackRate: 0.8, preservesPitch: true }]);
 });
 
 test('removing an output that was listed after the screen opened pauses the track', async ({

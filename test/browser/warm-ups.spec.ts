@@ -23,6 +23,7 @@ test.describe('with a saved range', () => {
   test('a routine runs from one tap to its summary, and reaches History', async ({ page }) => {
     const app = new ExercisePage(page);
     await app.open('/warm-ups', { 'capture-clock': '' });
+    await app.singer.setClockPaused(true);
     await app.pressButton('Start Quick routine');
     await app.singNote(SUNG_MIDI, 400);
     await app.expectText('It went best on F3.');
@@ -73,7 +74,8 @@ test.describe('with a saved range', () => {
 
 test('an own pattern is typed, saved and started near a comfortable note', async ({ page }) => {
   const app = new ExercisePage(page);
-  await app.open('/warm-ups');
+  await app.open('/warm-ups', { 'capture-clock': '' });
+  await app.singer.setClockPaused(true);
   await app.pressButton('New pattern');
   await page.getByRole('textbox', { name: 'Notes' }).fill('1-b3');
   await expectAccessiblePage(page);
@@ -83,5 +85,6 @@ test('an own pattern is typed, saved and started near a comfortable note', async
   await expectAccessiblePage(page);
   await app.pressButton('Start');
   await app.expectText('Round 1 of 21 · E♭ minor');
+  await app.singer.singFast([{ midi: null, durationSec: 3 }]);
   await app.expectText('Listen…');
 });

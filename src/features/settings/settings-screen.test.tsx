@@ -2,6 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Appearance } from 'react-native';
 
 import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
+import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { createSystemUi } from '../../platform/system-ui/system-ui';
 
 it.each([
   ['Decrease Tuning (A4)', { a4Hz: 439 }],
@@ -19,7 +21,7 @@ it.each([
   ['System', 'unspecified'],
 ])('passes the %s theme to the system as "%s"', async (label, expectedScheme) => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
-  await renderApp('/settings');
+  await renderApp('/settings', { ...createFakeServices(), systemUi: createSystemUi() });
   await pressButton('Dark');
   await pressButton(label);
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);

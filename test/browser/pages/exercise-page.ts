@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect } from '../fixtures';
 import { Singer } from './singer';
+import { waitForSaves } from './stored-entries';
 
 const VIBRATO = { rateHz: 6, widthCents: 70 };
 
@@ -38,10 +39,11 @@ export class ExercisePage {
     await this.singNote(midi, durationSec);
   }
 
-  /** Reloads the app on History, once Home's summary shows that the result has been stored. */
+  /** Reloads the app on History, once Home's summary shows the result and it is durable. */
   async reloadOnHistory(homeSummary: string | RegExp) {
     await this.pressButton('Back');
     await expect(this.page.getByText(homeSummary)).toBeVisible();
+    await waitForSaves(this.page);
     await this.page.goto('/history');
   }
 }

@@ -87,6 +87,11 @@ export class PianoPage {
     return this.page.evaluate(() => audioProbe.latenciesMs);
   }
 
+  /** Starts to observe before the click, because a chord can end before the next command arrives. */
+  async expectButtonToSound(name: string, midis: number[]) {
+    await Promise.all([this.waitForSoundingNotes(midis), this.pressButtons(name)]);
+  }
+
   /** Waits until the output's spectrum from C4 to B4 holds exactly the fundamentals of `midis`. */
   async waitForSoundingNotes(midis: number[]) {
     await this.page.waitForFunction((expected) => {

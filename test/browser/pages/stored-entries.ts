@@ -1,11 +1,21 @@
 import type { Page } from '@playwright/test';
 
+// Declares the `pendingDatabaseCallCount` global.
+import type {} from '../../app/observed-database';
+
+/** Call before a reload, because the screen shows a change before it is durable. */
+export async function waitForSaves(page: Page) {
+  await page.waitForFunction(() => pendingDatabaseCallCount === 0);
+}
+
 /** Writes `entries` to the app's IndexedDB database. They take effect at the next navigation. */
 export async function writeStoredEntries(page: Page, entries: Record<string, string>) {
-  await page.goto('/');
-  await page.getByText('today').waitFor();
+  // An empty page of the same origin saves one launch of the app.
+  await page.route('/empty', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
+  await page.goto('/empty');
   await page.evaluate(async (jsonByName) => {
     const request = indexedDB.open('vocal-pitch-practice');
+    request.onupgradeneeded = () => request.result.createObjectStore('stores');
     await new Promise((resolve) => (request.onsuccess = resolve));
     const transaction = request.result.transaction('stores', 'readwrite');
     for (const [name, json] of Object.entries(jsonByName))
