@@ -9,7 +9,8 @@ import {
 import type { TraceSegment } from '../../core/graph/trace';
 import { INTONATION_COLORS, useColors } from '../theme';
 
-const STROKE_WIDTH = 2.5 * PATH_UNITS_PER_PIXEL;
+/** Below this scale, the regular stroke would merge the waves of a vibrato. */
+const THIN_STROKE_PIXELS_PER_SEC = 40;
 
 interface SegmentLineProps {
   segment: TraceSegment;
@@ -24,6 +25,7 @@ export const SegmentLine = memo(function SegmentLine({
   const { bounds, paths } = buildSegmentShape(segment, scale);
   const { left, top, width, height } = bounds;
   const viewBox = `0 0 ${width * PATH_UNITS_PER_PIXEL} ${height * PATH_UNITS_PER_PIXEL}`;
+  const strokePixels = scale.pixelsPerSec < THIN_STROKE_PIXELS_PER_SEC ? 1.8 : 2.5;
   return (
     <Svg
       width={width}
@@ -38,7 +40,7 @@ export const SegmentLine = memo(function SegmentLine({
             key={color}
             d={pathData}
             stroke={colors[color]}
-            strokeWidth={STROKE_WIDTH}
+            strokeWidth={strokePixels * PATH_UNITS_PER_PIXEL}
             strokeLinecap="round"
             strokeLinejoin="round"
             fill="none"
