@@ -9,6 +9,8 @@ export interface SyntheticNote {
   /** The pitch slides linearly from `midi` to this value. */
   endMidi?: number;
   vibrato?: Vibrato;
+  /** In cycles. Defaults to 0: the vibrato starts at the center, rising. */
+  vibratoPhase?: number;
   /** Defaults to 0.1. */
   rms?: number;
   /** The level changes linearly from `rms` to this value. */
@@ -41,6 +43,7 @@ export function createNoteRenderer(
   const fadeLength = FADE_SEC * sampleRate;
   const vibratoSemitones = (vibrato?.widthCents ?? 0) / CENTS_PER_SEMITONE;
   const vibratoStep = (2 * Math.PI * (vibrato?.rateHz ?? 0)) / sampleRate;
+  const vibratoOffset = 2 * Math.PI * (note.vibratoPhase ?? 0);
   const maxHz = convertMidiToHz(Math.max(midi, endMidi) + vibratoSemitones, STANDARD_A4_HZ);
   const maxHarmonicCount = Math.floor(sampleRate / 2 / maxHz);
   const startHz = convertMidiToHz(midi, STANDARD_A4_HZ);
@@ -50,7 +53,7 @@ export function createNoteRenderer(
   return (sampleIndex) => {
     const progress = sampleIndex / sampleCount;
     if (sampleIndex % CONTROL_INTERVAL === 0) {
-      const deviation = vibratoSemitones * Math.sin(vibratoStep * sampleIndex);
+      const deviation = vibratoSemitones * Math.sin(vibratoOffset + vibratoStep * sampleIndex);
       const hz = convertMidiToHz(midi + (endMidi - midi) * progress + deviation, STANDARD_A4_HZ);
       phaseStep = (WAVETABLE_LENGTH * hz) / sampleRate;
     }

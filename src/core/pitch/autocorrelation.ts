@@ -1,4 +1,5 @@
 import { createCosineTransform } from '../dsp/cosine-transform';
+import { convertHzToMidi, STANDARD_A4_HZ } from '../music/tuning';
 import { ANALYSIS_RATE_HZ, FFT_SIZE, MIN_PITCH_HZ, WINDOW_LENGTH } from './analysis-constants';
 
 export interface CorrelationPeak {
@@ -24,10 +25,22 @@ const MIN_PERIODICITY = 0.02;
 const TAPER_COMPENSATION_EXPONENT = 0.51;
 
 /** The transform of a magnitude spectrum tapers with lag as the window does from its center. */
-const TAPER_COMPENSATION = Float64Array.from(
+const TAPER = Float64Array.from(
   { length: MAX_LAG + 2 },
-  (_, lag) => (Math.cos((Math.PI * lag) / WINDOW_LENGTH) ** 2) ** -TAPER_COMPENSATION_EXPONENT,
+  (_, lag) => Math.cos((Math.PI * lag) / WINDOW_LENGTH) ** 2,
 );
+const TAPER_COMPENSATION = TAPER.map((taper) => taper ** -TAPER_COMPENSATION_EXPONENT);
+
+/** At standard tuning, so that the A4 setting cannot change what is detected. */
+export function convertLagToMidi(lag: number): number {
+  return convertHzToMidi(ANALYSIS_RATE_HZ / lag, STANDARD_A4_HZ);
+}
+
+/** Periodicity as a share of a perfect tone's at the same lag, which is only 0.6 at 60 Hz. */
+export function computeClarity({ lag, periodicity }: CorrelationPeak): number {
+  const index = Math.round(lag);
+  return periodicity / (TAPER[index] * TAPER_COMPENSATION[index]);
+}
 
 /** The height comes from a cosine fit, because a parabola underestimates peaks at short lags. */
 function interpolatePeak(lag: number, left: number, peak: number, right: number): CorrelationPeak {

@@ -1,11 +1,8 @@
-import { convertHzToMidi, STANDARD_A4_HZ } from '../music/tuning';
-import { ANALYSIS_RATE_HZ } from './analysis-constants';
-import type { CorrelationPeak } from './autocorrelation';
+import { convertLagToMidi, type CorrelationPeak } from './autocorrelation';
 import { computeDistancePenalty } from './context-penalties';
 import type { VoiceProfile } from './voice-profile';
 
 export interface Candidate extends CorrelationPeak {
-  /** At standard tuning, so that the A4 setting cannot change what is detected. */
   midi: number;
   /** Evidence that the singer is on this pitch. The unvoiced state scores 0. */
   score: number;
@@ -26,9 +23,15 @@ const MIN_RELATIVE_PERIODICITY = 0.4;
 /** Every multiple of a period is also a peak, so each loses this share of the best shorter one. */
 const SUBHARMONIC_PENALTY = 0.2;
 
-/** Above this, small differences count extra: they tell a faint fundamental from a missing one. */
+// Periodicity above both this value and every shorter peak counts extra, because such small
+// differences distinguish a faint fundamental from an absent one.
 const CLEAR_PERIODICITY = 0.85;
 const CLEAR_BONUS = 0.7;
+
+function computeEvidence(periodicity: number, bestShorterPeriodicity: number): number {
+  const excess = Math.max(0, periodicity - Math.max(CLEAR_PERIODICITY, bestShorterPeriodicity));
+  return periodicity + CLEAR_BONUS * excess - SUBHARMONIC_PENALTY * bestShorterPeriodicity;
+}
 
 /** Scores `peaks`, which are ordered by ascending lag, and returns the best few, best first. */
 export function rankCandidates(
@@ -39,14 +42,11 @@ export function rankCandidates(
   let bestShorterPeriodicity = 0;
   for (const { lag, periodicity } of peaks) {
     if (periodicity < MIN_RELATIVE_PERIODICITY * bestShorterPeriodicity) continue;
-    const midi = convertHzToMidi(ANALYSIS_RATE_HZ / lag, STANDARD_A4_HZ);
-    const evidence =
-      periodicity +
-      CLEAR_BONUS * Math.max(0, periodicity - CLEAR_PERIODICITY) -
-      SUBHARMONIC_PENALTY * bestShorterPeriodicity;
-    // Context decides only doubtful frames: its penalties vanish for a clear note.
-    const doubt = 2 * (1 - periodicity);
-    const penalty = doubt * (levelPenalty + computeDistancePenalty(midi, voice));
+    const midi = convertLagToMidi(lag);
+    const evidence = computeEvidence(periodicity, bestShorterPeriodicity);
+    // The penalties apply in full at a periodicity of 0.5, and vanish at 1.
+    const contextWeight = 2 * (1 - periodicity);
+    const penalty = contextWeight * (levelPenalty + computeDistancePenalty(midi, voice));
     candidates.push({ lag, periodicity, midi, score: evidence - threshold - penalty });
     if (periodicity > bestShorterPeriodicity) bestShorterPeriodicity = periodicity;
   }

@@ -1,19 +1,33 @@
 import { listDisplayedNotes, trackVoice } from '../../../test/support/track-pitch';
+import { listIntegers } from '../math/numbers';
 import { getCentsOffset } from '../music/tuning';
+import { FRAME_INTERVAL_SEC } from './pitch-frame';
 
 const vibrato = { rateHz: 6, widthCents: 70 };
 
-/** A frame is emitted at most this long after the sound that it describes. */
-const LATENCY_SEC = 0.06;
+/** The tracker's 60 ms, plus a frame that waits for the rest of a 20 ms microphone chunk. */
+const LATENCY_SEC = 0.07;
 
 /** Times that fall on different phases of the vibrato and of the frame grid. */
-const CHANGE_TIMES_SEC = [1, 1.042, 1.083, 1.125];
+const CHANGE_TIMES_SEC = listIntegers(0, 7).map((index) => 0.5 + index / (8 * vibrato.rateHz));
 
-/** Lists the displayed notes from `deadlineSec` after a change of note, for each change time. */
-function listNotesAfterChange(midis: number[], deadlineSec: number, style = {}) {
+/** Lists the notes displayed from `deadlineSec` after the new note starts, for each change time. */
+function listNotesAfterChange(
+  [fromMidi, toMidi]: number[],
+  deadlineSec: number,
+  { glideSec = 0, ...style } = {},
+) {
   const notes = CHANGE_TIMES_SEC.flatMap((changeSec) => {
-    const frames = trackVoice(midis.map((midi) => ({ midi, durationSec: changeSec, ...style })));
-    return listDisplayedNotes(frames, changeSec + deadlineSec - LATENCY_SEC - 0.01, 1.9);
+    const startSec = changeSec + glideSec;
+    const getStyleAt = (timeSec: number) => ({ ...style, vibratoPhase: timeSec * vibrato.rateHz });
+    const glide = { midi: fromMidi, endMidi: toMidi, durationSec: glideSec };
+    const frames = trackVoice([
+      { midi: fromMidi, durationSec: changeSec, ...getStyleAt(0) },
+      ...(glideSec > 0 ? [{ ...glide, ...getStyleAt(changeSec) }] : []),
+      { midi: toMidi, durationSec: 0.6, ...getStyleAt(startSec) },
+    ]);
+    const lastEmittedSec = startSec + deadlineSec - LATENCY_SEC - FRAME_INTERVAL_SEC;
+    return listDisplayedNotes(frames, lastEmittedSec, startSec + 0.55);
   });
   return [...new Set(notes)];
 }
@@ -45,12 +59,25 @@ describe('A4 with a vibrato of 6 Hz and 70 cents', () => {
   });
 });
 
-test.each([3, -3, 7, 12, -12])('a leap of %i semitones shows within 150 ms', (interval) => {
-  expect(listNotesAfterChange([57, 57 + interval], 0.15)).toEqual([57 + interval]);
+describe.each([
+  ['without vibrato', {}],
+  ['under vibrato', { vibrato }],
+  ['after a glide', { glideSec: 0.06 }],
+  ['after a glide under vibrato', { glideSec: 0.06, vibrato }],
+])('%s', (_, style) => {
+  const leaps = [50, 69].flatMap((midi) => [3, -3, 7, 12, -12].map((step) => [midi, midi + step]));
+
+  test.each(leaps)('a leap from MIDI %i to %i shows within 150 ms', (fromMidi, toMidi) => {
+    expect(listNotesAfterChange([fromMidi, toMidi], 0.15, style)).toEqual([toMidi]);
+  });
 });
 
-test.each([3, -3, 12, -12])('a leap of %i under vibrato shows within 200 ms', (interval) => {
-  expect(listNotesAfterChange([50, 50 + interval], 0.2, { vibrato })).toEqual([50 + interval]);
+test.each([4.5, 5.5, 7])('a vibrato of %d Hz and 140 cents is not a series of leaps', (rateHz) => {
+  const wideVibrato = { vibrato: { rateHz, widthCents: 140 }, vibratoPhase: 0.75 };
+
+  const frames = trackVoice([{ midi: 69, durationSec: 2, ...wideVibrato }]);
+
+  expect(listDisplayedNotes(frames, 0.2, 1.95)).toEqual([69]);
 });
 
 test.each([1, -1])('a step of %i semitone under vibrato shows within 300 ms', (interval) => {

@@ -1,4 +1,4 @@
-import { endsInPlateau, measureCenter, PLATEAU_FRAME_COUNT } from './note-center';
+import { endsInLeap, endsInPlateau, measureCenter, PLATEAU_FRAME_COUNT } from './note-center';
 import type { Pitch, Vibrato } from './pitch-frame';
 import { createVibratoDetector } from './vibrato-detector';
 
@@ -10,14 +10,14 @@ interface HeldNote {
 /** Covers one cycle of the slowest vibrato. A note counts as held once its history is full. */
 const HISTORY_FRAME_COUNT = 32;
 
-/** No vibrato deviates this far from its center, so the pitch belongs to a new note. */
-const LEAP_SEMITONES = 2;
+/** A pitch that moves faster than any vibrato is still gliding to its note. */
+const MAX_VIBRATO_SEMITONES_PER_FRAME = 0.4;
 
 /** Distance from the center at which the displayed note changes. */
 const HELD_HYSTERESIS_SEMITONES = 0.75;
 
 /** Applies until a note is held, so that the name of its onset scoop does not persist. */
-const ONSET_HYSTERESIS_SEMITONES = 0.55;
+const ONSET_HYSTERESIS_SEMITONES = 0.58;
 
 /** A center that moves faster is in the middle of a step of more than one semitone. */
 const MAX_SETTLED_SEMITONES_PER_FRAME = 0.07;
@@ -36,8 +36,10 @@ export function createHeldNote(): HeldNote {
   let gapFrameCount = 0;
 
   function updateHistory(midi: number, vibrato: Vibrato | null): void {
+    const isGliding =
+      history.length === 1 && Math.abs(midi - history[0]) > MAX_VIBRATO_SEMITONES_PER_FRAME;
     if (history.push(midi) > HISTORY_FRAME_COUNT) history.shift();
-    if (previous === null || Math.abs(midi - previous.centerMidi) > LEAP_SEMITONES) {
+    if (previous === null || isGliding || endsInLeap(history)) {
       history = [midi];
     } else if (vibrato === null && endsInPlateau(history)) {
       history = history.slice(-PLATEAU_FRAME_COUNT);

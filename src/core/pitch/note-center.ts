@@ -1,10 +1,17 @@
+import { getMean } from '../math/statistics';
 import { FRAME_INTERVAL_SEC, type Vibrato } from './pitch-frame';
 
 /** One cycle of a typical vibrato, 5.4 Hz: the averaging time until a rate has been measured. */
 const DEFAULT_CYCLE_FRAME_COUNT = 18.5;
 
-/** The windows of this many frames after a leap still contain the previous note. */
-const LEAP_TRANSITION_FRAME_COUNT = 2;
+/** Regularizes the sinusoid fit, which would amplify the jitter of the first few frames. */
+const FIT_REGULARIZATION = 0.15;
+
+/** Halfway between a whole tone and a minor third. No vibrato deviates this far from its center. */
+const LEAP_SEMITONES = 2.5;
+
+/** A sung leap is a glide of up to this many frames, which the old center must not include. */
+const GLIDE_FRAME_COUNT = 8;
 
 /** A step of this size is a new note once the pitch has been flat for `PLATEAU_FRAME_COUNT`. */
 const MIN_STEP_SEMITONES = 0.6;
@@ -23,14 +30,40 @@ function getTrailingMean(values: readonly number[], count: number, end = values.
   return sum / totalWeight;
 }
 
-/** `history` holds the note's recent MIDI values. A mean over whole cycles cancels the vibrato. */
+/**
+ * Returns the center of a sinusoid from less than one cycle of it. About the middle of `values`,
+ * its sine part cancels in both their mean and the mean of their endpoints. Each of the two means is
+ * therefore the center plus a known multiple of the cosine part's amplitude.
+ */
+function fitSinusoidCenter(values: readonly number[], cycleFrameCount: number): number {
+  const { length } = values;
+  const halfStepRadians = Math.PI / cycleFrameCount;
+  const meanGain = Math.sin(halfStepRadians * length) / (length * Math.sin(halfStepRadians));
+  const endpointGain = Math.cos(halfStepRadians * (length - 1));
+  const mean = getMean(values);
+  const endpointMean = (values[0] + values[length - 1]) / 2;
+  const amplitude = (mean - endpointMean) / (meanGain - endpointGain + FIT_REGULARIZATION);
+  return mean - meanGain * amplitude;
+}
+
+/** `history` holds the note's recent MIDI values. A mean over one cycle cancels the vibrato. */
 export function measureCenter(history: readonly number[], vibrato: Vibrato | null): number {
-  if (vibrato === null) return getTrailingMean(history, DEFAULT_CYCLE_FRAME_COUNT);
-  const cycleFrameCount = 1 / (vibrato.rateHz * FRAME_INTERVAL_SEC);
+  const cycleFrameCount = vibrato
+    ? 1 / (vibrato.rateHz * FRAME_INTERVAL_SEC)
+    : DEFAULT_CYCLE_FRAME_COUNT;
   if (history.length >= cycleFrameCount) return getTrailingMean(history, cycleFrameCount);
-  // In the first cycle after a leap, the midrange is less biased than the mean.
-  const settled = history.slice(Math.min(LEAP_TRANSITION_FRAME_COUNT, history.length - 1));
-  return (Math.min(...settled) + Math.max(...settled)) / 2;
+  if (history.length === 1) return history[0];
+  // The first frame's window still contains the sound before the note.
+  return fitSinusoidCenter(history.slice(1), cycleFrameCount);
+}
+
+/** Whether the newest pitch is too far from the center to be a vibrato or a step. */
+export function endsInLeap(history: readonly number[]): boolean {
+  const lastIndex = history.length - 1;
+  // In a note's first cycle, every earlier frame is needed to cancel the vibrato.
+  const end = lastIndex < DEFAULT_CYCLE_FRAME_COUNT ? lastIndex : lastIndex - GLIDE_FRAME_COUNT;
+  const oldCenter = getTrailingMean(history, DEFAULT_CYCLE_FRAME_COUNT, end);
+  return Math.abs(history[lastIndex] - oldCenter) > LEAP_SEMITONES;
 }
 
 /** Whether the pitch has settled away from the center, in a way that no vibrato does. */

@@ -1,5 +1,5 @@
 import { HOP_LENGTH, LOOKAHEAD_FRAME_COUNT, WINDOW_LENGTH } from './analysis-constants';
-import { createPeakFinder } from './autocorrelation';
+import { type CorrelationPeak, createPeakFinder } from './autocorrelation';
 import { createBackgroundProfile, learnBackground } from './background-profile';
 import { createBandWeights, updateBandWeights } from './band-weights';
 import { type Candidate, rankCandidates } from './candidates';
@@ -9,7 +9,14 @@ import { createNoiseSpectrum } from './noise-spectrum';
 import { createPathSearch } from './path-search';
 import { createPitchSmoother, type PitchEstimate } from './pitch-smoother';
 import type { Spectrum } from './spectrum-analyzer';
-import { createVoiceProfile, decayVoice, learnEnvelope, learnVoice } from './voice-profile';
+import { createSustainDetector } from './sustain-detector';
+import {
+  createVoiceProfile,
+  decayVoice,
+  learnEnvelope,
+  learnVoice,
+  restartVoice,
+} from './voice-profile';
 import { computeVoicingThreshold } from './voicing-threshold';
 
 interface PitchEstimator {
@@ -18,6 +25,7 @@ interface PitchEstimator {
 
 interface AnalyzedFrame extends Spectrum {
   filtered: FilteredSpectrum;
+  peaks: CorrelationPeak[];
   /** The candidate with the highest score. */
   best: Candidate | undefined;
   /** The candidate on the best path. */
@@ -59,29 +67,41 @@ export function createPitchEstimator(
   const filterNoise = createNoiseFilter();
   const findPeaks = createPeakFinder();
   const pathSearch = createPathSearch();
+  const detectSustain = createSustainDetector();
   const smoother = createPitchSmoother(silenceRms);
   const gateDb = 20 * Math.log10(silenceRms);
   let frameIndex = 0;
   let nextUpdateIndex = FIRST_COMPLETE_FRAME_INDEX;
 
-  function findCandidates({ weighted, weightedSum, levelDb }: FilteredSpectrum): Candidate[] {
-    const levelOverGateDb = levelDb - gateDb;
-    if (levelOverGateDb < EMPTY_BAND_DB) return [];
+  function findCandidates({ weighted, weightedSum, levelDb }: FilteredSpectrum): {
+    peaks: CorrelationPeak[];
+    candidates: Candidate[];
+  } {
+    if (levelDb - gateDb < EMPTY_BAND_DB) return { peaks: [], candidates: [] };
     const noiseSum = NOISE_NORMALIZER_SHARE * band.weightedNoiseSum;
     const normalizer = weightedSum + noiseSum + RESIDUAL_NORMALIZER_SHARE * background.residualSum;
     const noiseShare = noiseSum / normalizer;
     const levelPenalty =
-      computeQuietnessPenalty(levelDb, voice) + computeGatePenalty(levelOverGateDb, noiseShare);
+      computeQuietnessPenalty(levelDb, voice) +
+      computeGatePenalty(levelDb, voice, { gateDb, noiseShare });
     const threshold = computeVoicingThreshold({
       backgroundPeriodicity: background.periodicity,
       voiceConfidence: voice.confidence,
       noiseShare,
     });
-    return rankCandidates(findPeaks(weighted, normalizer), { voice, threshold, levelPenalty });
+    const peaks = findPeaks(weighted, normalizer);
+    return { peaks, candidates: rankCandidates(peaks, { voice, threshold, levelPenalty }) };
   }
 
   function isSung(note: Candidate, rms: number): boolean {
     return rms >= silenceRms && note.periodicity > MIN_LEARNING_PERIODICITY;
+  }
+
+  /** A sustained pitch that is being rejected shows that the voice profile is out of date. */
+  function restartStaleVoice({ rms, filtered, peaks, note }: AnalyzedFrame): void {
+    const isRejected = note === null && rms >= silenceRms;
+    const sustainedMidi = detectSustain(isRejected ? peaks : []);
+    if (sustainedMidi !== null) restartVoice(voice, sustainedMidi, filtered.levelDb);
   }
 
   function updateProfiles({ rms, filtered, best, note }: AnalyzedFrame): void {
@@ -105,11 +125,12 @@ export function createPitchEstimator(
   function pushSpectrum(spectrum: Spectrum): void {
     const { magnitudes, rms } = spectrum;
     const filtered = filterNoise(spectrum, noise.magnitudes, band);
-    const candidates = findCandidates(filtered);
+    const { peaks, candidates } = findCandidates(filtered);
     const path = pathSearch.extendPaths(candidates);
 
     const note = path[LOOKAHEAD_FRAME_COUNT];
-    const frame = { magnitudes, rms, filtered, best: candidates[0], note };
+    const frame = { magnitudes, rms, filtered, peaks, best: candidates[0], note };
+    restartStaleVoice(frame);
     updateProfiles(frame);
     if (frameIndex++ === nextUpdateIndex) {
       updateSpectra(frame);

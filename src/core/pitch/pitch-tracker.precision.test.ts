@@ -6,40 +6,52 @@ import { clamp, listIntegers } from '../math/numbers';
 import { convertHzToMidi, getCentsOffset, STANDARD_A4_HZ } from '../music/tuning';
 
 const SINE = [1];
+const TIMBRES = [SINE, ...VOWELS];
 
-/** The lowest notes take this many frames, 60 ms or under four periods, to be detected. */
-const ONSET_FRAME_COUNT = 6;
-
-/** The windows of this many frames extend past the last sample. */
-const TAIL_FRAME_COUNT = 3;
+/** The windows of the first three and last two frames extend beyond the tone: 1% of 5 s. */
+const PARTIAL_FRAME_COUNT = 5;
 
 const convertToMidi = (hz: number) => convertHzToMidi(hz, STANDARD_A4_HZ);
+const ALL_MIDIS = [convertToMidi(60), ...listIntegers(35, 90), convertToMidi(1500)];
 
 describe.each([16_000, 24_000, 44_100, 48_000])('within 1 cent at %i Hz', (sampleRate) => {
   const synthesizeNote = (note: Partial<SyntheticNote> & { midi: number }) =>
-    synthesizeVoice([{ durationSec: 2, ...note }], { sampleRate });
+    synthesizeVoice([{ durationSec: 5, ...note }], { sampleRate });
 
-  function measurePreciseShare(samples: Float32Array, expectedMidi: number) {
-    const frames = trackPitch(samples, { sampleRate }).slice(ONSET_FRAME_COUNT, -TAIL_FRAME_COUNT);
-    const preciseFrames = frames.filter(
-      ({ pitch }) => pitch && Math.abs(getCentsOffset(pitch.midi, expectedMidi)) <= 1,
+  /** Counts every frame, from the first sample to the last. */
+  function countFrames(samples: Float32Array, expectedMidi: number) {
+    const frames = trackPitch(samples, { sampleRate });
+    const impreciseFrames = frames.filter(
+      ({ pitch }) => !(pitch && Math.abs(getCentsOffset(pitch.midi, expectedMidi)) <= 1),
     );
-    return preciseFrames.length / frames.length;
+    return { impreciseCount: impreciseFrames.length, totalCount: frames.length };
+  }
+
+  function measureImpreciseShare(samples: Float32Array, expectedMidi: number) {
+    const { impreciseCount, totalCount } = countFrames(samples, expectedMidi);
+    return impreciseCount / totalCount;
   }
 
   function expectPrecisePitch(samples: Float32Array, expectedMidi: number) {
-    expect(measurePreciseShare(samples, expectedMidi)).toBeGreaterThanOrEqual(0.99);
+    expect(measureImpreciseShare(samples, expectedMidi)).toBeLessThanOrEqual(0.01);
   }
 
-  test.each([SINE, ...VOWELS].map((timbre) => ({ timbre })))(
-    'every semitone from 60 to 1500 Hz with timbre $timbre',
-    ({ timbre }) => {
-      const midis = [convertToMidi(60), ...listIntegers(35, 90), convertToMidi(1500)];
+  test('every semitone from 60 to 1500 Hz, with the timbres in rotation', () => {
+    const impreciseMidis = ALL_MIDIS.filter((midi, index) => {
+      const timbre = TIMBRES[index % TIMBRES.length];
+      return measureImpreciseShare(synthesizeNote({ midi, timbre }), midi) > 0.01;
+    });
 
-      const impreciseMidis = midis.filter(
-        (midi) =>
-          measurePreciseShare(synthesizeNote({ midi, timbre, durationSec: 0.4 }), midi) < 0.99,
-      );
+    expect(impreciseMidis).toEqual([]);
+  });
+
+  test.each(TIMBRES.map((timbre) => ({ timbre })))(
+    'all but five frames of a short tone on every semitone with timbre $timbre',
+    ({ timbre }) => {
+      const impreciseMidis = ALL_MIDIS.filter((midi) => {
+        const samples = synthesizeNote({ midi, timbre, durationSec: 0.3 });
+        return countFrames(samples, midi).impreciseCount > PARTIAL_FRAME_COUNT;
+      });
 
       expect(impreciseMidis).toEqual([]);
     },

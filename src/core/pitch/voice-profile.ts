@@ -38,6 +38,13 @@ export function learnVoice(profile: VoiceProfile, midi: number, levelDb: number)
   profile.levelDb += rate * (levelDb - profile.levelDb);
 }
 
+/** Discards the recent pitch and level, after a sudden change of dynamic or of singer. */
+export function restartVoice(profile: VoiceProfile, midi: number, levelDb: number): void {
+  profile.midi = midi;
+  profile.levelDb = levelDb;
+  profile.weight = LEARNING_RATE * 10 ** (levelDb / 20);
+}
+
 export function decayVoice(profile: VoiceProfile): void {
   profile.confidence *= 1 - FORGETTING_RATE;
   profile.weight *= 1 - FORGETTING_RATE;
