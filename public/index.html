@@ -39,6 +39,10 @@
       [aria-hidden='true'] :is(main, aside) {
         visibility: hidden;
       }
+      /* A title receives focus only for screen readers; with a ring it looks like a text field. */
+      :is(h1, h2):focus {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -37,6 +37,7 @@ export function ComfortableNoteScreen(props: ComfortableNoteScreenProps): ReactN
   );
   return (
     <StackScreen
+      isWide
       {...props}
       footer={
         <Button label="Use this note" onPress={() => updateSetup({ comfortableMidi: midi })} />

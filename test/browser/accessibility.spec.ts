@@ -54,3 +54,11 @@ test('the loop sheet is accessible', async ({ page }) => {
 
   await expectAccessiblePage(page);
 });
+
+test('decorative icons are hidden from screen readers', async ({ page }) => {
+  await page.goto('/premium');
+  const content = page.getByRole('region', { name: 'Premium' });
+
+  await expect(content.locator('svg').first()).toBeVisible();
+  await expect(content.getByRole('img')).toHaveCount(0);
+});

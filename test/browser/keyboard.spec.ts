@@ -71,3 +71,13 @@ test('a button that was disabled while focused regains focus when enabled', asyn
 
   await expect(nextButton).toBeFocused();
 });
+
+test('removing the focused row keeps focus on the screen', async ({ page }) => {
+  await page.goto('/progressions/new?sourceId=pop');
+  // This button becomes disabled, so it cannot be the fallback.
+  await page.getByRole('button', { name: /^Move up chord 2/ }).press('Enter');
+
+  await page.getByRole('button', { name: /^Remove chord 3/ }).press('Enter');
+
+  await expect(page.getByRole('heading', { name: 'New progression' })).toBeFocused();
+});

@@ -17,7 +17,7 @@ import { WarmUpsTile } from './warm-ups-tile';
 
 export function HomeScreen(): ReactNode {
   const tools = useTools();
-  const { isLandscape, isLarge } = useWindowLayout();
+  const { isLandscape } = useWindowLayout();
   const columnFlex = isLandscape ? 1 : undefined;
   return (
     <>
@@ -41,7 +41,7 @@ export function HomeScreen(): ReactNode {
             <WarmUpsTile />
           </Column>
         </Column>
-        <Row gap="md" align="stretch" canWrap style={isLarge && styles.largeGrid}>
+        <Row gap="md" align="stretch" canWrap>
           {tools.map((tool) => (
             <ToolTile key={tool.title} {...tool} />
           ))}
@@ -52,7 +52,4 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row' },
-  largeGrid: { flexGrow: 1, alignContent: 'stretch' },
-});
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });

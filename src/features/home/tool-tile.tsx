@@ -10,6 +10,8 @@ import { Touchable } from '../../ui/touchable';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
 const MIN_TILE_WIDTH = 130;
+/** In a large window, a tile's minimum height as a share of the window's. */
+const LARGE_HEIGHT_SHARE = 0.2;
 
 export interface Tool {
   href: Href;
@@ -22,11 +24,13 @@ export interface Tool {
 export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode {
   const colors = useColors();
   const { isLandscape, isLarge } = useWindowLayout();
+  const { height, fontScale } = useWindowDimensions();
   const layout = {
     flexGrow: 1,
     // Three tiles fit in a row in landscape, two in portrait, and one with large text.
     flexBasis: isLandscape ? '30%' : '40%',
-    minWidth: MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, 2),
+    minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2),
+    minHeight: isLarge ? LARGE_HEIGHT_SHARE * height : undefined,
     justifyContent: isLarge ? 'space-between' : 'flex-start',
     gap: isLarge ? SPACING.xl : SPACING.sm,
     paddingVertical: isLarge ? SPACING.xl : SPACING.lg,

@@ -1,16 +1,20 @@
 const MAX_HISTORY_LENGTH = 8;
+/** A dialog follows its screen in the document, and a nested dialog follows its parent. */
+const SCOPE_SELECTOR = 'main, [aria-modal]';
 
 function isVisible(element: Element): boolean {
   return element.checkVisibility({ visibilityProperty: true });
 }
 
-/** A dialog follows its screen in the document, and a nested dialog follows its parent. */
-const SCOPE_SELECTOR = 'main, [aria-modal]';
+/** Only the latest element may be disabled: it regains focus when it is enabled. */
+function canRegainFocus(element: HTMLElement, historyIndex: number): boolean {
+  return isVisible(element) && (historyIndex === 0 || !element.matches(':disabled'));
+}
 
 /**
  * A browser moves focus to the body when the focused element is hidden, removed or disabled, as in
  * every navigation. This moves it to the element that was last focused in the topmost screen or
- * dialog, or else to its heading, which a screen reader then speaks. Returns a function that stops it.
+ * dialog, or else to its heading, which a screen reader then speaks.
  */
 export function startFocusRecovery(): () => void {
   const historyByScope = new WeakMap<Element, HTMLElement[]>();
@@ -22,7 +26,8 @@ export function startFocusRecovery(): () => void {
     if (scope === undefined) return;
     const heading = scope.querySelector<HTMLElement>('h1, h2');
     heading?.setAttribute('tabindex', '-1');
-    (historyByScope.get(scope)?.find(isVisible) ?? heading)?.focus({ preventScroll: true });
+    const target = historyByScope.get(scope)?.find(canRegainFocus) ?? heading;
+    target?.focus({ preventScroll: true });
   }
 
   // Hiding or removing an element resizes it to zero, whereas only some browsers dispatch `blur`.
