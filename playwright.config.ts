@@ -8,7 +8,9 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.ts',
   forbidOnly: true,
-  workers: 2,
+  fullyParallel: true,
+  // Tests wait for audio in real time, so two cores keep three workers running.
+  workers: 3,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

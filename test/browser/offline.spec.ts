@@ -12,6 +12,9 @@ let page: Page;
 let app: ExercisePage;
 let problems: string[];
 
+// The tests share one page, so they run in order in one worker.
+test.describe.configure({ mode: 'default' });
+
 // Visits Home once, then removes both the server and the network.
 test.beforeAll(async ({ browser }) => {
   const server = await startSiteServer();

@@ -1,5 +1,7 @@
 // React's development build captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+// The preset's `jest.fn(Date.now)` retains each call, and React calls it for every component.
+performance.now = Date.now;
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(

@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 // Declares the `pendingDatabaseCallCount` global.
 import type {} from '../../app/observed-database';
 
+/** Without an icon, Chromium requests /favicon.ico and logs the 404. */
+const EMPTY_PAGE = { contentType: 'text/html', body: '<link rel="icon" href="data:," />' };
+
 /** Call before a reload, because the screen shows a change before it is durable. */
 export async function waitForSaves(page: Page) {
   await page.waitForFunction(() => pendingDatabaseCallCount === 0);
@@ -11,7 +14,7 @@ export async function waitForSaves(page: Page) {
 /** Writes `entries` to the app's IndexedDB database. They take effect at the next navigation. */
 export async function writeStoredEntries(page: Page, entries: Record<string, string>) {
   // An empty page of the same origin saves one launch of the app.
-  await page.route('/empty', (route) => route.fulfill({ contentType: 'text/html' }), { times: 1 });
+  await page.route('/empty', (route) => route.fulfill(EMPTY_PAGE), { times: 1 });
   await page.goto('/empty');
   await page.evaluate(async (jsonByName) => {
     const request = indexedDB.open('vocal-pitch-practice');
