@@ -19,7 +19,7 @@ interface MicrophoneHarness {
 }
 
 /** A whole number of chunks for every adapter at 48 kHz. */
-const RAMP = Float32Array.from({ length: 7680 }, (_, index) => index / 7680);
+const RAMP = Float32Array.from({ length: 15_360 }, (_, index) => index / 15_360);
 
 export function describeMicrophoneContract(createHarness: () => MicrophoneHarness) {
   describe('Microphone contract', () => {
