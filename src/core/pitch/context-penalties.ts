@@ -16,7 +16,7 @@ const MAX_GATE_PENALTY = 0.39;
 /** From this noise share on, a low level is due to the subtraction and is not penalized. */
 const GATE_PENALTY_MAX_NOISE_SHARE = 0.125;
 
-/** An octave costs less than a subharmonic does, so the penalty alone cannot hide an octave leap. */
+/** The distance penalty reaches its maximum at an octave and a half. */
 const DISTANCE_PENALTY_PER_SEMITONE = 0.012;
 const MAX_DISTANCE_PENALTY = 0.21;
 

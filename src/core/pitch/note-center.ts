@@ -32,7 +32,7 @@ function getTrailingMean(values: readonly number[], count: number, end = values.
 
 /**
  * Returns the center of a sinusoid from less than one cycle of it. About the middle of `values`,
- * its sine part cancels in both their mean and the mean of their endpoints. Each of the two means is
+ * its sine part cancels in both their mean and the mean of their endpoints. Each of these is
  * therefore the center plus a known multiple of the cosine part's amplitude.
  */
 function fitSinusoidCenter(values: readonly number[], cycleFrameCount: number): number {

@@ -73,14 +73,13 @@ export function createPitchEstimator(
   let frameIndex = 0;
   let nextUpdateIndex = FIRST_COMPLETE_FRAME_INDEX;
 
-  function findCandidates({ weighted, weightedSum, levelDb }: FilteredSpectrum): {
-    peaks: CorrelationPeak[];
-    candidates: Candidate[];
-  } {
-    if (levelDb - gateDb < EMPTY_BAND_DB) return { peaks: [], candidates: [] };
+  function computeNormalizer({ weightedSum }: FilteredSpectrum): number {
     const noiseSum = NOISE_NORMALIZER_SHARE * band.weightedNoiseSum;
-    const normalizer = weightedSum + noiseSum + RESIDUAL_NORMALIZER_SHARE * background.residualSum;
-    const noiseShare = noiseSum / normalizer;
+    return weightedSum + noiseSum + RESIDUAL_NORMALIZER_SHARE * background.residualSum;
+  }
+
+  function scorePeaks(peaks: CorrelationPeak[], levelDb: number, normalizer: number): Candidate[] {
+    const noiseShare = (NOISE_NORMALIZER_SHARE * band.weightedNoiseSum) / normalizer;
     const levelPenalty =
       computeQuietnessPenalty(levelDb, voice) +
       computeGatePenalty(levelDb, voice, { gateDb, noiseShare });
@@ -89,8 +88,7 @@ export function createPitchEstimator(
       voiceConfidence: voice.confidence,
       noiseShare,
     });
-    const peaks = findPeaks(weighted, normalizer);
-    return { peaks, candidates: rankCandidates(peaks, { voice, threshold, levelPenalty }) };
+    return rankCandidates(peaks, { voice, threshold, levelPenalty });
   }
 
   function isSung(note: Candidate, rms: number): boolean {
@@ -125,7 +123,10 @@ export function createPitchEstimator(
   function pushSpectrum(spectrum: Spectrum): void {
     const { magnitudes, rms } = spectrum;
     const filtered = filterNoise(spectrum, noise.magnitudes, band);
-    const { peaks, candidates } = findCandidates(filtered);
+    const normalizer = computeNormalizer(filtered);
+    const isEmpty = filtered.levelDb - gateDb < EMPTY_BAND_DB;
+    const peaks = isEmpty ? [] : findPeaks(filtered.weighted, normalizer);
+    const candidates = scorePeaks(peaks, filtered.levelDb, normalizer);
     const path = pathSearch.extendPaths(candidates);
 
     const note = path[LOOKAHEAD_FRAME_COUNT];
