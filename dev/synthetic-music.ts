@@ -25,7 +25,8 @@ export function synthesizeMusic({ sampleRate, durationSec, seed = 1 }: MusicOpti
   for (const { lowestMidi, noteSec, ...levels } of PARTS) {
     const notes = Array.from({ length: Math.ceil(durationSec / noteSec) + 1 }, () => ({
       ...levels,
-      midi: lowestMidi + PENTATONIC_SEMITONES[Math.floor(getRandom() * PENTATONIC_SEMITONES.length)],
+      midi:
+        lowestMidi + PENTATONIC_SEMITONES[Math.floor(getRandom() * PENTATONIC_SEMITONES.length)],
       durationSec: noteSec,
       timbre: SAWTOOTH_TIMBRE,
     }));

@@ -40,7 +40,7 @@ export function PitchPanel({ takeId, state, playback }: PitchPanelProps): ReactN
         <EmptyState
           icon={CircleAlert}
           title="The pitch line couldn’t be drawn"
-          message="The take itself is safe. Free some storage, then try again."
+          message="Nothing has been deleted. If storage is full, free some space, then try again."
           action={{ label: 'Try again', onPress: state.retry }}
         />
       );
