@@ -38,7 +38,7 @@ export function createCollection<Value>(
   // Keeps the identity of unchanged values stable, for React.
   const parsedCells = new Map<string, { cell: unknown; value: Value | undefined }>();
 
-  function get(id: string): Value | undefined {
+  function getValue(id: string): Value | undefined {
     const cell = store.getCell(tableId, id, JSON_CELL);
     const parsed = parsedCells.get(id);
     if (parsed?.cell === cell) return parsed?.value;
@@ -49,10 +49,10 @@ export function createCollection<Value>(
   }
 
   function isInvalid(id: string): boolean {
-    return store.hasRow(tableId, id) && get(id) === undefined;
+    return store.hasRow(tableId, id) && getValue(id) === undefined;
   }
 
-  function set(id: string, value: Value): void {
+  function setValue(id: string, value: Value): void {
     const json = serializeValue(schema, value);
     if (isInvalid(id)) {
       store.addRow(INVALID_VALUES_TABLE, { ...store.getRow(tableId, id), tableId, id });
@@ -61,15 +61,15 @@ export function createCollection<Value>(
   }
 
   return {
-    get,
+    get: getValue,
     getValues: () =>
       store
         .getRowIds(tableId)
-        .map(get)
+        .map(getValue)
         .filter((value) => value !== undefined),
     getIds: () => store.getRowIds(tableId),
     isInvalid,
-    set,
+    set: setValue,
     delete: (id) => void store.delRow(tableId, id),
   };
 }

@@ -47,7 +47,7 @@ export function createDocument<Value extends object>(
   const { subscribe, emit } = createEmitter<Value>();
   let value = readValue();
 
-  function update(changes: Partial<Value>): void {
+  function updateFields(changes: Partial<Value>): void {
     if (serializeValue(schema, { ...value, ...changes }) === JSON.stringify(value)) return;
     const newValues = new Map(Object.entries(changes));
     for (const { key, collection } of fields) {
@@ -57,5 +57,5 @@ export function createDocument<Value extends object>(
     emit(value);
   }
 
-  return { get: () => value, update, subscribe };
+  return { get: () => value, update: updateFields, subscribe };
 }

@@ -54,7 +54,7 @@ export function createSaveQueue(database: Database): SaveQueue {
     }
   }
 
-  async function save(): Promise<void> {
+  async function saveStores(): Promise<void> {
     scheduledSave = null;
     // A store that cannot load must not keep the others from being saved.
     const results = await Promise.allSettled([...changesByStore.values()].map(applyChanges));
@@ -65,13 +65,13 @@ export function createSaveQueue(database: Database): SaveQueue {
 
   function finishAttempt(hasFailed: boolean): void {
     clearTimeout(retryTimer);
-    if (hasFailed) retryTimer = setTimeout(() => void flush(), RETRY_INTERVAL_MS);
+    if (hasFailed) retryTimer = setTimeout(() => void flushQueue(), RETRY_INTERVAL_MS);
     status.setState({ hasFailed });
   }
 
-  function flush(): Promise<void> {
+  function flushQueue(): Promise<void> {
     if (scheduledSave === null) {
-      scheduledSave = lastAttempt.then(save);
+      scheduledSave = lastAttempt.then(saveStores);
       lastAttempt = scheduledSave.then(
         () => finishAttempt(false),
         () => finishAttempt(true),
@@ -84,15 +84,15 @@ export function createSaveQueue(database: Database): SaveQueue {
     status,
     markDirty(storeName, store) {
       dirtyStores.set(storeName, store);
-      void flush();
+      void flushQueue();
     },
     enqueueChange(storeName, change) {
       const changes = changesByStore.get(storeName) ?? [];
       changes.push(change);
       changesByStore.set(storeName, changes);
-      void flush();
+      void flushQueue();
     },
-    flush,
+    flush: flushQueue,
     waitUntilSettled: () => lastAttempt,
   };
 }

@@ -9,7 +9,10 @@ export function createFakePlayer(
   let anchor = { positionSec: 0, timeMs: performance.now() };
   let endTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function update(changes: { isPlaying?: boolean; rate?: number }, positionSec = getPositionSec()) {
+  function updateState(
+    changes: { isPlaying?: boolean; rate?: number },
+    positionSec = getPositionSec(),
+  ) {
     anchor = { positionSec, timeMs: performance.now() + player.latencyMs };
     Object.assign(player, changes);
     clearTimeout(endTimer);
@@ -34,15 +37,15 @@ export function createFakePlayer(
     isReleased: false,
     seeks: [] as { fromSec: number; toSec: number }[],
     getPositionSec,
-    play: (): void => update({ isPlaying: true }),
-    pause: (): void => update({ isPlaying: false }),
-    setRate: (rate: number): void => update({ rate }),
+    play: (): void => updateState({ isPlaying: true }),
+    pause: (): void => updateState({ isPlaying: false }),
+    setRate: (rate: number): void => updateState({ rate }),
     setVolume(volume: number): void {
       player.volume = volume;
     },
     async seek(toSec: number): Promise<void> {
       player.seeks.push({ fromSec: getPositionSec(), toSec });
-      update({}, toSec);
+      updateState({}, toSec);
     },
     release(): void {
       player.pause();

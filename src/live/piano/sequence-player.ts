@@ -46,22 +46,22 @@ export function createSequencePlayer(
     return speaker.getTimeSec() - storage.settings.get().outputDelayMs / 1000;
   }
 
-  function stop(): void {
+  function stopSequence(): void {
     isStopped = true;
     clearInterval(timer);
     scheduler?.releaseSounds();
   }
 
-  function end(reason: SequenceEndReason): void {
+  function endSequence(reason: SequenceEndReason): void {
     if (isStopped) return;
-    stop();
+    stopSequence();
     onEnd?.(reason);
   }
 
   function runTick(activeScheduler: Scheduler): void {
     activeScheduler.scheduleAhead(speaker.getTimeSec());
     const audibleSec = getAudibleTimeSec();
-    if (activeScheduler.hasEndedAt(audibleSec)) end('finished');
+    if (activeScheduler.hasEndedAt(audibleSec)) endSequence('finished');
     else onProgress?.(activeScheduler.getBeatAt(audibleSec));
   }
 
@@ -82,7 +82,7 @@ export function createSequencePlayer(
       scheduler?.updateSettings(nextSettings);
     },
     getAudibleBeat: () => scheduler?.getBeatAt(getAudibleTimeSec()) ?? null,
-    stop,
-    interrupt: () => end('interrupted'),
+    stop: stopSequence,
+    interrupt: () => endSequence('interrupted'),
   };
 }

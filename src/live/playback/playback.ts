@@ -26,7 +26,7 @@ export function createPlayback(
   let unsubscribeFromLifecycle: (() => void) | null = null;
   let generation = 0;
 
-  function unload(): void {
+  function unloadFile(): void {
     generation += 1;
     transport?.release();
     transport = null;
@@ -35,8 +35,8 @@ export function createPlayback(
     emitJump();
   }
 
-  async function load(path: string): Promise<boolean> {
-    unload();
+  async function loadFile(path: string): Promise<boolean> {
+    unloadFile();
     const loadGeneration = generation;
     store.setState({ path, status: 'loading' });
     const player = await openStoredPlayer(services, path, (reason) => {
@@ -60,8 +60,8 @@ export function createPlayback(
 
   return {
     store,
-    load,
-    unload,
+    load: loadFile,
+    unload: unloadFile,
     subscribeToJumps: jumps.subscribe,
     play: () => transport?.play(),
     pause: () => transport?.pause(),

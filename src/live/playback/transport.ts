@@ -58,7 +58,7 @@ export function createTransport(
     estimator.pushReading(player.getPositionSec(), rate, performance.now());
     if (loop && getRemainingSec() <= END_TOLERANCE_SEC) {
       // Each wrap seeks to the absolute start, so a late timer cannot accumulate into drift.
-      seek(loop.startSec);
+      seekToPosition(loop.startSec);
       return;
     }
     const intervalMs = estimator.isStartingUp() ? START_UP_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
@@ -66,7 +66,7 @@ export function createTransport(
     pollTimer = setTimeout(pollPlayer, Math.min(intervalMs, untilWrapMs));
   }
 
-  function seek(positionSec: number): void {
+  function seekToPosition(positionSec: number): void {
     const targetSec = clamp(positionSec, 0, player.durationSec);
     pendingSeekCount += 1;
     estimator.holdAt(targetSec);
@@ -93,7 +93,7 @@ export function createTransport(
     const { loop } = store.getState();
     if (reason === 'interrupted' && !isPlaying()) return;
     if (reason === 'ended' && loop && isPlaying()) {
-      seek(loop.startSec);
+      seekToPosition(loop.startSec);
       player.play();
       return;
     }
@@ -105,10 +105,11 @@ export function createTransport(
   return {
     getPositionSec,
     handleStop,
-    seek,
+    seek: seekToPosition,
     play() {
       if (store.getState().status !== 'paused') return;
-      if (getRemainingSec() <= END_TOLERANCE_SEC) seek(store.getState().loop?.startSec ?? 0);
+      if (getRemainingSec() <= END_TOLERANCE_SEC)
+        seekToPosition(store.getState().loop?.startSec ?? 0);
       updateState({ status: 'playing' });
       player.play();
     },

@@ -116,20 +116,20 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
     store.setState({ ...IDLE_RECORDER_STATE, outcome: { reason: endReason, take: take ?? null } });
   }
 
-  function start(source: TakeSource): void {
+  function startRecording(source: TakeSource): void {
     if (store.getState().status === 'idle') void runTake(source);
   }
 
   return {
     store,
-    start,
+    start: startRecording,
     stop: endTake,
     toggle(source) {
       const nowSec = services.clock.getDate().getTime() / 1000;
       const sinceToggleSec = Math.max(Math.abs(nowSec - lastToggleSec), getElapsedSec());
       if (sinceToggleSec < DOUBLE_TAP_SEC) return;
       lastToggleSec = nowSec;
-      if (store.getState().status === 'idle') start(source);
+      if (store.getState().status === 'idle') startRecording(source);
       else endTake();
     },
     getElapsedSec,

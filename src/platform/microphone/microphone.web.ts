@@ -44,7 +44,7 @@ async function startCapture(stream: MediaStream, handlers: CaptureHandlers): Pro
   const controller = new AbortController();
   const { signal } = controller;
 
-  function close(): void {
+  function closeCapture(): void {
     if (signal.aborted) return;
     controller.abort();
     track.stop();
@@ -52,7 +52,7 @@ async function startCapture(stream: MediaStream, handlers: CaptureHandlers): Pro
   }
 
   function interruptCapture(reason: CaptureInterruption): void {
-    close();
+    closeCapture();
     handlers.onInterruption(reason);
   }
 
@@ -67,13 +67,13 @@ async function startCapture(stream: MediaStream, handlers: CaptureHandlers): Pro
     node.port.start();
     context.createMediaStreamSource(stream).connect(node).connect(context.destination);
   } catch (error) {
-    close();
+    closeCapture();
     throw error;
   }
   track.addEventListener('ended', () => interruptCapture('device-changed'), { signal });
   track.addEventListener('mute', () => interruptCapture('interrupted'), { signal });
   context.addEventListener('statechange', checkContextState, { signal });
-  return { sampleRate: context.sampleRate, close };
+  return { sampleRate: context.sampleRate, close: closeCapture };
 }
 
 async function openCapture(handlers: CaptureHandlers): Promise<OpenResult> {

@@ -16,29 +16,29 @@ export function adaptPlayer(
   let shouldPlay = false;
   let startTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function pause(): void {
+  function pausePlayer(): void {
     shouldPlay = false;
     clearTimeout(startTimer);
     player.pause();
   }
 
-  function stop(reason: PlayerStopReason): void {
-    pause();
+  function stopPlayer(reason: PlayerStopReason): void {
+    pausePlayer();
     onStop(reason);
   }
 
   /** Reads the player and not the event, which can predate the latest `play` call. */
   function detectStop(): void {
     if (!shouldPlay || player.isBuffering || !player.paused) return;
-    stop(player.duration - player.currentTime < END_TOLERANCE_SEC ? 'ended' : 'interrupted');
+    stopPlayer(player.duration - player.currentTime < END_TOLERANCE_SEC ? 'ended' : 'interrupted');
   }
 
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
-    if (status.error) stop('failed');
-    else if (status.didJustFinish) stop('ended');
+    if (status.error) stopPlayer('failed');
+    else if (status.didJustFinish) stopPlayer('ended');
     else if (!status.playing) detectStop();
     // expo-audio resumes a player after a call and on return to the foreground.
-    else if (!shouldPlay) pause();
+    else if (!shouldPlay) pausePlayer();
   });
 
   return {
@@ -51,10 +51,10 @@ export function adaptPlayer(
         player.play();
       } catch {
         // iOS refuses to activate the audio session during a call.
-        stop('interrupted');
+        stopPlayer('interrupted');
       }
     },
-    pause,
+    pause: pausePlayer,
     seek: (positionSec) => player.seekTo(positionSec, 0, 0),
     // Browsers preserve the pitch only at the `high` quality.
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),
@@ -64,7 +64,7 @@ export function adaptPlayer(
     getPositionSec: () => player.currentTime,
     release() {
       subscription.remove();
-      pause();
+      pausePlayer();
       player.remove();
       player.release();
     },

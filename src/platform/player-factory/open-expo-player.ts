@@ -10,11 +10,14 @@ const ONE_WEEK_SEC = 7 * 24 * 3600;
 function loadSource(player: AudioPlayer, uri: string): Promise<void> {
   return new Promise((resolve, reject) => {
     let hasSoughtEnd = false;
-    const timer = setTimeout(() => settle(`timeout after ${LOAD_TIMEOUT_MS} ms`), LOAD_TIMEOUT_MS);
+    const timer = setTimeout(
+      () => settleLoad(`timeout after ${LOAD_TIMEOUT_MS} ms`),
+      LOAD_TIMEOUT_MS,
+    );
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
-      if (status.error) settle(status.error);
-      else if (status.isLoaded && player.duration > 0) settle(null);
-      else if (status.didJustFinish) settle('the file holds no sound');
+      if (status.error) settleLoad(status.error);
+      else if (status.isLoaded && player.duration > 0) settleLoad(null);
+      else if (status.didJustFinish) settleLoad('the file holds no sound');
       else if (status.isLoaded && !hasSoughtEnd) {
         // A file that was written as a stream states no duration. Seeking past its end finds it.
         hasSoughtEnd = true;
@@ -22,7 +25,7 @@ function loadSource(player: AudioPlayer, uri: string): Promise<void> {
       }
     });
 
-    function settle(error: string | null): void {
+    function settleLoad(error: string | null): void {
       clearTimeout(timer);
       subscription.remove();
       if (error === null) resolve();
