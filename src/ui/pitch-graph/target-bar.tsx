@@ -9,6 +9,7 @@ import { INTONATION_COLORS, SPACING, useColors } from '../theme';
 import { LABEL_WIDTH } from './lanes';
 
 const MIN_HEIGHT = 10;
+const LABEL_HEIGHT = 20;
 const RESULT_COLORS = { ...INTONATION_COLORS, missed: 'textMuted' } as const;
 
 /** Conveys the result without color. */
@@ -36,20 +37,34 @@ export const TargetBar = memo(function TargetBar({
   const backgroundColor = colors[result ? RESULT_COLORS[result] : 'accent'];
   const text = result ? RESULT_SYMBOLS[result] : label;
   return (
-    <View style={[styles.bar, horizontalBounds, { top, height }]}>
-      <View style={[styles.fill, { backgroundColor }]} />
+    <>
+      <View style={[styles.bar, horizontalBounds, { top, height, backgroundColor }]} />
       {text !== undefined && (
-        <Text variant="axis" numberOfLines={1} style={styles.label}>
-          {text}
-        </Text>
+        <View style={[styles.labelBox, { left: horizontalBounds.left, top: top - LABEL_HEIGHT }]}>
+          <Text
+            variant="axis"
+            numberOfLines={1}
+            style={[styles.label, { backgroundColor: colors.card }]}
+          >
+            {text}
+          </Text>
+        </View>
       )}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute' },
+  bar: { position: 'absolute', borderRadius: 8, opacity: 0.35 },
   fullWidth: { left: LABEL_WIDTH, right: SPACING.sm },
-  fill: { flex: 1, borderRadius: 8, opacity: 0.35 },
-  label: { position: 'absolute', left: SPACING.xs, bottom: '100%', width: 80 },
+  // Above the pitch line, whose vibrato would otherwise cover the text.
+  labelBox: {
+    position: 'absolute',
+    zIndex: 1,
+    width: 100,
+    height: LABEL_HEIGHT,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+  },
+  label: { paddingHorizontal: SPACING.xs, borderRadius: 4 },
 });
