@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -18,7 +19,6 @@ import { HeadphoneNotice } from '../headphone-notice';
 import { GuideStatus } from './guide-status';
 import { LoopSheet } from './loop-sheet';
 import { PracticeChips, type PracticeSheet } from './practice-chips';
-import { showTrackList } from './show-track-list';
 import { SpeedSheet } from './speed-sheet';
 import { TrackGraph } from './track-graph';
 import type { TrackProps } from './track-props';
@@ -81,7 +81,13 @@ export function SingingScreen(props: TrackProps): ReactNode {
       tool="track"
       title={track.displayName}
       parentHref="/tracks"
-      actions={<IconButton label="All tracks" icon={ListMusic} onPress={showTrackList} />}
+      actions={
+        <IconButton
+          label="All tracks"
+          icon={ListMusic}
+          onPress={() => router.dismissTo('/tracks')}
+        />
+      }
       footer={footer}
     >
       {hasFailed ? (

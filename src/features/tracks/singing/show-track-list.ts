@@ -1,5 +1,0 @@
-import { router } from 'expo-router';
-
-export function showTrackList(): void {
-  router.dismissTo('/tracks');
-}
