@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { layoutBoundaryStyle } from './compositing';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { SPACING, useColors } from './theme';
 
@@ -40,7 +41,7 @@ export function Screen({
     'aria-label': headerProps.title,
   } as const;
   return (
-    <View role="main" style={[styles.fill, frameStyle]}>
+    <View role="main" style={[layoutBoundaryStyle, frameStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={columnStyle}>
           <ScreenHeader {...headerProps} />

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { classifyByNearestNote, type PitchClassifier } from '../core/graph/trace';
+import {
+  classifyByNearestNote,
+  type PitchClassifier,
+  SEGMENT_DURATION_SEC,
+} from '../core/graph/trace';
 import type { PitchFrame } from '../core/pitch/pitch-frame';
 import { READOUT_INTERVAL_SEC } from '../live/listening/readout';
 import { useLiveTrace } from '../live/listening/use-live-trace';
@@ -33,11 +37,12 @@ export function LivePitchGraph({
       label={`Graph of your pitch over the last ${pastSec} seconds`}
       // The line grows in steps but scrolls evenly; this keeps its end near the dot's center.
       timeSec={trace.timeSec - READOUT_INTERVAL_SEC / 2}
+      refreshIntervalSec={SEGMENT_DURATION_SEC}
       playbackRate={trace.isRunning ? 1 : 0}
       pastSec={pastSec}
       segments={trace.segments}
       headStore={trace.headStore}
-      bandMidi={graphProps.targets === undefined ? trace.noteMidi : undefined}
+      hasInTuneBand={graphProps.targets === undefined}
       naming={naming}
     />
   );

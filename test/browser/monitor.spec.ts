@@ -78,10 +78,10 @@ test('a note with vibrato reads in tune, with its rate and width', async ({ page
 test('the level meter in Settings follows the microphone', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Test microphone' }).click();
-  // 0.1 RMS is −20 dB, two thirds of the meter's 60 dB.
+  // 0.1 RMS is −20 dB, two thirds of the meter's 60 dB, which it reports in tenths.
   await expect(page.getByRole('progressbar', { name: 'Microphone level' })).toHaveAttribute(
     'aria-valuenow',
-    /^6[678]$/,
+    '70',
   );
   await expectAccessiblePage(page);
 });

@@ -19,7 +19,7 @@ interface MicrophoneHarness {
 }
 
 /** A whole number of chunks for every adapter at 48 kHz. */
-const RAMP = Float32Array.from({ length: 15_360 }, (_, index) => index / 15_360);
+const RAMP = Float32Array.from({ length: 18_432 }, (_, index) => index / 18_432);
 
 export function describeMicrophoneContract(createHarness: () => MicrophoneHarness) {
   describe('Microphone contract', () => {

@@ -1,5 +1,5 @@
 import type { Intonation } from '../music/tuning';
-import { MAX_POINT_INTERVAL_SEC, type TraceSegment } from './trace';
+import { MAX_POINT_INTERVAL_SEC, SEGMENT_DURATION_SEC, type TraceSegment } from './trace';
 
 /** Path coordinates are integers, which an interpreter formats much faster than fractions. */
 export const PATH_UNITS_PER_PIXEL = 10;
@@ -20,15 +20,18 @@ export interface SegmentShape {
   paths: Map<Intonation | null, string>;
 }
 
+/** Covers the segment's whole duration and whole semitones, so that new points seldom change it. */
 function getBounds(
-  { points }: TraceSegment,
+  { startSec, points }: TraceSegment,
   { pixelsPerSec, pixelsPerSemitone }: GraphScale,
 ): SegmentShape['bounds'] {
   const midis = points.map((point) => point.midi);
+  const lowMidi = Math.floor(Math.min(...midis));
+  const highMidi = Math.ceil(Math.max(...midis));
   const left = Math.floor(points[0].timeSec * pixelsPerSec) - MARGIN_PIXELS;
-  const right = Math.ceil(points[points.length - 1].timeSec * pixelsPerSec) + MARGIN_PIXELS;
-  const top = Math.floor(-Math.max(...midis) * pixelsPerSemitone) - MARGIN_PIXELS;
-  const bottom = Math.ceil(-Math.min(...midis) * pixelsPerSemitone) + MARGIN_PIXELS;
+  const right = Math.ceil((startSec + SEGMENT_DURATION_SEC) * pixelsPerSec) + MARGIN_PIXELS;
+  const top = Math.floor(-highMidi * pixelsPerSemitone) - MARGIN_PIXELS;
+  const bottom = Math.ceil(-lowMidi * pixelsPerSemitone) + MARGIN_PIXELS;
   return { left, top, width: right - left, height: bottom - top };
 }
 

@@ -13,9 +13,9 @@ function createPoints({ startSec = 0, count, midi = 60, intonation = 'in-tune' }
 
 test('a finished segment keeps its identity when points are appended', () => {
   const builder = createTraceBuilder();
-  createPoints({ count: 60 }).forEach(builder.appendPoint);
+  createPoints({ count: 110 }).forEach(builder.appendPoint);
   const [finishedSegment] = builder.getSegments();
-  createPoints({ startSec: 0.6, count: 10 }).forEach(builder.appendPoint);
+  createPoints({ startSec: 1.1, count: 10 }).forEach(builder.appendPoint);
   expect(builder.getSegments()[0]).toBe(finishedSegment);
 });
 
@@ -29,15 +29,15 @@ test('an unverified pitch is drawn but not judged', () => {
 });
 
 test('the line continues across a segment boundary', () => {
-  const [first, second] = buildTrace(createPoints({ count: 60 }));
+  const [first, second] = buildTrace(createPoints({ count: 110 }));
   expect(second.points[0]).toBe(first.points.at(-1));
 });
 
 test('discards segments that ended before the given time', () => {
   const builder = createTraceBuilder();
-  createPoints({ count: 300 }).forEach(builder.appendPoint);
+  createPoints({ count: 400 }).forEach(builder.appendPoint);
   builder.discardBefore(2.1);
-  expect(builder.getSegments().map((segment) => segment.startSec)).toEqual([2, 2.5]);
+  expect(builder.getSegments().map((segment) => segment.startSec)).toEqual([2, 3]);
 });
 
 test('a 30 ms outlier is outside the sustained range', () => {
@@ -46,6 +46,14 @@ test('a 30 ms outlier is outside the sustained range', () => {
     ...createPoints({ startSec: 0.2, count: 3, midi: 72 }),
   ]);
   expect(segment.sustainedRange).toEqual({ lowMidi: 60, highMidi: 60 });
+});
+
+test('the bounds stay the same while a note continues', () => {
+  const [shortSegment] = buildTrace(createPoints({ count: 10, midi: 60.2 }));
+  const [longSegment] = buildTrace(createPoints({ count: 90, midi: 60.4 }));
+  expect(buildSegmentShape(longSegment, SCALE).bounds).toEqual(
+    buildSegmentShape(shortSegment, SCALE).bounds,
+  );
 });
 
 test('the path breaks at a silence', () => {

@@ -8,7 +8,7 @@ import type { Pitch, PitchFrame } from '../pitch/pitch-frame';
 import { mergeRanges, type MidiRange } from './midi-range';
 
 /** The trace is drawn in segments of this duration, so that only the newest one is rebuilt. */
-export const SEGMENT_DURATION_SEC = 0.5;
+export const SEGMENT_DURATION_SEC = 1;
 
 /** A longer time between two points breaks the line. */
 export const MAX_POINT_INTERVAL_SEC = 0.035;
@@ -34,8 +34,10 @@ export interface TraceSegment {
 /** The growing end of a live trace. */
 export interface TraceHead {
   newestSegment?: TraceSegment;
-  /** Undefined in silence. */
+  /** The moving pitch; undefined in silence. */
   voiceMidi?: number;
+  /** The note that is being held; undefined in silence. */
+  noteMidi?: number;
 }
 
 export type PitchClassifier = (pitch: Pitch, timeSec: number) => Intonation | null;

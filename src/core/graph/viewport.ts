@@ -12,7 +12,19 @@ const MAX_SPAN = SPANS[SPANS.length - 1];
 /** Extra room that the content must leave before zooming in, so that the zoom cannot oscillate. */
 const ZOOM_HYSTERESIS_SEMITONES = 2;
 
-export const INITIAL_VIEWPORT: MidiRange = { lowMidi: 52.5, highMidi: 66.5 };
+/** A melody soon returns to its extremes, so zooming in waits this long after it becomes possible. */
+const ZOOM_IN_DELAY_SEC = 5;
+
+export interface Viewport extends MidiRange {
+  /** The time since which a smaller span has been enough; undefined while this one is needed. */
+  oversizedSinceSec?: number;
+}
+
+export const INITIAL_VIEWPORT: Viewport = {
+  lowMidi: 52.5,
+  highMidi: 66.5,
+  oversizedSinceSec: -Infinity,
+};
 
 export interface GraphTarget {
   midi: number;
@@ -73,20 +85,43 @@ function findSpan(minSpan: number): number {
   return SPANS.find((span) => span >= minSpan) ?? MAX_SPAN;
 }
 
+/** Whether `segment` reaches so far beyond `segments` that a viewport fitted to them may cut it. */
+export function exceedsSustainedRange(
+  segment: TraceSegment | undefined,
+  segments: readonly TraceSegment[],
+): boolean {
+  if (!segment?.sustainedRange) return false;
+  const { lowMidi, highMidi } = segment.sustainedRange;
+  const ranges = segments.flatMap(({ sustainedRange }) => sustainedRange ?? []);
+  const toleranceSemitones = MARGIN_SEMITONES / 2;
+  return (
+    ranges.every((range) => lowMidi < range.lowMidi - toleranceSemitones) ||
+    ranges.every((range) => highMidi > range.highMidi + toleranceSemitones)
+  );
+}
+
 /** Returns the pitch range to show: `viewport` itself for as long as it suits the content. */
-export function fitViewport(viewport: MidiRange, content: GraphContent): MidiRange {
+export function fitViewport(viewport: Viewport, content: GraphContent): Viewport {
   const range = getContentRange(content);
   if (range === null) return viewport;
 
   const currentSpan = Math.round(getRangeSpan(viewport));
   const requiredSpan = getRangeSpan(range) + 2 * MARGIN_SEMITONES;
-  const roomySpan = findSpan(requiredSpan + ZOOM_HYSTERESIS_SEMITONES);
-  const span = requiredSpan > currentSpan ? roomySpan : Math.min(currentSpan, roomySpan);
+  const preferredSpan = findSpan(requiredSpan + ZOOM_HYSTERESIS_SEMITONES);
+  const oversizedSinceSec =
+    preferredSpan < currentSpan ? (viewport.oversizedSinceSec ?? content.timeSec) : undefined;
+  const isZoomInDue =
+    oversizedSinceSec !== undefined &&
+    Math.abs(content.timeSec - oversizedSinceSec) >= ZOOM_IN_DELAY_SEC;
+  const span = requiredSpan > currentSpan || isZoomInDue ? preferredSpan : currentSpan;
 
   const centerMidi = getRangeCenter(range);
   const maxOffset = Math.max((span - requiredSpan) / 2, 0.75 * MARGIN_SEMITONES);
   const isInView = Math.abs(centerMidi - getRangeCenter(viewport)) <= maxOffset;
-  if (span === currentSpan && isInView) return viewport;
+  if (span === currentSpan && isInView) {
+    const isUnchanged = oversizedSinceSec === viewport.oversizedSinceSec;
+    return isUnchanged ? viewport : { ...viewport, oversizedSinceSec };
+  }
   // Both edges fall between two lanes, so that no label is cut.
   const lowMidi = Math.floor(centerMidi - span / 2) + 0.5;
   return { lowMidi, highMidi: lowMidi + span };

@@ -4,7 +4,7 @@ import { buildPitchWindow, EMPTY_PITCH_WINDOW } from './pitch-window';
 const FRAMES = trackVoice([{ midi: 57, durationSec: 2 }]);
 
 test('a wider window reuses whole segments and rebuilds the one that was cut', () => {
-  const previous = buildPitchWindow(FRAMES.slice(0, 75), EMPTY_PITCH_WINDOW);
+  const previous = buildPitchWindow(FRAMES.slice(0, 150), EMPTY_PITCH_WINDOW);
 
   const { segments } = buildPitchWindow(FRAMES, previous);
 

@@ -40,6 +40,10 @@ export function createExerciseRunner<State, Command, Result>(
     return ownSound.phase !== 'silent';
   }
 
+  function publishState(): void {
+    store.setState(state, true);
+  }
+
   function applyEffect(effect: ExerciseEffect<Result>): void {
     switch (effect.type) {
       case 'play-tone':
@@ -58,7 +62,7 @@ export function createExerciseRunner<State, Command, Result>(
   function dispatchEvent(event: ExerciseEvent | Command, shouldPublish: boolean): void {
     const { state: nextState, effects = [] } = exercise.step(state, event);
     state = nextState;
-    if (shouldPublish || effects.length > 0) store.setState(state, true);
+    if (shouldPublish || effects.length > 0) publishState();
     effects.forEach(applyEffect);
   }
 
@@ -69,12 +73,8 @@ export function createExerciseRunner<State, Command, Result>(
       outputDelaySec: storage.settings.get().outputDelayMs / 1000,
     });
     const frame = ownSound.phase === 'silent' ? heardFrame : { ...heardFrame, pitch: null };
-    const shouldPublish = listening.isReadoutFrame(heardFrame);
     const cueStartSec = cuePlayer.getStartSec();
-    dispatchEvent(
-      { type: 'frame', frame, ownSoundPhase: ownSound.phase, cueStartSec },
-      shouldPublish,
-    );
+    dispatchEvent({ type: 'frame', frame, ownSoundPhase: ownSound.phase, cueStartSec }, false);
   }
 
   return {
@@ -83,6 +83,7 @@ export function createExerciseRunner<State, Command, Result>(
     startRun() {
       subscriptions ??= [
         listening.subscribeToFrames(handleFrame),
+        listening.readoutStore.subscribe(publishState),
         recorder.excludeOwnSound(isOwnSoundAudible),
       ];
     },

@@ -24,8 +24,8 @@ test('reads zeros until the samples have loaded', async () => {
 
 test('has the next two seconds ready, across page boundaries', async () => {
   const { readThree } = createCache();
-  await readThree(0);
-  expect(await readThree(15_999)).toEqual([15_999, 16_000, 16_001]);
+  await readThree(16_000);
+  expect(await readThree(31_999)).toEqual([31_999, 32_000, 32_001]);
 });
 
 test('loads each part once while the track plays', async () => {

@@ -1,14 +1,14 @@
 import { copyOverlap, type SampleReader } from '../../core/leak/track-reference';
 import { TRACK_COPY_RATE_HZ } from '../../core/tracks/track';
 
-/** One second of the track. */
-const PAGE_LENGTH = TRACK_COPY_RATE_HZ;
+/** Four seconds of the track: opening the file costs more than reading a page. */
+const PAGE_LENGTH = 4 * TRACK_COPY_RATE_HZ;
 
 /** Covers a slow disk, and a burst of microphone chunks after a stall. */
-const PREFETCH_PAGE_COUNT = 2;
+const PREFETCH_PAGE_COUNT = 1;
 
-/** 512 kB, however long the track is. */
-const MAX_PAGE_COUNT = 16;
+/** 1 MB, however long the track is. */
+const MAX_PAGE_COUNT = 8;
 
 interface Page {
   /** Undefined until it has loaded. */

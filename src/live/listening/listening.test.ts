@@ -186,7 +186,19 @@ describe('readout', () => {
     const onRefresh = jest.fn();
     listening.readoutStore.subscribe(onRefresh);
     singNote(69, 1);
-    expect(onRefresh).toHaveBeenCalledTimes(20);
+    // Every second chunk of 23 ms.
+    expect(onRefresh).toHaveBeenCalledTimes(21);
+  });
+
+  it('refreshes with the newest frame', async () => {
+    const { listening, frames, acquireLease, singNote } = await setUpListening();
+    await acquireLease();
+    const isNewestByRefresh = [];
+    listening.readoutStore.subscribe(({ frame }) =>
+      isNewestByRefresh.push(frame === frames.at(-1)),
+    );
+    singNote(69, 0.5);
+    expect(new Set(isNewestByRefresh)).toEqual(new Set([true]));
   });
 
   it('is cleared when the microphone closes', async () => {

@@ -23,9 +23,8 @@ export type FrameStageFactory = (options: StageContext & TrackerSettings) => Fra
 
 /** The one open microphone, shared by a voice tool and the recorder. It keeps the screen awake. */
 export interface Listening extends SharedCapture {
+  /** Changes after the frame listeners have run. A store that follows it shares its React commit. */
   readoutStore: StoreApi<Readout>;
-  /** True for a frame that refreshes the readout. A store updated then shares its React commit. */
-  isReadoutFrame: (frame: PitchFrame) => boolean;
   /** Subscriptions outlive a capture. Returns the unsubscribe function. */
   subscribeToFrames: (listener: (frame: PitchFrame) => void) => () => void;
   /** Delivers the unprocessed samples, whichever stage produces the frames. */
@@ -45,6 +44,8 @@ export function createListening({ services, storage }: Dependencies): Listening 
   let pipeline: FramePipeline | null = null;
   let lastDurationSec = 0;
   let releaseWakeLock: (() => void) | null = null;
+
+  const getTimeSec = (): number => pipeline?.getTimeSec() ?? lastDurationSec;
 
   function getTrackerSettings(): TrackerSettings {
     const { a4Hz, sensitivity } = storage.settings.get();
@@ -84,6 +85,7 @@ export function createListening({ services, storage }: Dependencies): Listening 
       if (pipeline === null) return;
       try {
         pipeline.pushSamples(samples);
+        readout.finishChunk(getTimeSec());
       } finally {
         // An exception in a frame listener must not leave a gap in a take.
         chunks.emit(samples);
@@ -101,10 +103,9 @@ export function createListening({ services, storage }: Dependencies): Listening 
   return {
     ...sharedCapture,
     readoutStore: readout.store,
-    isReadoutFrame: (frame) => frame === readout.store.getState().frame,
     subscribeToFrames: frames.subscribe,
     subscribeToSamples: chunks.subscribe,
-    getTimeSec: () => pipeline?.getTimeSec() ?? lastDurationSec,
+    getTimeSec,
     overrideFrameStage(factory) {
       setStageFactory(factory);
       return () => {

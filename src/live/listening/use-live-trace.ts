@@ -9,16 +9,14 @@ import {
   type TraceHead,
   type TraceSegment,
 } from '../../core/graph/trace';
-import type { PitchFrame } from '../../core/pitch/pitch-frame';
+import { exceedsSustainedRange } from '../../core/graph/viewport';
+import type { Pitch, PitchFrame } from '../../core/pitch/pitch-frame';
 import { useRuntime } from '../runtime-context';
-
-const SNAPSHOT_INTERVAL_SEC = SEGMENT_DURATION_SEC / 2;
 
 interface TraceSnapshot {
   timeSec: number;
   /** True from a capture's first frames to its end. */
   isRunning: boolean;
-  noteMidi?: number;
   segments: readonly TraceSegment[];
 }
 
@@ -28,18 +26,18 @@ interface TraceState extends TraceHead {
 
 function isSnapshotStale(snapshot: TraceSnapshot, current: TraceSnapshot): boolean {
   const getIntervalIndex = ({ timeSec }: TraceSnapshot): number =>
-    Math.floor(timeSec / SNAPSHOT_INTERVAL_SEC);
+    Math.floor(timeSec / SEGMENT_DURATION_SEC);
   return (
     getIntervalIndex(snapshot) !== getIntervalIndex(current) ||
     snapshot.isRunning !== current.isRunning ||
-    snapshot.noteMidi !== current.noteMidi ||
-    snapshot.segments.at(-1)?.startSec !== current.segments.at(-1)?.startSec
+    snapshot.segments.at(-1)?.startSec !== current.segments.at(-1)?.startSec ||
+    exceedsSustainedRange(current.segments.at(-1), snapshot.segments)
   );
 }
 
 /**
  * The last `durationSec` of the microphone's pitch line, cleared when a new capture starts. The
- * caller renders a few times a second; only `headStore` changes with each refresh of the readout.
+ * caller renders about once a second; only `headStore` changes with each refresh of the readout.
  */
 export function useLiveTrace(
   durationSec: number,
@@ -59,15 +57,17 @@ export function useLiveTrace(
   useEffect(() => {
     let builder = createTraceBuilder();
     let timeSec = listening.getTimeSec();
+    let drawnPitch: Pitch | null = null;
 
-    function publishTrace(isRunning: boolean, pitch: PitchFrame['pitch']): void {
+    function publishTrace(isRunning: boolean, pitch: Pitch | null): void {
       builder.discardBefore(timeSec - durationSec);
       const segments = builder.getSegments();
-      const current = { timeSec, isRunning, noteMidi: pitch?.noteMidi, segments };
+      const current = { timeSec, isRunning, segments };
       store.setState(({ snapshot }) => ({
         snapshot: isSnapshotStale(snapshot, current) ? current : snapshot,
         newestSegment: segments.at(-1),
         voiceMidi: pitch?.midi,
+        noteMidi: pitch?.noteMidi,
       }));
     }
 
@@ -77,10 +77,11 @@ export function useLiveTrace(
         timeSec = frame.timeSec;
         const point = convertFrame(frame);
         if (point !== null) builder.appendPoint(point);
-        if (listening.isReadoutFrame(frame)) publishTrace(true, point && frame.pitch);
+        drawnPitch = point && frame.pitch;
       }),
       listening.readoutStore.subscribe(({ frame }) => {
         if (frame === null) publishTrace(false, null);
+        else publishTrace(true, drawnPitch);
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

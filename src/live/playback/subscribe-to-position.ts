@@ -1,21 +1,17 @@
 import type { Playback } from './playback';
 
-/** Calls `listener` now, after each jump, and on every animation frame while playing. */
+/** Calls `listener` now, after each jump, and every `intervalSec` while playing. */
 export function subscribeToPosition(
   playback: Playback,
+  intervalSec: number,
   listener: (positionSec: number) => void,
 ): () => void {
-  let frameId: number | null = null;
-
-  function cancelFrame(): void {
-    if (frameId !== null) cancelAnimationFrame(frameId);
-    frameId = null;
-  }
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function emitPosition(): void {
-    cancelFrame();
+    clearTimeout(timer);
     if (playback.store.getState().status === 'playing') {
-      frameId = requestAnimationFrame(emitPosition);
+      timer = setTimeout(emitPosition, 1000 * intervalSec);
     }
     listener(playback.getPositionSec());
   }
@@ -24,6 +20,6 @@ export function subscribeToPosition(
   emitPosition();
   return () => {
     unsubscribe();
-    cancelFrame();
+    clearTimeout(timer);
   };
 }

@@ -11,7 +11,8 @@ import type {
 import { beginRecordingSession, endRecordingSession } from '../audio-session/audio-session';
 import { getInputIds, startCaptureMonitor } from './capture-monitor';
 
-const CHUNK_DURATION_SEC = 0.02;
+/** The readout refreshes on every second chunk. */
+const CHUNK_DURATION_SEC = 0.024;
 
 async function getPermission(): Promise<MicrophonePermission> {
   const { granted, canAskAgain } = await getRecordingPermissionsAsync();

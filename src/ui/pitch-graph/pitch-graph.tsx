@@ -15,22 +15,25 @@ import {
 } from '../../core/graph/viewport';
 import type { MusicalKey } from '../../core/music/keys';
 import type { NoteNaming } from '../../core/music/note-names';
-import { compositedStyle } from '../compositing';
+import { compositedStyle, layoutBoundaryStyle } from '../compositing';
 import { RADIUS, useColors } from '../theme';
 import { type Size, useLayoutSize } from '../use-layout-size';
 import { LABEL_WIDTH, Lanes } from './lanes';
-import { InTuneBand, Playhead } from './markers';
+import { NewestSegmentLine } from './newest-segment-line';
+import { Playhead } from './playhead';
 import { SegmentLine } from './segment-line';
 import { TargetBar } from './target-bar';
-import { NewestSegmentLine, VoiceDot } from './trace-head';
+import { InTuneBand, VoiceDot } from './trace-head';
 import { useScrollStyle } from './use-scroll-style';
 import { useViewportStyle } from './use-viewport-style';
 
 export interface PitchGraphProps {
   /** Accessible description. */
   label: string;
-  /** Time at the playhead. While it advances, it must change at least four times a second. */
+  /** Time at the playhead. */
   timeSec: number;
+  /** The longest time between two changes of `timeSec` while it advances. */
+  refreshIntervalSec?: number;
   /** Rate at which `timeSec` advances; the graph scrolls smoothly between renders. 0 holds it still. */
   playbackRate: number;
   /** Time shown left of the playhead. */
@@ -41,8 +44,8 @@ export interface PitchGraphProps {
   targets?: readonly GraphTarget[];
   /** For a growing line: updates the last of `segments`, and a dot, without rendering the rest. */
   headStore?: StoreApi<TraceHead>;
-  /** Note to mark with the ±10 cent band. */
-  bandMidi?: number;
+  /** Marks the held note of `headStore` with the ±10 cent band. */
+  hasInTuneBand?: boolean;
   naming: NoteNaming;
   musicalKey?: MusicalKey;
   hasPlayhead?: boolean;
@@ -58,13 +61,14 @@ function Plot({
   width,
   height,
   timeSec,
+  refreshIntervalSec = 0,
   playbackRate,
   pastSec,
   futureSec = 0,
   segments,
   targets = [],
   headStore,
-  bandMidi,
+  hasInTuneBand = false,
   naming,
   musicalKey,
   hasPlayhead = true,
@@ -97,7 +101,7 @@ function Plot({
   );
   const playheadX = timeScale(0);
   const viewportStyle = useViewportStyle(viewport, scale);
-  const scrollStyle = useScrollStyle(timeSec, playbackRate, scale);
+  const scrollStyle = useScrollStyle({ timeSec, playbackRate, refreshIntervalSec }, scale);
   const fixedSegments = content.segments.filter(
     (segment) => !headStore || segment !== segments.at(-1),
   );
@@ -122,7 +126,7 @@ function Plot({
         keyRoot={musicalKey?.root}
         keyMode={musicalKey?.mode}
       />
-      {bandMidi !== undefined && <InTuneBand midi={bandMidi} scale={scale} />}
+      {headStore && hasInTuneBand && <InTuneBand store={headStore} scale={scale} />}
       {content.targets.filter((target) => target.startSec === undefined).map(renderTarget)}
       <View style={[styles.clip, { height: HIGHEST_VISIBLE_MIDI * scale.pixelsPerSemitone }]}>
         <Animated.View
@@ -158,7 +162,7 @@ export function PitchGraph(props: PitchGraphProps): ReactNode {
       onLayout={handleLayout}
       style={[styles.frame, { backgroundColor: colors.card }]}
     >
-      {size.width > 0 && <Plot {...props} {...size} />}
+      <View style={layoutBoundaryStyle}>{size.width > 0 && <Plot {...props} {...size} />}</View>
     </View>
   );
 }

@@ -4,20 +4,16 @@ import { type StoreApi, useStore } from 'zustand';
 
 import type { GraphScale } from '../../core/graph/segment-shape';
 import type { TraceHead } from '../../core/graph/trace';
+import { CENTS_PER_SEMITONE, IN_TUNE_CENTS } from '../../core/music/tuning';
 import { compositedStyle } from '../compositing';
 import { RADIUS, useColors } from '../theme';
-import { SegmentLine } from './segment-line';
+import { LABEL_WIDTH } from './lanes';
 
 const DOT_SIZE = 12;
 
-interface TraceHeadProps {
+export interface TraceHeadProps {
   store: StoreApi<TraceHead>;
   scale: GraphScale;
-}
-
-export function NewestSegmentLine({ store, scale }: TraceHeadProps): ReactNode {
-  const segment = useStore(store, (head) => head.newestSegment);
-  return segment && <SegmentLine segment={segment} scale={scale} />;
 }
 
 export function VoiceDot({ store, scale, x }: TraceHeadProps & { x: number }): ReactNode {
@@ -30,7 +26,17 @@ export function VoiceDot({ store, scale, x }: TraceHeadProps & { x: number }): R
   );
 }
 
+export function InTuneBand({ store, scale }: TraceHeadProps): ReactNode {
+  const colors = useColors();
+  const midi = useStore(store, (head) => head.noteMidi);
+  if (midi === undefined) return null;
+  const height = ((2 * IN_TUNE_CENTS) / CENTS_PER_SEMITONE) * scale.pixelsPerSemitone;
+  const top = -midi * scale.pixelsPerSemitone - height / 2;
+  return <View style={[styles.band, { top, height, backgroundColor: colors.inTune }]} />;
+}
+
 const styles = StyleSheet.create({
+  band: { position: 'absolute', left: LABEL_WIDTH, right: 0, opacity: 0.3 },
   dot: {
     position: 'absolute',
     left: -DOT_SIZE / 2,

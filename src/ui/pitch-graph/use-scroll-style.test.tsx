@@ -2,7 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useScrollStyle } from './use-scroll-style';
 
-const RUNNING = { timeSec: 10, playbackRate: 1, pixelsPerSec: 100 };
+const RUNNING = { timeSec: 10, playbackRate: 1, refreshIntervalSec: 0.25, pixelsPerSec: 100 };
 
 const drawFrame = () => act(() => jest.advanceTimersByTime(20));
 
@@ -14,8 +14,7 @@ const createStyle = (translateX: number, transitionDuration: number) => ({
 function renderRunningScroll() {
   jest.useFakeTimers();
   const hook = renderHook(
-    ({ timeSec, playbackRate, pixelsPerSec }) =>
-      useScrollStyle(timeSec, playbackRate, { pixelsPerSec, pixelsPerSemitone: 10 }),
+    ({ pixelsPerSec, ...clock }) => useScrollStyle(clock, { pixelsPerSec, pixelsPerSemitone: 10 }),
     { initialProps: RUNNING },
   );
   drawFrame();

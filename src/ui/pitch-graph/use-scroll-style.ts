@@ -4,18 +4,22 @@ import type { CSSStyle } from 'react-native-reanimated';
 
 import type { GraphScale } from '../../core/graph/segment-shape';
 
-/** Scrolling goes on for this long after a change of `timeSec`. A larger step is a seek. */
-const TRANSITION_SEC = 0.5;
+interface GraphClock {
+  timeSec: number;
+  playbackRate: number;
+  refreshIntervalSec: number;
+}
 
 /**
  * Scrolls by a linear transition, which runs off the JavaScript thread. Each new `timeSec` redirects
  * it from where it is, so a late render changes the speed slightly instead of causing a jump.
  */
 export function useScrollStyle(
-  timeSec: number,
-  playbackRate: number,
+  { timeSec, playbackRate, refreshIntervalSec }: GraphClock,
   { pixelsPerSec }: GraphScale,
 ): CSSStyle<ViewStyle> {
+  // Scrolling goes on for this long after a change of `timeSec`. A larger step is a seek.
+  const transitionSec = 2 * refreshIntervalSec;
   const [last, setLast] = useState({ timeSec, pixelsPerSec, isContinuous: false });
   if (timeSec !== last.timeSec || pixelsPerSec !== last.pixelsPerSec) {
     const stepSec = timeSec - last.timeSec;
@@ -23,7 +27,7 @@ export function useScrollStyle(
       last.isContinuous &&
       pixelsPerSec === last.pixelsPerSec &&
       stepSec > 0 &&
-      stepSec < TRANSITION_SEC;
+      stepSec < transitionSec;
     setLast({ timeSec, pixelsPerSec, isContinuous });
   }
 
@@ -34,7 +38,7 @@ export function useScrollStyle(
     return () => cancelAnimationFrame(frameId);
   }, [last, playbackRate]);
 
-  const durationSec = last.isContinuous && playbackRate > 0 ? TRANSITION_SEC : 0;
+  const durationSec = last.isContinuous && playbackRate > 0 ? transitionSec : 0;
   return {
     transform: [{ translateX: -(timeSec + playbackRate * durationSec) * pixelsPerSec }],
     transitionProperty: 'transform',

@@ -13,7 +13,7 @@ const MIN_STEP_COUNT = 10;
 const MAX_STEP_SEC = 5;
 
 interface SeekBarProps extends WaveformProps {
-  /** Must be stable. The position changes on every frame, so it is not a prop. */
+  /** Must be stable. The position can change on every frame, so it is not a prop. */
   subscribeToPosition: (listener: (positionSec: number) => void) => () => void;
   onSeek: (positionSec: number) => void;
 }

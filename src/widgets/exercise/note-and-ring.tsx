@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../ui/theme';
@@ -8,7 +8,11 @@ import { ReadoutRow } from './readout-row';
 
 type NoteAndRingProps = ComponentProps<typeof CaptionedNote> & ComponentProps<typeof HoldRing>;
 
-export function NoteAndRing({ heldFrames, goalSec, ...noteProps }: NoteAndRingProps): ReactNode {
+export const NoteAndRing = memo(function NoteAndRing({
+  heldFrames,
+  goalSec,
+  ...noteProps
+}: NoteAndRingProps): ReactNode {
   return (
     <ReadoutRow>
       <CaptionedNote {...noteProps} />
@@ -17,6 +21,6 @@ export function NoteAndRing({ heldFrames, goalSec, ...noteProps }: NoteAndRingPr
       </View>
     </ReadoutRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ ring: { marginRight: SPACING.lg } });

@@ -10,6 +10,8 @@ interface PlaybackSeekBarProps {
   peaks?: ArrayLike<number>;
   /** The start of a loop that has no end yet. */
   markSec?: number | null;
+  /** By default, the position moves on every display frame. */
+  refreshIntervalSec?: number;
   onSeek?: (positionSec: number) => void;
 }
 
@@ -17,12 +19,14 @@ export function PlaybackSeekBar({
   playback,
   peaks,
   markSec = null,
+  refreshIntervalSec = 1 / 60,
   onSeek = playback.seek,
 }: PlaybackSeekBarProps): ReactNode {
   const { durationSec, loop } = useStore(playback.store);
   const subscribe = useCallback(
-    (listener: (positionSec: number) => void) => subscribeToPosition(playback, listener),
-    [playback],
+    (listener: (positionSec: number) => void) =>
+      subscribeToPosition(playback, refreshIntervalSec, listener),
+    [playback, refreshIntervalSec],
   );
   return (
     <SeekBar

@@ -16,7 +16,7 @@ const FUTURE_SEC = 3.5;
 const LABEL_SEC_PER_CHARACTER = 0.22;
 
 /** The graph scrolls by itself between renders. */
-const RENDER_INTERVAL_SEC = 0.1;
+const REFRESH_INTERVAL_SEC = 0.25;
 
 interface ReviewGraphProps {
   takeId: string;
@@ -27,13 +27,7 @@ export function ReviewGraph({ takeId, playback }: ReviewGraphProps): ReactNode {
   const { naming } = useSettings();
   const rate = useStore(playback.store, (state) => (state.status === 'playing' ? state.rate : 0));
   const [timeSec, setTimeSec] = useState(0);
-  useEffect(
-    () =>
-      subscribeToPosition(playback, (positionSec) =>
-        setTimeSec(Math.floor(positionSec / RENDER_INTERVAL_SEC) * RENDER_INTERVAL_SEC),
-      ),
-    [playback],
-  );
+  useEffect(() => subscribeToPosition(playback, REFRESH_INTERVAL_SEC, setTimeSec), [playback]);
 
   const pitchWindow = usePitchWindow(takeId, timeSec, PAST_SEC + FUTURE_SEC);
   const targets = useMemo(
@@ -52,6 +46,7 @@ export function ReviewGraph({ takeId, playback }: ReviewGraphProps): ReactNode {
     <PitchGraph
       label="Graph of the take’s pitch around the playhead"
       timeSec={timeSec}
+      refreshIntervalSec={REFRESH_INTERVAL_SEC}
       playbackRate={rate}
       pastSec={PAST_SEC}
       futureSec={FUTURE_SEC}

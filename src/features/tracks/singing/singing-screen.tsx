@@ -29,6 +29,9 @@ import { useTrackAnalysis } from './use-track-analysis';
 import { useTrackPlayback } from './use-track-playback';
 import { useTrackSession } from './use-track-session';
 
+/** The position in a song moves about two points a second. */
+const SEEK_BAR_INTERVAL_SEC = 0.25;
+
 export function SingingScreen(props: TrackProps): ReactNode {
   const { track, onUpdateTrack } = props;
   const { clock } = useRuntime().services;
@@ -53,6 +56,7 @@ export function SingingScreen(props: TrackProps): ReactNode {
       playback={playback}
       peaks={peaks}
       markSec={loopControls.markSec}
+      refreshIntervalSec={SEEK_BAR_INTERVAL_SEC}
       onSeek={loopControls.seekTo}
     />
   );
