@@ -1,6 +1,13 @@
 import { expect, expectAccessiblePage, test } from './fixtures';
 import { waitForSaves } from './pages/stored-entries';
 
+test('the banner is below the content of Home', async ({ page }) => {
+  await page.goto('/');
+  const banner = await page.getByRole('complementary', { name: 'Advertisement' }).boundingBox();
+  const content = await page.getByRole('main').boundingBox();
+  expect(banner.y).toBeGreaterThanOrEqual(content.y + content.height);
+});
+
 test('a purchase removes the banner and survives a reload', async ({ page }) => {
   const banner = page.getByRole('complementary', { name: 'Advertisement' });
   await page.goto('/');

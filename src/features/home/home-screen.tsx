@@ -21,32 +21,35 @@ export function HomeScreen(): ReactNode {
   const columnFlex = isLandscape ? 1 : undefined;
   return (
     <>
-      <Screen
-        title="Voice"
-        actions={
-          <IconButton
-            label="Settings"
-            icon={Settings}
-            onPress={() => router.navigate('/settings')}
-          />
-        }
-      >
-        <TakeNotices />
-        <PracticeWeek />
-        <Column style={isLandscape && styles.sideBySide}>
-          <Column flex={columnFlex}>
-            <MonitorTile />
+      {/* A Screen fills its parent, so this one leaves room for the banner. */}
+      <Column flex={1}>
+        <Screen
+          title="Voice"
+          actions={
+            <IconButton
+              label="Settings"
+              icon={Settings}
+              onPress={() => router.navigate('/settings')}
+            />
+          }
+        >
+          <TakeNotices />
+          <PracticeWeek />
+          <Column style={isLandscape && styles.sideBySide}>
+            <Column flex={columnFlex}>
+              <MonitorTile />
+            </Column>
+            <Column flex={columnFlex}>
+              <WarmUpsTile />
+            </Column>
           </Column>
-          <Column flex={columnFlex}>
-            <WarmUpsTile />
-          </Column>
-        </Column>
-        <Row gap="md" align="stretch" canWrap>
-          {tools.map((tool) => (
-            <ToolTile key={tool.title} {...tool} />
-          ))}
-        </Row>
-      </Screen>
+          <Row gap="md" align="stretch" canWrap>
+            {tools.map((tool) => (
+              <ToolTile key={tool.title} {...tool} />
+            ))}
+          </Row>
+        </Screen>
+      </Column>
       <Banner />
     </>
   );
