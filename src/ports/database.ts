@@ -7,6 +7,7 @@ export interface Database {
   acquireLock(onBlocked: () => void): Promise<void>;
   /** Resolves to null only if `name` was never written. A failure rejects. */
   read(name: string): Promise<string | null>;
+  listNames(): Promise<string[]>;
   /** Writes all of `entries` or none, and resolves when they are durable. */
   write(entries: ReadonlyMap<string, string>): Promise<void>;
 }

@@ -7,6 +7,9 @@ const JSON_CELL = 'json';
 /** Receives an invalid value before a valid one replaces it, so that nothing is ever discarded. */
 const INVALID_VALUES_TABLE = 'invalid-values';
 
+/** Set in a store that replaced a damaged entry. It is stored, so a killed rebuild is repeated. */
+export const INCOMPLETE_FLAG = 'isIncomplete';
+
 /** Validated values by id, in one tinybase table. An invalid stored value reads as absent. */
 export interface Collection<Value> {
   get(id: string): Value | undefined;
@@ -17,6 +20,9 @@ export interface Collection<Value> {
   /** Throws if `value` does not match the schema. */
   set(id: string, value: Value): void;
   delete(id: string): void;
+  /** True from the replacement of a damaged entry until `markComplete`. */
+  isIncomplete: () => boolean;
+  markComplete: () => void;
 }
 
 /** Validates `value` as it will be read back: JSON turns Infinity into null, for example. */
@@ -71,5 +77,7 @@ export function createCollection<Value>(
     isInvalid,
     set: setValue,
     delete: (id) => void store.delRow(tableId, id),
+    isIncomplete: () => store.hasValue(INCOMPLETE_FLAG),
+    markComplete: () => void store.delValue(INCOMPLETE_FLAG),
   };
 }

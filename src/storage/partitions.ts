@@ -2,6 +2,7 @@ import type { GenericSchema } from 'valibot';
 
 import { getYearKey } from '../core/model/dates';
 import { summarizeRows } from '../core/model/summarizer';
+import type { Database } from '../ports/database';
 import { type Collection, createCollection } from './collection';
 import type { StoreLoader } from './store-loader';
 import type { TableOptions } from './table';
@@ -59,10 +60,10 @@ function createCollectionLoader<Value>(
 /**
  * The stores of a monthly table form a tree: `name/YYYY-MM` holds rows, `name/YYYY` a summary of
  * each month, `name` a summary of each year, and the launch store the total. A change rewrites one
- * store at each level, however many rows there are. Loading recomputes an invalid summary.
+ * store at each level, however many rows there are. Loading recomputes an invalid or lost summary.
  */
 export function createPartitions<Row extends DatedRow, Summary>(
-  loadStore: StoreLoader,
+  { database, loadStore }: { database: Database; loadStore: StoreLoader },
   total: WritableTotalSummary<Summary>,
   { name, schema, summarizer }: Required<TableOptions<Row, Summary>>,
 ): Partitions<Row, Summary> {
@@ -83,19 +84,33 @@ export function createPartitions<Row extends DatedRow, Summary>(
     return loadRowCollection(`${name}/${monthKey}`);
   }
 
+  /** `keyPattern` matches the key of each period that belongs in `summaries`. */
+  async function listKeysToRecompute(
+    summaries: Collection<Summary>,
+    keyPattern: RegExp,
+  ): Promise<string[]> {
+    if (!summaries.isIncomplete()) return summaries.getIds().filter(summaries.isInvalid);
+    return (await database.listNames())
+      .map((storeName) => storeName.split('/'))
+      .filter(([tableName, periodKey = '']) => tableName === name && keyPattern.test(periodKey))
+      .map(([, periodKey]) => periodKey);
+  }
+
   async function loadMonthSummaries(yearKey: string): Promise<Collection<Summary>> {
     const months = await loadMonthCollection(`${name}/${yearKey}`);
-    for (const monthKey of months.getIds().filter(months.isInvalid)) {
+    for (const monthKey of await listKeysToRecompute(months, new RegExp(`^${yearKey}-`))) {
       writeSummary(months, monthKey, summarizeMonth(await loadRows(monthKey)));
     }
+    months.markComplete();
     return months;
   }
 
   async function loadYearSummaries(): Promise<Collection<Summary>> {
     const years = await loadYearCollection(name);
-    for (const yearKey of years.getIds().filter(years.isInvalid)) {
+    for (const yearKey of await listKeysToRecompute(years, /^\d{4}$/)) {
       writeSummary(years, yearKey, mergePeriods(await loadMonthSummaries(yearKey)));
     }
+    years.markComplete();
     if (total.isInvalid()) total.set(mergePeriods(years));
     return years;
   }

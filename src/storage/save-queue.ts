@@ -9,12 +9,14 @@ export interface SaveStatus {
   hasFailed: boolean;
 }
 
+type SerializableStore = Pick<Store, 'getJson'>;
+
 /** Loads the stores that it needs, then changes them all in one synchronous step. */
 type Change = () => Promise<void>;
 
 export interface SaveQueue {
   status: StoreApi<SaveStatus>;
-  markDirty(storeName: string, store: Store): void;
+  markDirty(storeName: string, store: SerializableStore): void;
   /** Applies a store's changes in order. One that rejects stays queued and is retried. */
   enqueueChange(storeName: string, change: Change): void;
   /** Resolves when every earlier change is durable. Rejects if that attempt fails. */
@@ -29,7 +31,7 @@ export interface SaveQueue {
  */
 export function createSaveQueue(database: Database): SaveQueue {
   const status = createStore<SaveStatus>(() => ({ hasFailed: false }));
-  const dirtyStores = new Map<string, Store>();
+  const dirtyStores = new Map<string, SerializableStore>();
   const changesByStore = new Map<string, Change[]>();
   let lastAttempt = Promise.resolve();
   let scheduledSave: Promise<void> | null = null;

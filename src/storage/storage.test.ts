@@ -50,7 +50,6 @@ describe('opening', () => {
 
   it.each([
     ['the read fails', (database) => (database.faults.failReads = true), 'Simulated'],
-    ['the text is truncated', (database) => database.entries.set('launch', '[{"se'), 'JSON'],
     [
       'the format is newer',
       (database) => editStore(database, 'launch', (store) => store.setValue('formatVersion', 99)),
@@ -73,6 +72,64 @@ describe('opening', () => {
     await storage.flush();
     database.faults.failReads = false;
     expect((await storage.loadTable(songsTable)).getRows()).toEqual([ARIA]);
+  });
+});
+
+describe('a damaged entry', () => {
+  async function loadDamagedSongs(database, damagedText = '[{"so') {
+    database.entries.set('songs', damagedText);
+    const storage = await openStorage(database);
+    const table = await storage.loadTable(songsTable);
+    await jest.advanceTimersByTimeAsync(0);
+    return { storage, table };
+  }
+
+  it.each(['[{"so', '', '\uFFFD\0', '{"songs":[]}'])('is kept exactly: %j', async (damagedText) => {
+    const database = createFakeDatabase();
+    await loadDamagedSongs(database, damagedText);
+    expect(database.entries.get('damaged/songs#1')).toBe(damagedText);
+  });
+
+  it('does not replace the copy of an earlier one', async () => {
+    const database = createFakeDatabase();
+    await loadDamagedSongs(database, 'first');
+    await loadDamagedSongs(database, 'second');
+    expect(database.takeSnapshot()).toMatchObject({
+      'damaged/songs#1': 'first',
+      'damaged/songs#2': 'second',
+    });
+  });
+
+  it('is copied in the transaction that replaces it', async () => {
+    const { database } = await openWithSongs();
+    const write = jest.spyOn(database, 'write');
+    await loadDamagedSongs(database);
+    expect([...write.mock.calls[0][0].keys()]).toEqual(['damaged/songs#1', 'songs']);
+  });
+
+  it('does not block new rows', async () => {
+    const database = createFakeDatabase();
+    const { storage, table } = await loadDamagedSongs(database);
+    table.putRow(BALLAD);
+    await storage.flush();
+    expect(await readDurableSongs(database)).toEqual([BALLAD]);
+  });
+
+  it('is not reported for a read that failed', async () => {
+    const { database } = await openWithSongs(ARIA);
+    const storage = await openStorage(database);
+    database.faults.failReads = true;
+    await expect(storage.loadTable(songsTable)).rejects.toThrow('Simulated');
+    expect(storage.damageStatus.getState().storeNames).toEqual([]);
+  });
+
+  it('of the launch store has its summaries recomputed, even by a later launch', async () => {
+    const { database } = await openWithSongs(ARIA, BALLAD);
+    database.entries.set('launch', '[{"se');
+    await (await openStorage(database)).flush();
+    const summary = (await reopenStorage(database)).getSummary(songsTable);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(summary.get()).toBe(2);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Settings } from '../core/model/settings';
 import { summarizeRows } from '../core/model/summarizer';
@@ -17,6 +17,8 @@ import { createStoreLoader } from './store-loader';
 import { createTable, type Table, type TableDefinition } from './table';
 import { createTotalSummary, type TotalSummary, type WritableTotalSummary } from './total-summary';
 
+export const LAUNCH_STORE_NAME = 'launch';
+
 export type SummarizedDefinition<Row, Summary> =
   TableDefinition<Row, Summary> | MonthlyTableDefinition<Row & DatedRow, Summary>;
 
@@ -33,6 +35,8 @@ export interface Storage {
   /** Resolves when every earlier change is durable. If it rejects, the changes stay queued. */
   flush(): Promise<void>;
   saveStatus: StoreApi<SaveStatus>;
+  /** The stores whose damaged entries were replaced since launch. */
+  damageStatus: StoreApi<{ storeNames: string[] }>;
 }
 
 /** Returns a function that creates one instance for each name. */
@@ -44,11 +48,14 @@ function createInstanceCache(): <Instance>(name: string, create: () => Instance)
   };
 }
 
-/** Loads only the launch store. Rejects, having written nothing, if it is unreadable or newer. */
+/** Loads only the launch store. A failed read or a newer format rejects, with nothing written. */
 export async function openStorage(database: Database): Promise<Storage> {
   const saveQueue = createSaveQueue(database);
-  const loadStore = createStoreLoader(database, saveQueue);
-  const launchStore = await loadStore('launch');
+  const damageStatus = createStore(() => ({ storeNames: [] as string[] }));
+  const loadStore = createStoreLoader(database, saveQueue, (storeName) =>
+    damageStatus.setState(({ storeNames }) => ({ storeNames: [...storeNames, storeName] })),
+  );
+  const launchStore = await loadStore(LAUNCH_STORE_NAME);
   applyFormatVersion(launchStore);
   const getInstance = createInstanceCache();
 
@@ -81,7 +88,11 @@ export async function openStorage(database: Database): Promise<Storage> {
 
   const getMonthlyTable: Storage['getMonthlyTable'] = (definition) =>
     getInstance(definition.name, () => {
-      const partitions = createPartitions(loadStore, getTotal(definition), definition);
+      const partitions = createPartitions(
+        { database, loadStore },
+        getTotal(definition),
+        definition,
+      );
       return createMonthlyTable(saveQueue, partitions, definition);
     });
 
@@ -104,5 +115,6 @@ export async function openStorage(database: Database): Promise<Storage> {
     },
     flush: saveQueue.flush,
     saveStatus: saveQueue.status,
+    damageStatus,
   };
 }

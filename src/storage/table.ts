@@ -3,7 +3,7 @@ import type { GenericSchema } from 'valibot';
 
 import { createEmitter } from '../core/events/emitter';
 import type { Summarizer } from '../core/model/summarizer';
-import { createCollection } from './collection';
+import { type Collection, createCollection } from './collection';
 import type { Subscribe } from './subscription';
 
 export interface TableOptions<Row, Summary> {
@@ -18,7 +18,7 @@ export interface TableDefinition<Row, Summary> extends TableOptions<Row, Summary
   kind: 'on-demand';
 }
 
-export interface Table<Row> {
+export interface Table<Row> extends Pick<Collection<Row>, 'isIncomplete' | 'markComplete'> {
   getRow: (id: string) => Row | undefined;
   /** In insertion order. Returns the same array until the table changes. */
   getRows: () => readonly Row[];
@@ -75,6 +75,8 @@ export function createTable<Row, Summary>(
       publishChange(id);
     },
     getStoredIds: collection.getIds,
+    isIncomplete: collection.isIncomplete,
+    markComplete: collection.markComplete,
     subscribe: changedIds.subscribe,
   };
 }

@@ -33,13 +33,16 @@ export function createTotalSummary<Summary>(
 ): WritableTotalSummary<Summary> {
   const summaries = createCollection(launchStore, 'summaries', schema);
   const { subscribe, emit } = createEmitter<Summary | null>();
+  // After the launch store was damaged, an absent summary does not mean an empty table.
+  let isUnknown = summaries.isIncomplete() && summaries.get(tableName) === undefined;
   return {
     get: () => summaries.get(tableName) ?? null,
     set(summary) {
+      isUnknown = false;
       writeSummary(summaries, tableName, summary);
       emit(summary);
     },
-    isInvalid: () => summaries.isInvalid(tableName),
+    isInvalid: () => isUnknown || summaries.isInvalid(tableName),
     subscribe,
   };
 }

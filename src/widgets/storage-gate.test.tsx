@@ -21,6 +21,18 @@ it('opens on a retry after a failed load', async () => {
   expect(screen.getByText('Pitch Monitor')).toBeOnTheScreen();
 });
 
+it.each([
+  ['launch', '/', /Your settings were damaged/],
+  ['recordings', '/recordings', /Your list of takes was damaged/],
+  ['practice-days/2027-01', '/', /Part of your history was damaged/],
+])('reports a damaged "%s" entry until dismissed', async (storeName, url, expectedMessage) => {
+  const database = createFakeDatabase({ [storeName]: '[{"trunc' });
+  await renderApp(url, { ...createFakeServices(), database });
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  await pressButton('Dismiss');
+  expect(screen.queryByText(expectedMessage)).toBeNull();
+});
+
 it('asks for an update when the stored format is newer', async () => {
   const database = createFakeDatabase();
   editStore(database, 'launch', (store) => store.setValue('formatVersion', 99));

@@ -29,6 +29,11 @@ export function describeDatabaseContract(title: string, createDevice: () => Data
       expect([await relaunched.read('a'), await relaunched.read('b/2027-01')]).toEqual(['1', '2']);
     });
 
+    it('lists the name of every entry', async () => {
+      await database.write(toEntries({ 'b/2027-01': '2', a: '1' }));
+      expect([...(await database.listNames())].sort()).toEqual(['a', 'b/2027-01']);
+    });
+
     it('replaces only the entries that a write names', async () => {
       await database.write(toEntries({ a: '1', b: '2' }));
       await database.write(toEntries({ a: '3' }));

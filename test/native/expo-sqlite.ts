@@ -17,6 +17,12 @@ class NativeStatement {
     return this.statement.step() ? this.statement.get() : null;
   }
 
+  async getAllAsync() {
+    const rows = [];
+    while (this.statement.step()) rows.push(this.statement.get());
+    return rows;
+  }
+
   async getColumnNamesAsync() {
     return this.statement.getColumnNames();
   }

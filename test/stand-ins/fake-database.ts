@@ -16,6 +16,10 @@ export function createFakeDatabase(initialEntries: Record<string, string> = {}) 
       if (faults.failReads) throw new Error(`Simulated failure to read "${name}"`);
       return entries.get(name) ?? null;
     },
+    async listNames() {
+      if (faults.failReads) throw new Error('Simulated failure to list the entries');
+      return [...entries.keys()];
+    },
     async write(newEntries: ReadonlyMap<string, string>) {
       if (faults.failWrites) throw new Error('Simulated failure to write');
       for (const [name, content] of newEntries) entries.set(name, content);

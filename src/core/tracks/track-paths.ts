@@ -24,3 +24,15 @@ export function getPeaksPath(trackId: string): string {
 export function getGuidePath(trackId: string): string {
   return getTrackPath(trackId, 'guide');
 }
+
+/** Whether `path` is the file that the user imported, and not one that analysis derived from it. */
+export function isImportedFilePath(path: string): boolean {
+  const trackId = parseTrackId(path);
+  const derivedPaths = [
+    getSampleCopyPath(trackId, 'mid'),
+    getSampleCopyPath(trackId, 'side'),
+    getPeaksPath(trackId),
+    getGuidePath(trackId),
+  ];
+  return !derivedPaths.includes(path);
+}

@@ -30,6 +30,19 @@ export const trackSchema = v.object({
 
 export type Track = v.InferOutput<typeof trackSchema>;
 
+export function createTrack(
+  fields: Pick<Track, 'id' | 'displayName' | 'fileUri' | 'durationSec' | 'importedAt'>,
+): Track {
+  return {
+    ...fields,
+    openedAt: fields.importedAt,
+    analysis: 'pending',
+    loop: null,
+    isLoopOn: false,
+    isGuideOn: true,
+  };
+}
+
 /** Compares whole seconds, because an encoder pads a 15:00 track by a few milliseconds. */
 export function isTooLongToAnalyze({ durationSec }: Track): boolean {
   return Math.floor(durationSec) > MAX_ANALYZED_MINUTES * 60;

@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useRuntime } from '../../live/runtime-context';
 import { useSettings } from '../../live/storage/use-settings';
 import { useColors } from '../../ui/theme';
-import { SaveFailureNotice } from '../../widgets/save-failure-notice';
+import { StorageNotices } from '../../widgets/storage-notices';
 import { ErrorScreen } from './error-screen';
 
 const SCREEN_OPTIONS = {
@@ -23,8 +23,8 @@ export function RootLayout(): ReactNode {
   return (
     // The navigators' own background shows during transitions.
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-      <SaveFailureNotice />
-      {/* Measures the insets again, because the notice can cover the top one. */}
+      <StorageNotices />
+      {/* Measures the insets again, because a notice can cover the top one. */}
       <SafeAreaProvider>
         <Stack unstable_screenErrorBoundary={ErrorScreen} screenOptions={SCREEN_OPTIONS} />
       </SafeAreaProvider>

@@ -1,7 +1,7 @@
 import { createFakeFiles } from '../../../test/stand-ins/fake-files';
 import { killProcess, launchTakeHarness } from '../../../test/support/take-harness';
 import { getPitchLinePath, getSummaryPath } from '../../core/takes/take-paths';
-import { unlinkTrack } from '../../storage/recordings';
+import { recordingsTable, unlinkTrack } from '../../storage/recordings';
 
 const MELODY = [
   { midi: 52 - 0.3, durationSec: 1 },
@@ -241,5 +241,34 @@ describe('requestSummary', () => {
 
     await app.waitForCleanup();
     expect(disk.getPaths()).toEqual([]);
+  });
+});
+
+describe('after the entry of the takes is damaged', () => {
+  async function launchWithDamagedEntry() {
+    const firstApp = await launchTakeHarness();
+    const take = await firstApp.recordTake();
+    await firstApp.waitForCleanup();
+    firstApp.services.database.entries.set('recordings', '[{"recor');
+    const app = await launchTakeHarness(killProcess(firstApp.services));
+    await app.waitForCleanup();
+    return { app, take };
+  }
+
+  test('loading the table lists the takes again', async () => {
+    const { app, take } = await launchWithDamagedEntry();
+
+    const table = await app.storage.loadTable(recordingsTable);
+    await app.waitForCleanup();
+
+    expect(table.getRows()).toEqual([take]);
+  });
+
+  test('a new take is recorded beside the recovered one', async () => {
+    const { app, take } = await launchWithDamagedEntry();
+
+    const newTake = await app.recordTake();
+
+    expect(new Set(await app.listTakes())).toEqual(new Set([take, newTake]));
   });
 });

@@ -44,9 +44,14 @@ export function createTakeLibrary(
   let reconciliation: Promise<void> | null = null;
   let lastRequest: SummaryRequest | null = null;
 
+  function wasTableDamaged(): boolean {
+    return storage.damageStatus.getState().storeNames.includes(recordingsTable.name);
+  }
+
   async function recoverTakes(): Promise<void> {
     const recoveredTakes = await reconcileTakes(dependencies, excludedTakeIds);
-    if (recoveredTakes.length > 0) recoveryStore.setState({ recoveredTakes });
+    // A damaged table has a notice of its own.
+    if (recoveredTakes.length > 0 && !wasTableDamaged()) recoveryStore.setState({ recoveredTakes });
   }
 
   function reconcileRows(): Promise<void> {
@@ -68,6 +73,9 @@ export function createTakeLibrary(
     await Promise.allSettled([lastRequest?.summary]);
   }
 
+  storage.damageStatus.subscribe(() => {
+    if (wasTableDamaged()) void reconcileRows();
+  });
   // If recovery fails, the markers stay and the next launch repeats it.
   void Promise.allSettled([recoverAtLaunch(), sharing.deleteCopies()]);
 

@@ -14,7 +14,7 @@ async function recoverTake(
   if (take === null || take.trackId === null) return take;
   const { trackId } = take;
   const isTrackMissing = await storage.loadTable(tracksTable).then(
-    (tracks) => !tracks.getStoredIds().includes(trackId),
+    (tracks) => !tracks.isIncomplete() && !tracks.getStoredIds().includes(trackId),
     () => false,
   );
   return isTrackMissing ? { ...take, trackId: null } : take;

@@ -5,7 +5,7 @@ import {
   FORMAT_HEADER_BYTE_COUNT,
   getTagByteCount,
 } from '../../core/tracks/audio-format';
-import { MAX_TRACK_BYTE_COUNT } from '../../core/tracks/track';
+import { createTrack, MAX_TRACK_BYTE_COUNT } from '../../core/tracks/track';
 import { deriveTrackName } from '../../core/tracks/track-name';
 import { getTrackPath } from '../../core/tracks/track-paths';
 import type { PickedFile } from '../../ports/file-picker';
@@ -43,18 +43,8 @@ async function storeTrack(
     release();
     if (options.signal.aborted) throw new Error(`Import of ${fileUri} was aborted`);
     const importedAt = formatTimestamp(services.clock.getDate());
-    table.putRow({
-      id,
-      displayName: deriveTrackName(file.name),
-      fileUri,
-      durationSec,
-      importedAt,
-      openedAt: importedAt,
-      analysis: 'pending',
-      loop: null,
-      isLoopOn: false,
-      isGuideOn: true,
-    });
+    const displayName = deriveTrackName(file.name);
+    table.putRow(createTrack({ id, displayName, fileUri, durationSec, importedAt }));
     return id;
   } catch (error) {
     await services.files.delete(fileUri);

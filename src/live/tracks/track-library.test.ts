@@ -204,3 +204,31 @@ describe('deleting', () => {
     expect((await app.decodeTake(take)).durationSec).toBe(1);
   });
 });
+
+describe('after the entry of the tracks is damaged', () => {
+  async function storeTrackAndDamageEntry() {
+    const app = await launchLibrary();
+    await app.addTrack();
+    await app.analyzeTrack();
+    await app.storage.flush();
+    app.services.database.entries.set('tracks', '[{"tra');
+    return killProcess(app.services);
+  }
+
+  test('a track is listed again from its file', async () => {
+    const app = await launchLibrary(await storeTrackAndDamageEntry());
+
+    expect(app.table.getRows()).toMatchObject([
+      { id: 'id-1', displayName: 'Recovered track 1', fileUri: 'tracks/id-1.wav', durationSec: 60 },
+    ]);
+  });
+
+  test('a file that fails to open is recovered by the next launch', async () => {
+    const playerFactory = { openPlayer: () => Promise.reject(new Error('Decoder is busy')) };
+    const failedApp = await launchLibrary({ ...(await storeTrackAndDamageEntry()), playerFactory });
+
+    const app = await launchLibrary(killProcess(failedApp.services));
+
+    expect(app.table.getRows()).toMatchObject([{ fileUri: 'tracks/id-1.wav' }]);
+  });
+});

@@ -6,6 +6,7 @@ import { tracksTable } from '../../storage/tracks';
 import type { Dependencies } from '../dependencies';
 import { importTrack, type ImportResult } from './import-track';
 import { createTrackAnalyzer, type TrackAnalyzer } from './track-analyzer';
+import { recoverTracks } from './track-recovery';
 
 interface ImportState {
   /** Includes the seconds in which a phone's picker has closed but is still copying the file. */
@@ -28,17 +29,20 @@ export interface TrackLibrary {
 
 /** Deletes the files of `paths` that belong to no track. */
 async function deleteOrphans({ services, storage }: Dependencies, paths: string[]): Promise<void> {
-  if (paths.length === 0) return;
   const trackIds = new Set((await storage.loadTable(tracksTable)).getStoredIds());
   const orphans = paths.filter((path) => !trackIds.has(parseTrackId(path)));
   await Promise.allSettled(orphans.map((path) => services.files.delete(path)));
 }
 
-/** Removes what an interrupted import or deletion left. */
-async function cleanUpAtLaunch(dependencies: Dependencies): Promise<void> {
+/** A file without a row is left from an interrupted import or deletion, unless rows were lost. */
+async function reconcileAtLaunch(dependencies: Dependencies): Promise<void> {
   const { filePicker, files } = dependencies.services;
   filePicker.clearCache();
-  await deleteOrphans(dependencies, await files.list(TRACKS_DIRECTORY));
+  const paths = await files.list(TRACKS_DIRECTORY);
+  if (paths.length === 0) return;
+  const table = await dependencies.storage.loadTable(tracksTable);
+  if (table.isIncomplete()) await recoverTracks(dependencies, paths);
+  else await deleteOrphans(dependencies, paths);
 }
 
 export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
@@ -48,7 +52,7 @@ export function createTrackLibrary(dependencies: Dependencies): TrackLibrary {
   let importController = new AbortController();
 
   // If this fails, the next launch repeats it.
-  void Promise.allSettled([cleanUpAtLaunch(dependencies)]);
+  void Promise.allSettled([reconcileAtLaunch(dependencies)]);
 
   function cancelImport(): void {
     importController.abort();

@@ -33,6 +33,11 @@ export function createDatabase(): Database {
       const row = await connection.getFirstAsync<{ json: string }>(statement, name);
       return row?.json ?? null;
     },
+    async listNames() {
+      const connection = await getConnection();
+      const rows = await connection.getAllAsync<{ name: string }>('SELECT name FROM stores');
+      return rows.map(({ name }) => name);
+    },
     async write(entries) {
       const connection = await getConnection();
       // One statement is one transaction.

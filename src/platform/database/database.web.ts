@@ -57,6 +57,7 @@ export function createDatabase(): Database {
     },
     read: (name) =>
       runWithConnection(async (connection) => (await connection.get('stores', name)) ?? null),
+    listNames: () => runWithConnection((connection) => connection.getAllKeys('stores')),
     write: (entries) =>
       runWithConnection(async (connection) => {
         const transaction = connection.transaction('stores', 'readwrite', { durability: 'strict' });
