@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { clamp } from '../core/math/numbers';
 import { getProgressAccessibilityProps, type ProgressProps } from './progress-bar';
 import { useColors } from './theme';
 
+const MemoizedCircle = memo(Circle);
+
 interface ProgressRingProps extends ProgressProps {
   size?: number;
+  style?: ViewStyle;
   /** Centered inside the ring. */
   children?: ReactNode;
 }
@@ -17,6 +20,7 @@ export function ProgressRing({
   fraction,
   color = 'inTune',
   size = 104,
+  style,
   children,
 }: ProgressRingProps): ReactNode {
   const colors = useColors();
@@ -27,21 +31,21 @@ export function ProgressRing({
   return (
     <View
       {...getProgressAccessibilityProps(label, fraction)}
-      style={[styles.ring, { width: size, height: size }]}
+      style={[styles.ring, { width: size, height: size }, style]}
     >
-      <View style={styles.drawing}>
-        <Svg width={size} height={size}>
-          <Circle {...circle} stroke={colors.line} />
-          {fraction > 0 && (
-            <Circle
-              {...circle}
-              stroke={colors[color]}
-              strokeLinecap="round"
-              strokeDasharray={[circumference * clamp(fraction, 0, 1), circumference]}
-            />
-          )}
-        </Svg>
-      </View>
+      <Svg width={size} height={size} style={styles.drawing}>
+        <MemoizedCircle {...circle} stroke={colors.line} />
+        {fraction > 0 && (
+          <Circle
+            {...circle}
+            stroke={colors[color]}
+            strokeLinecap="round"
+            strokeDasharray={[circumference * clamp(fraction, 0, 1), circumference]}
+            // An SVG circle starts at 3 o'clock.
+            transform={`rotate(-90 ${size / 2} ${size / 2})`}
+          />
+        )}
+      </Svg>
       {children}
     </View>
   );
@@ -49,6 +53,5 @@ export function ProgressRing({
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
-  // An SVG circle starts at 3 o'clock.
-  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  drawing: { position: 'absolute' },
 });

@@ -10,7 +10,7 @@ import { useColors } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/use-layout-size';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
-/** Five seconds at the readout's refresh rate. */
+/** About five seconds at the readout's refresh rate. */
 const LEVEL_COUNT = 100;
 
 /** The scrolling envelope of the voice. An even breath draws an even band. */

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StoreApi, useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import {
   isNoteUnsteady,
@@ -27,29 +28,44 @@ function getHint(state: RangeSearchState, startLabel: string | null): string {
   return STEP_TEXTS[state.phase].hint;
 }
 
-export function RangeReadout({ store, startLabel }: RangeReadoutProps): ReactNode {
+function SungNote({ store }: Pick<RangeReadoutProps, 'store'>): ReactNode {
   const state = useStore(store);
-  const { formatName } = useNoteNames();
   if (!isSearching(state)) return null;
-  const { caption, prompt, describeFurthest } = STEP_TEXTS[state.phase];
-  const { sungMidi, noteWindow, furthestNote } = state;
+  return (
+    <NoteAndRing
+      caption={STEP_TEXTS[state.phase].caption}
+      midi={state.sungMidi}
+      heldFrames={state.noteWindow.hold.heldFrames}
+      goalSec={RANGE_HOLD_SEC}
+    />
+  );
+}
+
+export function RangeReadout({ store, startLabel }: RangeReadoutProps): ReactNode {
+  const { formatName } = useNoteNames();
+  const step = useStore(
+    store,
+    useShallow((state) => {
+      if (!isSearching(state)) return null;
+      const needsHint = startLabel !== null || isNoteUnsteady(state);
+      const furthestMidi = needsHint ? undefined : state.furthestNote?.targetMidi;
+      return { phase: state.phase, hint: getHint(state, startLabel), furthestMidi };
+    }),
+  );
+  if (step === null) return null;
+  const { prompt, describeFurthest } = STEP_TEXTS[step.phase];
   return (
     <>
-      <NoteAndRing
-        caption={caption}
-        midi={sungMidi}
-        heldFrames={noteWindow.hold.heldFrames}
-        goalSec={RANGE_HOLD_SEC}
-      />
+      <SungNote store={store} />
       <Column gap="xs">
         <PromptText>{prompt}</PromptText>
-        {furthestNote && startLabel === null && !isNoteUnsteady(state) ? (
-          <Text variant="label" color="inTune" align="center">
-            {describeFurthest(formatName(furthestNote.targetMidi))}
+        {step.furthestMidi === undefined ? (
+          <Text color="textMuted" align="center">
+            {step.hint}
           </Text>
         ) : (
-          <Text color="textMuted" align="center">
-            {getHint(state, startLabel)}
+          <Text variant="label" color="inTune" align="center">
+            {describeFurthest(formatName(step.furthestMidi))}
           </Text>
         )}
       </Column>

@@ -13,6 +13,32 @@ export const LABEL_WIDTH = 46;
 
 const LABEL_HEIGHT = 20;
 
+/** The lanes' parent spans this many semitones, so a position in percent is a MIDI number. */
+const SEMITONE_COUNT = 100;
+
+const ShadedLane = memo(function ShadedLane({ midi }: { midi: number }): ReactNode {
+  const backgroundColor = useColors().shadedLane;
+  return <View style={[styles.shadedLane, { bottom: `${midi - 0.5}%`, backgroundColor }]} />;
+});
+
+const NamedLane = memo(function NamedLane({
+  midi,
+  label,
+}: {
+  midi: number;
+  label: string;
+}): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.namedLane, { bottom: `${midi}%` }]}>
+      <Text variant="axis" color="textMuted" numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      <View style={[styles.line, { backgroundColor: colors.line }]} />
+    </View>
+  );
+});
+
 interface LanesProps extends MidiRange {
   pixelsPerSemitone: number;
   naming: NoteNaming;
@@ -30,41 +56,34 @@ export const Lanes = memo(function Lanes({
   keyRoot,
   keyMode = 'major',
 }: LanesProps): ReactNode {
-  const colors = useColors();
   const key = keyRoot === undefined ? undefined : { root: keyRoot, mode: keyMode };
   const scalePitchClasses = getScalePitchClasses(key ?? { root: 0, mode: 'major' });
   const isInScale = (midi: number): boolean => scalePitchClasses.includes(getPitchClass(midi));
   const isDense = pixelsPerSemitone < TYPOGRAPHY.axis.fontSize;
 
-  return listIntegers(Math.floor(lowMidi), Math.ceil(highMidi)).map((midi) => {
-    const y = -midi * pixelsPerSemitone;
-    if (!isInScale(midi)) {
-      const shade = {
-        top: y - pixelsPerSemitone / 2,
-        height: pixelsPerSemitone,
-        backgroundColor: colors.shadedLane,
-      };
-      return <View key={midi} style={[styles.shadedLane, shade]} />;
-    }
-    const isLabelHidden = isDense && isInScale(midi + 1);
-    return (
-      <View key={midi} style={[styles.namedLane, { top: y - LABEL_HEIGHT / 2 }]}>
-        <Text variant="axis" color="textMuted" numberOfLines={1} style={styles.label}>
-          {isLabelHidden ? '' : formatNote(midi, { naming, key })}
-        </Text>
-        <View style={[styles.line, { backgroundColor: colors.line }]} />
-      </View>
-    );
-  });
+  function renderLane(midi: number): ReactNode {
+    if (!isInScale(midi)) return <ShadedLane key={midi} midi={midi} />;
+    const label = isDense && isInScale(midi + 1) ? '' : formatNote(midi, { naming, key });
+    return <NamedLane key={midi} midi={midi} label={label} />;
+  }
+
+  // A zoom changes only this height, so the lanes that were in view do not render again.
+  return (
+    <View style={[styles.lanes, { height: SEMITONE_COUNT * pixelsPerSemitone }]}>
+      {listIntegers(Math.floor(lowMidi), Math.ceil(highMidi)).map(renderLane)}
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({
-  shadedLane: { position: 'absolute', left: 0, right: 0, zIndex: -1 },
+  lanes: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
+  shadedLane: { position: 'absolute', left: 0, right: 0, height: '1%', zIndex: -1 },
   namedLane: {
     position: 'absolute',
     left: 0,
     right: 0,
     height: LABEL_HEIGHT,
+    marginBottom: -LABEL_HEIGHT / 2,
     flexDirection: 'row',
     alignItems: 'center',
   },

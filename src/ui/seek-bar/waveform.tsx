@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -16,7 +16,7 @@ export interface WaveformProps {
 }
 
 /** The played part is revealed by transforms alone, so playback causes no layout or render. */
-export function Waveform({
+export const Waveform = memo(function Waveform({
   durationSec,
   peaks,
   loop,
@@ -60,7 +60,7 @@ export function Waveform({
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   waveform: { height: MIN_TOUCH_SIZE, pointerEvents: 'none' },

@@ -1,7 +1,5 @@
 import { type ComponentProps, memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../ui/theme';
 import { CaptionedNote } from './captioned-note';
 import { HoldRing } from './hold-ring';
 import { ReadoutRow } from './readout-row';
@@ -16,11 +14,7 @@ export const NoteAndRing = memo(function NoteAndRing({
   return (
     <ReadoutRow>
       <CaptionedNote {...noteProps} />
-      <View style={styles.ring}>
-        <HoldRing heldFrames={heldFrames} goalSec={goalSec} />
-      </View>
+      <HoldRing heldFrames={heldFrames} goalSec={goalSec} />
     </ReadoutRow>
   );
 });
-
-const styles = StyleSheet.create({ ring: { marginRight: SPACING.lg } });
