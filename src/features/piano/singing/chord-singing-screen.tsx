@@ -19,11 +19,33 @@ import { ChordToneGraph } from './chord-tone-graph';
 import { ChordToneReadout } from './chord-tone-readout';
 import { HeadphoneRequest } from './headphone-request';
 import { useChordLoop } from './use-chord-loop';
-import { usePianoLeak } from './use-piano-leak';
+import { type PianoLeakStatus, usePianoLeak } from './use-piano-leak';
 
 interface ChordSingingProps {
   progression: Progression;
   range: MidiRange;
+}
+
+interface ChordLoopProps extends ChordSingingProps {
+  status: PianoLeakStatus | 'stopped';
+  onInterruption: () => void;
+}
+
+/** Renders on every beat, so it is separate from the screen's frame. */
+function ChordLoop({ progression, range, status, onInterruption }: ChordLoopProps): ReactNode {
+  const isPlaying = status !== 'stopped' && status !== 'unknown';
+  const position = useChordLoop(progression, isPlaying, onInterruption);
+  const chordIndex = getChordIndexAtBeat(progression, position?.wholeBeat ?? 0);
+  const chord = progression.chords[chordIndex];
+  const toneNames = getChordToneNames(chord, getProgressionKey(progression));
+  const chordProps = { progression, toneNames };
+  return (
+    <SplitLayout
+      summary={<ChordToneReadout {...chordProps} chordIndex={chordIndex} status={status} />}
+    >
+      <ChordToneGraph {...chordProps} range={range} position={position} />
+    </SplitLayout>
+  );
 }
 
 function ChordSinging({ progression, range }: ChordSingingProps): ReactNode {
@@ -31,12 +53,6 @@ function ChordSinging({ progression, range }: ChordSingingProps): ReactNode {
   const { isListening, startListening, stopListening } = session;
   const key = getProgressionKey(progression);
   const leak = usePianoLeak(session, key.root);
-  const isPlaying = isListening && leak.status !== 'unknown';
-  const position = useChordLoop(progression, isPlaying, stopListening);
-  const chordIndex = getChordIndexAtBeat(progression, position?.wholeBeat ?? 0);
-  const chord = progression.chords[chordIndex];
-  const toneNames = getChordToneNames(chord, key);
-  const chordProps = { progression, toneNames };
 
   return (
     <VoiceToolScreen
@@ -56,17 +72,12 @@ function ChordSinging({ progression, range }: ChordSingingProps): ReactNode {
     >
       <SoundFailureNotice />
       <HeadphoneRequest {...leak} />
-      <SplitLayout
-        summary={
-          <ChordToneReadout
-            {...chordProps}
-            chordIndex={chordIndex}
-            status={isListening ? leak.status : 'stopped'}
-          />
-        }
-      >
-        <ChordToneGraph {...chordProps} range={range} position={position} />
-      </SplitLayout>
+      <ChordLoop
+        progression={progression}
+        range={range}
+        status={isListening ? leak.status : 'stopped'}
+        onInterruption={stopListening}
+      />
     </VoiceToolScreen>
   );
 }
