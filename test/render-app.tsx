@@ -15,6 +15,20 @@ export async function pressButton(name: string | RegExp) {
   await advanceTime();
 }
 
+/** Finds each button by its label, which is faster than by role on a screen with a keyboard. */
+export async function pressButtons(...labels: (string | RegExp)[]) {
+  for (const label of labels) {
+    fireEvent.press(screen.getByLabelText(label));
+    await advanceTime();
+  }
+}
+
+/** Presses a button of a confirmation dialog, late enough not to count as a double tap. */
+export async function confirmDialog(name: string) {
+  await advanceTime(500);
+  await pressButton(name);
+}
+
 function RuntimeObserver({ onRuntime }) {
   const runtime = useRuntime();
   useEffect(() => void onRuntime(runtime), [onRuntime, runtime]);

@@ -71,8 +71,7 @@ const styles = StyleSheet.create({
   },
   filled: {
     minHeight: 52,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    padding: SPACING.sm,
     borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },

@@ -4,6 +4,7 @@ import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Dialog } from './dialog';
 import { Text } from './text';
+import { TouchGuard } from './touch-guard';
 
 interface ConfirmDialogProps {
   title: string;
@@ -26,10 +27,13 @@ export function ConfirmDialog({
   return (
     <Dialog title={title} onClose={onCancel}>
       <Text color="textMuted">{message}</Text>
-      <ButtonRow>
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-        <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
-      </ButtonRow>
+      {/* These buttons can appear under the one that was just tapped. */}
+      <TouchGuard>
+        <ButtonRow>
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+        </ButtonRow>
+      </TouchGuard>
     </Dialog>
   );
 }

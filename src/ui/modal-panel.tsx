@@ -1,14 +1,16 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { Row } from './layout';
+import { ModalShownContext } from './modal-shown-context';
 import { SlideIn } from './slide-in';
 import { Text } from './text';
 import { RADIUS, SPACING, useColors } from './theme';
+import { TouchGuard } from './touch-guard';
 
 export interface ModalProps {
   title: string;
@@ -18,7 +20,6 @@ export interface ModalProps {
   hasUnsavedInput?: boolean;
   /** Set it to false, instead of unmounting, to receive `onDismiss`. */
   isVisible?: boolean;
-  onShow?: () => void;
   /** Called when iOS has removed the panel's view controller. */
   onDismiss?: () => void;
   children: ReactNode;
@@ -35,7 +36,6 @@ export function ModalPanel({
   onClose,
   hasUnsavedInput = false,
   isVisible = true,
-  onShow,
   onDismiss,
   placement,
   maxWidth,
@@ -43,6 +43,7 @@ export function ModalPanel({
 }: ModalPanelProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [isShown, setIsShown] = useState(false);
   const isAtBottom = placement === 'bottom';
   return (
     <Modal
@@ -53,7 +54,7 @@ export function ModalPanel({
       aria-label={title}
       visible={isVisible}
       onRequestClose={onClose}
-      onShow={onShow}
+      onShow={() => setIsShown(true)}
       onDismiss={onDismiss}
     >
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
@@ -62,7 +63,7 @@ export function ModalPanel({
           behavior="padding"
           style={[styles.root, styles[placement], { paddingTop: insets.top + SPACING.lg }]}
         >
-          <View
+          <TouchGuard
             style={StyleSheet.absoluteFill}
             onStartShouldSetResponder={() => !hasUnsavedInput}
             onResponderRelease={onClose}
@@ -88,7 +89,7 @@ export function ModalPanel({
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
-              {children}
+              <ModalShownContext value={isShown}>{children}</ModalShownContext>
             </ScrollView>
           </SlideIn>
         </KeyboardAvoidingView>

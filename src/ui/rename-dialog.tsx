@@ -1,5 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { parseName } from '../core/text/names';
 import { Button } from './button';
@@ -25,7 +24,6 @@ export function RenameDialog({
 }: RenameDialogProps): ReactNode {
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const inputRef = useRef<TextInput>(null);
   const result = parseName(text, maxLength);
 
   function submitName(): void {
@@ -34,22 +32,14 @@ export function RenameDialog({
   }
 
   return (
-    <Dialog
-      title={title}
-      onClose={onCancel}
-      hasUnsavedInput={text !== initialName}
-      // In a browser, the menu that opened this dialog takes focus back after `autoFocus`.
-      onShow={() => inputRef.current?.focus()}
-    >
+    <Dialog title={title} onClose={onCancel} hasUnsavedInput={text !== initialName}>
       <TextField
-        ref={inputRef}
         label="Name"
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitName}
         errorMessage={hasSubmitted && !result.isValid ? result.message : undefined}
         returnKeyType="done"
-        submitBehavior="submit"
         autoFocus
         selectTextOnFocus
       />

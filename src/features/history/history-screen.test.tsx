@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
+import { advanceTime, confirmDialog, pressButton, renderApp } from '../../../test/render-app';
 import { createFakePremiumGate } from '../../../test/stand-ins/fake-premium-gate';
 import {
   buildLongTone,
@@ -113,7 +113,7 @@ describe('results', () => {
   it('corrects the longest tone when it is deleted', async () => {
     await renderHistory();
     await pressButton(/^Delete A3 · 14.2 s/);
-    await pressButton('Delete');
+    await confirmDialog('Delete');
     expect(screen.queryByText(/14\.2 s/)).toBeNull();
     expect(screen.getByText('9.0 s')).toBeOnTheScreen();
   });
@@ -188,7 +188,7 @@ describe('What to work on', () => {
   it('drops the evidence of a deleted result', async () => {
     await renderWithWarmUp({ 64: -35 });
     await pressButton(/^Delete Triad/);
-    await pressButton('Delete');
+    await confirmDialog('Delete');
     expect(screen.queryByText('What to work on')).toBeNull();
   });
 });

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 
 import { usePlayback } from '../../live/playback/use-playback';
 import { Button } from '../../ui/button';
+import { Spinner } from '../../ui/spinner';
+import { LoadFailureNotice } from '../../widgets/load-failure-notice';
 import { TakePlaybackError } from '../../widgets/recorder/take-play-button';
 import { StackScreen } from '../../widgets/stack-screen';
 import { TakeList } from './take-list';
-import { TakesPlaceholder } from './takes-placeholder';
 import { useTakeActions } from './use-take-actions';
 import { useTakes } from './use-takes';
 
@@ -30,10 +31,12 @@ export function RecordingsScreen(): ReactNode {
     >
       <TakePlaybackError playback={playback} />
       {feedback}
-      {takes.status === 'ready' ? (
+      {takes.status === 'loading' && <Spinner label="Loading your takes" />}
+      {takes.status === 'failed' && (
+        <LoadFailureNotice subject="Your takes" onRetry={takes.retry} />
+      )}
+      {takes.status === 'ready' && (
         <TakeList takes={takes.rows} playback={playback} openDialog={openDialog} />
-      ) : (
-        <TakesPlaceholder state={takes} />
       )}
     </StackScreen>
   );

@@ -5,10 +5,10 @@ import { MAX_TAKE_NAME_LENGTH, type Recording } from '../../core/model/recording
 import type { Playback } from '../../live/playback/playback';
 import { useRuntime } from '../../live/runtime-context';
 import { recordingsTable } from '../../storage/recordings';
+import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { MenuSheet } from '../../ui/menu-sheet';
 import { Notice } from '../../ui/notice';
 import { RenameDialog } from '../../ui/rename-dialog';
-import { DeleteTakeDialog } from './delete-take-dialog';
 import { listEditActions, type OpenTakeDialog, type TakeDialog } from './take-dialog';
 import { useTakeExport } from './use-take-export';
 
@@ -65,8 +65,10 @@ export function useTakeActions(playback: Playback, onDeleted?: () => void): Take
         );
       case 'delete':
         return (
-          <DeleteTakeDialog
-            takeName={take.name}
+          <ConfirmDialog
+            title="Delete this take?"
+            message={`“${take.name}” will be gone for good.`}
+            confirmLabel="Delete"
             onConfirm={() => deleteTake(take)}
             onCancel={closeDialog}
           />

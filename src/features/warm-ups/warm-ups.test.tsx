@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { VoiceSegment } from '../../../dev/synthetic-voice';
-import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
+import { advanceTime, confirmDialog, pressButton, renderApp } from '../../../test/render-app';
 import { getPianoMidis } from '../../../test/support/piano';
 import { buildRange } from '../../../test/support/result-builders';
 import { createRest, LOUDSPEAKER_LEAK } from '../../../test/support/run-exercise';
@@ -152,7 +152,7 @@ describe('an own pattern', () => {
     await typePattern('1 3');
     await pressButton('Save');
     await pressButton('Delete My pattern');
-    await pressButton('Delete');
+    await confirmDialog('Delete');
     expect(screen.queryByText('My pattern')).toBeNull();
   });
 });

@@ -3,11 +3,13 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '../../ui/button';
 import { ButtonRow } from '../../ui/button-row';
 import { Column } from '../../ui/layout';
+import { TouchGuard } from '../../ui/touch-guard';
 import { useWindowLayout } from '../../ui/use-window-layout';
 import { VoiceToolScreen } from '../voice-tool/voice-tool-screen';
 import { ToneFailureNotice } from './tone-failure-notice';
-import { TouchGuard } from './touch-guard';
 import { useIsNarrow } from './use-is-narrow';
+
+const RESULT_GUARD_MS = 800;
 
 export interface ExerciseButtons {
   secondary?: ComponentProps<typeof Button>;
@@ -36,7 +38,7 @@ export function ExerciseScreen({
     <Column style={isLandscape && { flexDirection: 'row' }}>
       {offers}
       <Column flex={isLandscape ? 1 : undefined}>
-        <TouchGuard isTriggered={isShowingResult}>
+        <TouchGuard isTriggered={isShowingResult} durationMs={RESULT_GUARD_MS}>
           <ButtonRow>
             {secondary && <Button variant="secondary" {...secondary} {...iconOverride} />}
             <Button {...primary} {...iconOverride} />

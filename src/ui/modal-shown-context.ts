@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** True inside a modal whose presentation has finished. */
+export const ModalShownContext = createContext(false);
