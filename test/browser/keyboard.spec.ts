@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, test, waitForPaint } from './fixtures';
 import { ExercisePage } from './pages/exercise-page';
 import { RecordingsPage } from './pages/recordings';
 
@@ -60,16 +60,50 @@ test.describe('a rename dialog that was opened from a menu', () => {
   });
 });
 
-test('a button that was disabled while focused regains focus when enabled', async ({ page }) => {
-  const range = new ExercisePage(page);
-  await range.open('/range');
-  await page.getByRole('button', { name: 'Start' }).press('Enter');
-  const nextButton = page.getByRole('button', { name: 'Next' });
-  await expect(nextButton).not.toBeFocused();
+test.describe('a button that becomes disabled while focused', () => {
+  test.beforeEach(async ({ page }) => {
+    await new ExercisePage(page).open('/range');
+    await page.getByRole('button', { name: 'Start' }).press('Enter');
+    await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
 
-  await range.singNote(45, 1.5);
+  test('keeps focus', async ({ page }) => {
+    await waitForPaint(page);
 
-  await expect(nextButton).toBeFocused();
+    await expect(page.getByRole('button', { name: 'Next' })).toBeFocused();
+  });
+
+  test('responds to Enter once it is enabled', async ({ page }) => {
+    await new ExercisePage(page).singNote(45, 1.5);
+    await expect(page.getByRole('button', { name: 'Next' })).toBeEnabled();
+
+    await page.keyboard.press('Enter');
+
+    await expect(page.getByText(/^Sing your highest/).last()).toBeVisible();
+  });
+});
+
+test.describe('the piano keyboard', () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/piano');
+    await page.getByRole('button', { name: 'ii, D minor' }).click();
+    await page.getByRole('button', { name: /^vii°/ }).press('Tab');
+  });
+
+  for (const { keys, expectedName } of [
+    { keys: [], expectedName: 'D4, finger 1' },
+    { keys: ['ArrowRight'], expectedName: 'E flat 4' },
+    { keys: ['Home', 'ArrowLeft'], expectedName: 'C4' },
+    { keys: ['End'], expectedName: 'B5' },
+    { keys: ['Home', 'Tab'], expectedName: /^Root/ },
+    { keys: ['End', 'Shift+Tab'], expectedName: /^vii°/ },
+  ]) {
+    test(`${['Tab', ...keys].join(', ')} focuses ${expectedName}`, async ({ page }) => {
+      for (const key of keys) await page.keyboard.press(key);
+
+      await expect(page.locator(':focus')).toHaveAccessibleName(expectedName);
+    });
+  }
 });
 
 test('removing the focused row keeps focus on the screen', async ({ page }) => {

@@ -6,15 +6,24 @@ function isVisible(element: Element): boolean {
   return element.checkVisibility({ visibilityProperty: true });
 }
 
-/** Only the latest element may be disabled: it regains focus when it is enabled. */
-function canRegainFocus(element: HTMLElement, historyIndex: number): boolean {
-  return isVisible(element) && (historyIndex === 0 || !element.matches(':disabled'));
+function canRegainFocus(element: HTMLElement): boolean {
+  return isVisible(element) && element.ariaDisabled !== 'true';
 }
 
 /**
- * A browser moves focus to the body when the focused element is hidden, removed or disabled, as in
- * every navigation. This moves it to the element that was last focused in the topmost screen or
- * dialog, or else to its heading, which a screen reader then speaks.
+ * react-native-web adds `disabled` to a button with `aria-disabled`, and the browser then blurs it.
+ * Without that attribute it is focusable, is still spoken as disabled, and still ignores presses.
+ */
+function keepDisabledButtonFocused([{ target }]: MutationRecord[]): void {
+  if (!(target instanceof HTMLButtonElement) || !target.disabled) return;
+  target.disabled = false;
+  target.focus({ preventScroll: true });
+}
+
+/**
+ * A browser moves focus to the body when the focused element is hidden or removed, as in every
+ * navigation. This moves it to the element that was last focused in the topmost screen or dialog,
+ * or else to its heading, which a screen reader then speaks.
  */
 export function startFocusRecovery(): () => void {
   const historyByScope = new WeakMap<Element, HTMLElement[]>();
@@ -32,7 +41,7 @@ export function startFocusRecovery(): () => void {
 
   // Hiding or removing an element resizes it to zero, whereas only some browsers dispatch `blur`.
   const sizeObserver = new ResizeObserver(() => requestAnimationFrame(recoverFocus));
-  const disabledObserver = new MutationObserver(recoverFocus);
+  const disabledObserver = new MutationObserver(keepDisabledButtonFocused);
 
   function disconnectObservers(): void {
     sizeObserver.disconnect();

@@ -9,6 +9,7 @@ import { findKeyAt, layOutKeys } from '../../core/piano/keyboard-layout';
 import { useLayoutSize } from '../use-layout-size';
 import { PianoKey, type KeyMark } from './piano-key';
 import { usePressedKeys, type KeyboardHandle, type NoteHandlers } from './use-pressed-keys';
+import { useRovingFocus } from './use-roving-focus';
 
 /** A screen reader's activation has no release event. */
 const ACTIVATION_DURATION_MS = 500;
@@ -53,6 +54,8 @@ export function Keyboard({
     () => keys.map(({ midi }) => formatNote(midi, { naming, key: musicalKey })),
     [keys, naming, musicalKey],
   );
+  const firstMarkedIndex = keys.findIndex((key) => marks.some((mark) => mark.midi === key.midi));
+  const getFocusProps = useRovingFocus(keys.length, Math.max(0, firstMarkedIndex));
 
   const findKey = (x: number, y: number): number | null => findKeyAt(keys, x / width, y / height);
 
@@ -109,6 +112,7 @@ export function Keyboard({
             hasLargeMark={hasLargeMarks}
             pressedMidisStore={pressedMidisStore}
             isUpcoming={upcomingMidis.includes(layout.midi)}
+            focusProps={getFocusProps(index)}
             onActivate={() => activateKey(layout.midi)}
           />
         ))}

@@ -26,6 +26,8 @@ interface PianoKeyProps {
   hasLargeMark: boolean;
   pressedMidisStore: StoreApi<number[]>;
   isUpcoming: boolean;
+  /** From `useRovingFocus`. */
+  focusProps: object;
   /** Called by a screen reader, Enter or Space. The keyboard's gesture handles touch and mouse. */
   onActivate: () => void;
 }
@@ -56,6 +58,7 @@ export function PianoKey({
   hasLargeMark,
   pressedMidisStore,
   isUpcoming,
+  focusProps,
   onActivate,
 }: PianoKeyProps): ReactNode {
   const isPressed = useStore(pressedMidisStore, (midis) => midis.includes(layout.midi));
@@ -69,6 +72,7 @@ export function PianoKey({
     <View
       role="button"
       aria-label={expandAccidentals(accessibleName)}
+      {...focusProps}
       {...getActivationProps(onActivate)}
       style={[
         styles.key,
