@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
 
 import { expandAccidentals } from '../core/music/note-names';
@@ -11,7 +11,11 @@ export function usePhoneAnnouncement(message: string): void {
 }
 
 /** Invisible. A screen reader speaks `message` each time it changes to a non-empty text. */
-export function Announcement({ message }: { message: string }): ReactNode {
+export const Announcement = memo(function Announcement({
+  message,
+}: {
+  message: string;
+}): ReactNode {
   usePhoneAnnouncement(message);
   if (Platform.OS !== 'web') return null;
   return (
@@ -19,7 +23,7 @@ export function Announcement({ message }: { message: string }): ReactNode {
       {expandAccidentals(message)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   invisible: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },

@@ -20,14 +20,18 @@ interface LongToneLiveProps {
   isOwnSoundAudible: () => boolean;
 }
 
-const PROMPT_BY_DROP_REASON = {
+const HINT_BY_DROP_REASON = {
   'too-short': 'Again, a little longer',
   unsteady: 'Again, on one steady note',
 };
 
-function getPrompt({ run, dropReason, chosenMidi }: ActiveLongTone): string {
+function getRetryHint({ run, dropReason }: ActiveLongTone): string | undefined {
+  if (dropReason === null || getDurationSec(run) > 0) return undefined;
+  return HINT_BY_DROP_REASON[dropReason];
+}
+
+function getPrompt({ run, chosenMidi }: ActiveLongTone): string {
   if (getDurationSec(run) > 0) return 'Keep it steady…';
-  if (dropReason !== null) return PROMPT_BY_DROP_REASON[dropReason];
   return chosenMidi === null ? 'Breathe in, then hold a note' : 'Breathe in, then hold it';
 }
 
@@ -36,6 +40,7 @@ function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
   if (state.phase !== 'active') return null;
   const { run, ownSoundPhase } = state;
   const targetMidi = getTargetMidi(state);
+  const retryHint = getRetryHint(state);
   return (
     <>
       <NoteAndTimer
@@ -47,7 +52,8 @@ function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
         cents={targetMidi === null ? null : getCurrentCents(run.noteWindow, targetMidi)}
         toleranceCents={DEFAULT_TOLERANCE_CENTS}
         ownSoundPhase={ownSoundPhase}
-        silenceText={getPrompt(state)}
+        silenceText={retryHint ?? getPrompt(state)}
+        silenceAnnouncement={retryHint}
       />
     </>
   );

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { recordAnnouncements } from '../../../test/support/announcements';
 import { queueTrackFile } from '../../../test/support/track-fixtures';
 import { addTrack, markLoop, relaunchAtTrack, singFor } from '../../../test/support/track-screen';
 
@@ -75,6 +76,26 @@ describe('the guide', () => {
     await singFor(services, 65, 1);
 
     expect(screen.getByText(/^In tune/)).toBeOnTheScreen();
+  });
+
+  test('tells a screen reader once which way a lasting note should move', async () => {
+    const { services } = await addTrack();
+    const listAnnouncements = recordAnnouncements();
+
+    await singFor(services, 64, 0.3);
+    await singFor(services, 60, 1.5);
+
+    expect(listAnnouncements()).toEqual(['Go higher']);
+  });
+
+  test('when switched off, leaves a screen reader guiding to the nearest note', async () => {
+    const { services } = await addTrack();
+    await pressButton('Guide line');
+    const listAnnouncements = recordAnnouncements();
+
+    await singFor(services, 60.3, 1.2);
+
+    expect(listAnnouncements()).toEqual(['A little lower']);
   });
 
   test('says when a track has no melody', async () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { VoiceSegment } from '../../../dev/synthetic-voice';
 import { advanceTime, confirmDialog, pressButton, renderApp } from '../../../test/render-app';
+import { recordAnnouncements } from '../../../test/support/announcements';
 import { getPianoMidis } from '../../../test/support/piano';
 import { buildRange } from '../../../test/support/result-builders';
 import { createRest, LOUDSPEAKER_LEAK } from '../../../test/support/run-exercise';
@@ -86,6 +87,16 @@ describe('a warm-up', () => {
     await pressButton('Start');
     expect(screen.getByText(/The piano can’t sound/)).toBeVisible();
     expect(screen.getByText('Paused')).toBeVisible();
+  });
+
+  it.each([
+    ['nothing during a round', 0.6, []],
+    ['which way to move after a round', 4, ['A little higher']],
+  ])('tells a screen reader %s', async (_description, restSec, expected) => {
+    const { sing } = await openWithRange('/warm-ups/triad?start=now');
+    const listAnnouncements = recordAnnouncements();
+    await sing(createRest(10), { midi: 44.3, durationSec: 1.2 }, createRest(restSec));
+    expect(listAnnouncements()).toEqual(expected);
   });
 
   async function singAnOctaveHigher() {

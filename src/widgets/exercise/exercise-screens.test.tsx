@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo } from 'react-native';
 
 import type { VoiceSegment } from '../../../dev/synthetic-voice';
 import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
 import { createFakeServices } from '../../../test/stand-ins/fake-services';
+import { recordAnnouncements } from '../../../test/support/announcements';
 import { createRest } from '../../../test/support/run-exercise';
 import { singInRoom } from '../../../test/support/simulated-room';
 import { formatDayKey, getMonthKey } from '../../core/model/dates';
@@ -66,6 +66,14 @@ describe('Long Tone', () => {
     await advanceTime(500);
     await pressButton('Discard');
     expect(await loadRows(longToneResultsTable)).toHaveLength(1);
+  });
+
+  test('a screen reader hears that a note was too short', async () => {
+    const { sing } = await startTool('/long-tone');
+    const listAnnouncements = recordAnnouncements();
+    await sing({ midi: 57, durationSec: 0.8 }, createRest(0.4));
+    await advanceTime(1000);
+    expect(listAnnouncements()).toEqual(['Again, a little longer']);
   });
 
   test('counts the time spent listening as practice, but not the set-up', async () => {
@@ -166,13 +174,13 @@ describe('Pitch Match', () => {
 
   test('a screen reader hears lasting guidance once, and then the success', async () => {
     const { sing } = await startTool('/match');
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const listAnnouncements = recordAnnouncements();
     await sing(createRest(2.2), { midi: 54, durationSec: 0.2 });
     await advanceTime(200);
     await sing({ midi: 56.6, durationSec: 1 });
     await advanceTime(1000);
     await sing({ midi: 57, durationSec: 2.5 });
-    expect(announce.mock.calls).toEqual([['A little higher'], ['Matched. Well done!']]);
+    expect(listAnnouncements()).toEqual(['A little higher', 'Matched. Well done!']);
   });
 });
 
@@ -187,10 +195,10 @@ describe('Scale', () => {
 
   test('a screen reader hears once that a note was hit', async () => {
     const { sing } = await startTool('/scale');
-    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    const listAnnouncements = recordAnnouncements();
     await sing(createRest(1.2), { midi: 60, durationSec: 1.3 });
     await sing(createRest(1));
-    expect(announce.mock.calls).toEqual([['That’s it!']]);
+    expect(listAnnouncements()).toEqual(['That’s it!']);
   });
 
   test('Resume continues at the interrupted note', async () => {

@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { formatDistance, getGuidance } from '../../core/exercises/guidance';
 import type { OwnSoundPhase } from '../../core/exercises/own-sound';
 import { classifyIntonation } from '../../core/music/tuning';
-import { Announcement } from '../../ui/announcement';
+import { SparseAnnouncement } from '../../ui/sparse-announcement';
 import { INTONATION_COLORS } from '../../ui/theme';
 import { PromptText } from './prompt-text';
-import { useSparseMessage } from './use-sparse-message';
 
 interface GuidanceLineProps {
   /** Offset from the target; null in silence. */
@@ -14,13 +13,19 @@ interface GuidanceLineProps {
   toleranceCents: number;
   ownSoundPhase: OwnSoundPhase;
   silenceText?: string;
+  /** What a screen reader says in silence. */
+  silenceAnnouncement?: string;
 }
 
 /** What the singer should do now, such as `A little higher · −32 cents`. */
-export function GuidanceLine(props: GuidanceLineProps): ReactNode {
-  const { cents, toleranceCents, ownSoundPhase, silenceText = 'Your turn: sing it' } = props;
-  const guidance = cents === null ? '' : getGuidance(cents, toleranceCents);
-  const spokenGuidance = useSparseMessage(guidance);
+export function GuidanceLine({
+  cents,
+  toleranceCents,
+  ownSoundPhase,
+  silenceText = 'Your turn: sing it',
+  silenceAnnouncement = '',
+}: GuidanceLineProps): ReactNode {
+  const guidance = cents === null ? silenceAnnouncement : getGuidance(cents, toleranceCents);
   return (
     <>
       {cents === null ? (
@@ -32,7 +37,7 @@ export function GuidanceLine(props: GuidanceLineProps): ReactNode {
           {[guidance, formatDistance(cents)].filter(Boolean).join(' · ')}
         </PromptText>
       )}
-      <Announcement message={spokenGuidance} />
+      <SparseAnnouncement message={guidance} />
     </>
   );
 }

@@ -7,10 +7,9 @@ import { formatChordName, formatChordSymbol } from '../../../core/piano/chord-na
 import { describeSungTone } from '../../../core/piano/chord-tones';
 import { getChordSpellings } from '../../../core/piano/chords';
 import { useSettings } from '../../../live/storage/use-settings';
-import { Announcement } from '../../../ui/announcement';
 import { Column } from '../../../ui/layout';
+import { SparseAnnouncement } from '../../../ui/sparse-announcement';
 import { Text } from '../../../ui/text';
-import { useSparseMessage } from '../../../widgets/exercise/use-sparse-message';
 import { useLivePitch } from '../../../widgets/live-readout/use-live-pitch';
 import type { PianoLeakStatus } from './use-piano-leak';
 
@@ -60,7 +59,7 @@ export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
       <Text color="textMuted" align="center">
         {advice}
       </Text>
-      <Announcement message={useSparseMessage(toneName ?? '')} />
+      <SparseAnnouncement message={toneName ?? ''} />
     </Column>
   );
 }

@@ -14,6 +14,7 @@ import { useWindowLayout } from '../../../ui/use-window-layout';
 import { LevelMeter } from '../../../widgets/live-readout/level-meter';
 import { INTONATION_LABELS, LiveIntonation } from '../../../widgets/live-readout/live-intonation';
 import { LiveNote } from '../../../widgets/live-readout/live-note';
+import { TrackAnnouncement } from './track-announcement';
 import type { Guide } from './use-guide';
 
 function describeOffset(cents: number | null): { text: string; color: ColorName } {
@@ -53,6 +54,7 @@ export function TrackReadout({ guide }: { guide: Guide | null }): ReactNode {
           <LevelMeter />
         </View>
       </Column>
+      <TrackAnnouncement guide={guide} />
     </Row>
   );
 }

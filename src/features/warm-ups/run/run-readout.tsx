@@ -18,6 +18,7 @@ import { ProgressBar } from '../../../ui/progress-bar';
 import { Text } from '../../../ui/text';
 import { CaptionedNote } from '../../../widgets/exercise/captioned-note';
 import { PromptText } from '../../../widgets/exercise/prompt-text';
+import { RoundAnnouncement } from './round-announcement';
 import type { WarmUpRunner } from './use-warm-up';
 
 export function RunReadout({ runner }: { runner: WarmUpRunner }): ReactNode {
@@ -56,8 +57,8 @@ export function RunReadout({ runner }: { runner: WarmUpRunner }): ReactNode {
 
   return (
     <Column gap="sm">
-      {/* Only a new part is announced, because speech during a round would reach the microphone. */}
       <Announcement message={`${warmUp.name}. ${instruction}.`} />
+      <RoundAnnouncement runner={runner} />
       <Column gap="xs">
         <LabeledRow label={parts.length > 1 ? warmUp.name : formatPattern(warmUp.degrees, '  ')}>
           <Text variant="caption" color="textMuted">

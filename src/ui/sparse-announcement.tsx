@@ -1,13 +1,19 @@
-import { useEffect, useState } from 'react';
+import { memo, type ReactNode, useEffect, useState } from 'react';
+
+import { Announcement } from './announcement';
 
 const DEBOUNCE_MS = 700;
 const COOLDOWN_MS = 2000;
 
 /**
  * Follows `message` slowly enough for a screen reader, whose speech distracts the singer and
- * reaches the microphone: a text must persist to be returned, and is followed by a pause.
+ * reaches the microphone: a text must persist to be spoken, and is followed by a pause.
  */
-export function useSparseMessage(message: string): string {
+export const SparseAnnouncement = memo(function SparseAnnouncement({
+  message,
+}: {
+  message: string;
+}): ReactNode {
   const [spoken, setSpoken] = useState({ message: '', isCoolingDown: false });
 
   useEffect(() => {
@@ -25,5 +31,5 @@ export function useSparseMessage(message: string): string {
     return () => clearTimeout(timer);
   }, [spoken]);
 
-  return spoken.message;
-}
+  return <Announcement message={spoken.message} />;
+});
