@@ -38,6 +38,7 @@ export function LivePitchGraph({
       // The line grows in steps but scrolls evenly; this keeps its end near the dot's center.
       timeSec={trace.timeSec - READOUT_INTERVAL_SEC / 2}
       refreshIntervalSec={SEGMENT_DURATION_SEC}
+      refreshTime={trace.refreshSnapshot}
       playbackRate={trace.isRunning ? 1 : 0}
       pastSec={pastSec}
       segments={trace.segments}

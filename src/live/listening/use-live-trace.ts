@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import {
@@ -21,7 +21,16 @@ interface TraceSnapshot {
 }
 
 interface TraceState extends TraceHead {
+  /** What the caller renders. */
   snapshot: TraceSnapshot;
+  /** From the last refresh of the readout. */
+  newestSnapshot?: TraceSnapshot;
+}
+
+interface LiveTrace extends TraceSnapshot {
+  headStore: StoreApi<TraceHead>;
+  /** Renders the caller with the newest values. Stable. */
+  refreshSnapshot: () => void;
 }
 
 function isSnapshotStale(snapshot: TraceSnapshot, current: TraceSnapshot): boolean {
@@ -43,7 +52,7 @@ export function useLiveTrace(
   durationSec: number,
   classifyPitch: PitchClassifier,
   isFrameHidden?: (frame: PitchFrame) => boolean,
-): TraceSnapshot & { headStore: StoreApi<TraceHead> } {
+): LiveTrace {
   const { listening } = useRuntime();
   const [store] = useState(() =>
     createStore<TraceState>(() => ({
@@ -65,6 +74,7 @@ export function useLiveTrace(
       const current = { timeSec, isRunning, segments };
       store.setState(({ snapshot }) => ({
         snapshot: isSnapshotStale(snapshot, current) ? current : snapshot,
+        newestSnapshot: current,
         newestSegment: segments.at(-1),
         voiceMidi: pitch?.midi,
         noteMidi: pitch?.noteMidi,
@@ -87,5 +97,10 @@ export function useLiveTrace(
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [listening, durationSec, store]);
 
-  return { ...useStore(store, (state) => state.snapshot), headStore: store };
+  const refreshSnapshot = useCallback(
+    () => store.setState((state) => ({ snapshot: state.newestSnapshot ?? state.snapshot })),
+    [store],
+  );
+
+  return { ...useStore(store, (state) => state.snapshot), headStore: store, refreshSnapshot };
 }

@@ -24,18 +24,12 @@ import { Playhead } from './playhead';
 import { SegmentLine } from './segment-line';
 import { TargetBar } from './target-bar';
 import { InTuneBand, VoiceDot } from './trace-head';
-import { useScrollStyle } from './use-scroll-style';
+import { type GraphClock, useScrollStyle } from './use-scroll-style';
 import { useViewportStyle } from './use-viewport-style';
 
-export interface PitchGraphProps {
+export interface PitchGraphProps extends GraphClock {
   /** Accessible description. */
   label: string;
-  /** Time at the playhead. */
-  timeSec: number;
-  /** The longest time between two changes of `timeSec` while it advances. */
-  refreshIntervalSec?: number;
-  /** Rate at which `timeSec` advances; the graph scrolls smoothly between renders. 0 holds it still. */
-  playbackRate: number;
   /** Time shown left of the playhead. */
   pastSec: number;
   /** Time shown right of the playhead. */
@@ -60,9 +54,6 @@ const HIGHEST_VISIBLE_MIDI = 97;
 function Plot({
   width,
   height,
-  timeSec,
-  refreshIntervalSec = 0,
-  playbackRate,
   pastSec,
   futureSec = 0,
   segments,
@@ -72,7 +63,9 @@ function Plot({
   naming,
   musicalKey,
   hasPlayhead = true,
+  ...clock
 }: PitchGraphProps & Size): ReactNode {
+  const { timeSec } = clock;
   const timeScale = useMemo(
     () => scaleLinear([-pastSec, futureSec], [0, width - LABEL_WIDTH - RIGHT_MARGIN]),
     [pastSec, futureSec, width],
@@ -101,7 +94,7 @@ function Plot({
   );
   const playheadX = timeScale(0);
   const viewportStyle = useViewportStyle(viewport, scale);
-  const scrollStyle = useScrollStyle({ timeSec, playbackRate, refreshIntervalSec }, scale);
+  const scrollStyle = useScrollStyle(clock, scale);
   const fixedSegments = content.segments.filter(
     (segment) => !headStore || segment !== segments.at(-1),
   );

@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { useScrollStyle } from './use-scroll-style';
 
@@ -43,4 +44,20 @@ test('scrolling resumes one frame after a seek', () => {
   rerender({ ...RUNNING, timeSec: 20 });
   drawFrame();
   expect(result.current).toMatchObject(createStyle(-2050, 500));
+});
+
+test('a change of width requests the current time', () => {
+  const { rerender } = renderRunningScroll();
+  const refreshTime = jest.fn();
+  rerender({ ...RUNNING, refreshTime });
+  expect(refreshTime).not.toHaveBeenCalled();
+  rerender({ ...RUNNING, refreshTime, pixelsPerSec: 200 });
+  expect(refreshTime).toHaveBeenCalled();
+});
+
+test('a return to the foreground is not animated', () => {
+  const { result } = renderRunningScroll();
+  const [, handleStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  act(() => handleStateChange('active'));
+  expect(result.current).toMatchObject(createStyle(-1000, 0));
 });

@@ -1,13 +1,21 @@
 import { useEffect, useState } from 'react';
-import type { ViewStyle } from 'react-native';
+import { AppState, type ViewStyle } from 'react-native';
 import type { CSSStyle } from 'react-native-reanimated';
 
 import type { GraphScale } from '../../core/graph/segment-shape';
 
-interface GraphClock {
+/** Scrolling goes on for this long after a change of `timeSec` was due. A larger step is a seek. */
+const MAX_REFRESH_DELAY_SEC = 0.25;
+
+export interface GraphClock {
+  /** Time at the playhead. */
   timeSec: number;
+  /** Rate at which `timeSec` advances; the graph scrolls smoothly between renders. 0 holds it still. */
   playbackRate: number;
-  refreshIntervalSec: number;
+  /** The longest time between two changes of `timeSec` while it advances. */
+  refreshIntervalSec?: number;
+  /** Brings `timeSec` up to date before scrolling restarts from it. Must be stable. */
+  refreshTime?: () => void;
 }
 
 /**
@@ -15,11 +23,10 @@ interface GraphClock {
  * it from where it is, so a late render changes the speed slightly instead of causing a jump.
  */
 export function useScrollStyle(
-  { timeSec, playbackRate, refreshIntervalSec }: GraphClock,
+  { timeSec, playbackRate, refreshIntervalSec = 0, refreshTime }: GraphClock,
   { pixelsPerSec }: GraphScale,
 ): CSSStyle<ViewStyle> {
-  // Scrolling goes on for this long after a change of `timeSec`. A larger step is a seek.
-  const transitionSec = 2 * refreshIntervalSec;
+  const transitionSec = refreshIntervalSec + MAX_REFRESH_DELAY_SEC;
   const [last, setLast] = useState({ timeSec, pixelsPerSec, isContinuous: false });
   if (timeSec !== last.timeSec || pixelsPerSec !== last.pixelsPerSec) {
     const stepSec = timeSec - last.timeSec;
@@ -34,9 +41,18 @@ export function useScrollStyle(
   // After a seek, one frame is drawn without a transition, so that the next one starts from there.
   useEffect(() => {
     if (last.isContinuous || playbackRate === 0) return undefined;
+    refreshTime?.();
     const frameId = requestAnimationFrame(() => setLast({ ...last, isContinuous: true }));
     return () => cancelAnimationFrame(frameId);
-  }, [last, playbackRate]);
+  }, [last, playbackRate, refreshTime]);
+
+  // A hidden browser tab starts no transition, so it falls behind.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      setLast((previous) => ({ ...previous, isContinuous: false })),
+    );
+    return () => subscription.remove();
+  }, []);
 
   const durationSec = last.isContinuous && playbackRate > 0 ? transitionSec : 0;
   return {
