@@ -13,6 +13,8 @@ export default defineConfig({
   workers: 3,
   reporter: 'list',
   timeout: 120_000,
+  // Also bounds the start and the shutdown of the server and the workers.
+  globalTimeout: 20 * 60_000,
   // If the app does not start, every test would wait for its timeout: over an hour in all.
   maxFailures: 6,
   expect: { timeout: 20_000 },

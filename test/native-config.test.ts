@@ -3,7 +3,12 @@ import { execFileSync } from 'node:child_process';
 /** Runs the config plugins as `expo prebuild` does, without writing the native projects. */
 function introspectNativeConfig() {
   const args = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const output = execFileSync(process.execPath, args, { encoding: 'utf8' });
+  // Jest's timeout cannot interrupt a synchronous call.
+  const output = execFileSync(process.execPath, args, {
+    encoding: 'utf8',
+    timeout: 120_000,
+    killSignal: 'SIGKILL',
+  });
   const { android, ios } = JSON.parse(output)._internal.modResults;
   return { manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
 }

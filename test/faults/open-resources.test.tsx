@@ -7,8 +7,13 @@ import { createServicesWithData } from '../support/stored-data';
 import { TOOL_VISITS } from '../support/tool-visits';
 import { queueTrackFile } from '../support/track-fixtures';
 
+const MAX_STACK_DEPTH = 5;
+
 async function returnToTab() {
-  while (screen.queryByRole('button', { name: 'Back' })) await pressButton('Back');
+  for (let depth = 0; screen.queryByRole('button', { name: 'Back' }); depth++) {
+    expect(depth).toBeLessThan(MAX_STACK_DEPTH);
+    await pressButton('Back');
+  }
   await advanceTime(5000);
 }
 

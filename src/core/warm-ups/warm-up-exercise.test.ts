@@ -13,6 +13,8 @@ import { FIVE_NOTE_SCALE, LONG_TONES, TRIAD, WARM_UPS, type WarmUp } from './war
 const [C3, E3, D4] = [48, 52, 62];
 const ALL_WARM_UPS = [...WARM_UPS, LONG_TONES];
 
+const MAX_RUN_SEC = 900;
+
 /** Starts `warmUps` in turn, each from C3 up through `keyCount` keys and back. */
 async function startRun(warmUps: WarmUp[], options = {}) {
   const { notesPerMinute = 80, outputDelayMs = 0, keyCount = 1, leak } = options;
@@ -28,8 +30,14 @@ async function startRun(warmUps: WarmUp[], options = {}) {
   const { speaker } = run.services;
   const getRound = () => run.getState().run.attempt.round;
 
+  /** The loops below await only microtasks, so Jest's timeout could not end them. */
+  function isRunActive() {
+    if (speaker.getTimeSec() > MAX_RUN_SEC) throw new Error(`The run exceeded ${MAX_RUN_SEC} s`);
+    return run.getState().phase === 'active';
+  }
+
   async function restWhile(isWaiting: () => boolean) {
-    while (run.getState().phase === 'active' && isWaiting()) await run.sing(createRest(0.02));
+    while (isRunActive() && isWaiting()) await run.sing(createRest(0.02));
   }
 
   /** The singer takes the time from the piano's first sound, not from the exercise's state. */
@@ -44,7 +52,7 @@ async function startRun(warmUps: WarmUp[], options = {}) {
   }
 
   async function singToEnd(habits?: SingerHabits) {
-    while (run.getState().phase === 'active') await singRound(habits);
+    while (isRunActive()) await singRound(habits);
     return run.results.at(-1).notes;
   }
 
