@@ -21,14 +21,15 @@ export interface Runtime extends Dependencies {
 export function createRuntime(dependencies: Dependencies): Runtime {
   const listening = createListening(dependencies);
   const takeLibrary = createTakeLibrary({ ...dependencies, listening });
+  const tonePlayer = createTonePlayer(dependencies);
   return {
     ...dependencies,
     listening,
     piano: createPiano(dependencies),
     premium: createPremium(dependencies),
-    recorder: createRecorder({ ...dependencies, listening, takeLibrary }),
+    recorder: createRecorder({ ...dependencies, listening, takeLibrary, tonePlayer }),
     takeLibrary,
-    tonePlayer: createTonePlayer(dependencies),
+    tonePlayer,
     trackLibrary: createTrackLibrary(dependencies),
   };
 }

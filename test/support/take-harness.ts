@@ -6,6 +6,7 @@ import { createListening } from '../../src/live/listening/listening';
 import { createRecorder, type TakeSource } from '../../src/live/takes/recorder';
 import type { RecorderState } from '../../src/live/takes/recorder-state';
 import { createTakeLibrary } from '../../src/live/takes/take-library';
+import { createTonePlayer } from '../../src/live/tones/tone-player';
 import type { Services } from '../../src/ports/services';
 import { recordingsTable } from '../../src/storage/recordings';
 import { openStorage } from '../../src/storage/storage';
@@ -21,7 +22,8 @@ export async function launchTakeHarness<Overrides extends Partial<Services> = ob
   const storage = await openStorage(services.database);
   const listening = createListening({ services, storage });
   const takeLibrary = createTakeLibrary({ services, storage, listening });
-  const recorder = createRecorder({ services, storage, listening, takeLibrary });
+  const tonePlayer = createTonePlayer({ services, storage });
+  const recorder = createRecorder({ services, storage, listening, takeLibrary, tonePlayer });
 
   function waitForStatus(...statuses: RecorderState['status'][]) {
     return new Promise<RecorderState>((resolve) => {
@@ -93,6 +95,7 @@ export async function launchTakeHarness<Overrides extends Partial<Services> = ob
     storage,
     listening,
     takeLibrary,
+    tonePlayer,
     recorder,
     startTake,
     singSegments,

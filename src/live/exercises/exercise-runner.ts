@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createEmitter } from '../../core/events/emitter';
 import type { Exercise, ExerciseEffect, ExerciseEvent } from '../../core/exercises/exercise';
-import { advanceOwnSound, NO_OWN_SOUND } from '../../core/exercises/own-sound';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
+import { createOwnSoundDetector } from '../listening/own-sound-detector';
 import type { Runtime } from '../runtime';
 import { createCuePlayer } from './cue-player';
 
@@ -31,14 +31,13 @@ export function createExerciseRunner<State, Command, Result>(
   const results = createEmitter<Result>();
   const finishes = createEmitter<undefined>();
   const cuePlayer = createCuePlayer(runtime, () => finishes.emit(undefined));
+  const ownSound = createOwnSoundDetector(
+    storage,
+    () => tonePlayer.isPlaying() || cuePlayer.isPlaying(),
+  );
   let state = exercise.initialState;
-  let ownSound = NO_OWN_SOUND;
   /** Null while no run is in progress. */
   let subscriptions: (() => void)[] | null = null;
-
-  function isOwnSoundAudible(): boolean {
-    return ownSound.phase !== 'silent';
-  }
 
   function publishState(): void {
     store.setState(state, true);
@@ -67,14 +66,10 @@ export function createExerciseRunner<State, Command, Result>(
   }
 
   function handleFrame(heardFrame: PitchFrame): void {
-    ownSound = advanceOwnSound(ownSound, {
-      isOutputActive: tonePlayer.isPlaying() || cuePlayer.isPlaying(),
-      hasPitch: heardFrame.pitch !== null,
-      outputDelaySec: storage.settings.get().outputDelayMs / 1000,
-    });
-    const frame = ownSound.phase === 'silent' ? heardFrame : { ...heardFrame, pitch: null };
+    const ownSoundPhase = ownSound.pushFrame(heardFrame);
+    const frame = ownSoundPhase === 'silent' ? heardFrame : { ...heardFrame, pitch: null };
     const cueStartSec = cuePlayer.getStartSec();
-    dispatchEvent({ type: 'frame', frame, ownSoundPhase: ownSound.phase, cueStartSec }, false);
+    dispatchEvent({ type: 'frame', frame, ownSoundPhase, cueStartSec }, false);
   }
 
   return {
@@ -84,19 +79,19 @@ export function createExerciseRunner<State, Command, Result>(
       subscriptions ??= [
         listening.subscribeToFrames(handleFrame),
         listening.readoutStore.subscribe(publishState),
-        recorder.excludeOwnSound(isOwnSoundAudible),
+        recorder.excludeOwnSound(ownSound.isAudible),
       ];
     },
     stopRun() {
       if (subscriptions === null) return;
       for (const unsubscribe of subscriptions) unsubscribe();
       subscriptions = null;
-      ownSound = NO_OWN_SOUND;
+      ownSound.reset();
       tonePlayer.stopTone();
       cuePlayer.stopCue();
       dispatchEvent({ type: 'stop' }, true);
     },
-    isOwnSoundAudible,
+    isOwnSoundAudible: ownSound.isAudible,
     subscribeToResults: results.subscribe,
     subscribeToFinish: finishes.subscribe,
   };

@@ -1,9 +1,13 @@
 import { PitchDetector } from 'pitchy';
 
+import { createRest, LOUDSPEAKER_LEAK } from '../../../test/support/run-exercise';
+import { singInRoom } from '../../../test/support/simulated-room';
 import { launchTakeHarness } from '../../../test/support/take-harness';
 import { readFrames } from './pitch-line-file';
 
 const SOURCE = { sourceTool: 'monitor' } as const;
+
+afterEach(() => jest.useRealTimers());
 
 async function startLongTake(isPremium: boolean) {
   const app = await launchTakeHarness();
@@ -145,6 +149,21 @@ test('the summary ignores a note that was the app’s own sound', async () => {
   ]);
 
   const { singing } = await app.takeLibrary.requestSummary(take, jest.fn()).summary;
+  expect(singing).toMatchObject({ lowMidi: 57, highMidi: 57 });
+});
+
+test('the summary ignores a reference tone that plays outside an exercise', async () => {
+  jest.useFakeTimers();
+  const app = await launchTakeHarness();
+  await app.startTake();
+
+  app.tonePlayer.playTone(72);
+  const segments = [createRest(2.5), { midi: 57, durationSec: 1 }];
+  await singInRoom(app.services, segments, { leak: LOUDSPEAKER_LEAK });
+  app.recorder.stop();
+
+  const { singing } = await app.takeLibrary.requestSummary(await app.waitForTake(), jest.fn())
+    .summary;
   expect(singing).toMatchObject({ lowMidi: 57, highMidi: 57 });
 });
 

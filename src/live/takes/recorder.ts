@@ -3,10 +3,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { StorageFullError } from '../../core/errors/storage-full-error';
 import type { Recording, SourceTool } from '../../core/model/recording';
 import { getTakeLimitSec } from '../../core/model/tier-limits';
+import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import type { TakeMetadata } from '../../core/takes/take-paths';
 import { recordingsTable } from '../../storage/recordings';
 import type { Dependencies } from '../dependencies';
 import type { Listening } from '../listening/listening';
+import { createOwnSoundDetector } from '../listening/own-sound-detector';
+import type { TonePlayer } from '../tones/tone-player';
 import { clearMarker, getMarkerPath } from './pending-marker';
 import { IDLE_RECORDER_STATE, type RecorderState, type TakeEndReason } from './recorder-state';
 import { captureTake } from './take-capture';
@@ -41,10 +44,11 @@ export interface Recorder {
 interface RecorderDependencies extends Dependencies {
   listening: Listening;
   takeLibrary: TakeLibrary;
+  tonePlayer: TonePlayer;
 }
 
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
-  const { services, storage, listening, takeLibrary } = dependencies;
+  const { services, storage, listening, takeLibrary, tonePlayer } = dependencies;
   const store = createStore(() => IDLE_RECORDER_STATE);
   const ownSoundChecks = new Set<() => boolean>();
   let activeWriter: TakeWriter | null = null;
@@ -53,7 +57,6 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   let lastToggleSec = -Infinity;
 
   const getElapsedSec = (): number => activeWriter?.getDurationSec() ?? 0;
-  const isOwnSoundAudible = (): boolean => [...ownSoundChecks].some((isAudible) => isAudible());
 
   function endTake(reason: TakeEndReason = 'stopped'): void {
     const { status } = store.getState();
@@ -77,8 +80,15 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function captureUntilEnd(writer: TakeWriter, limitSec: number): Promise<void> {
+    // A note picker plays reference tones while no exercise is running.
+    const toneDetector = createOwnSoundDetector(storage, tonePlayer.isPlaying);
+    function isOwnSound(frame: PitchFrame): boolean {
+      toneDetector.pushFrame(frame);
+      return toneDetector.isAudible() || [...ownSoundChecks].some((isAudible) => isAudible());
+    }
+
     return new Promise((resolve) => {
-      const options = { limitSec, isOwnSoundAudible, onProgress: publishProgress, onEnd: endTake };
+      const options = { limitSec, isOwnSound, onProgress: publishProgress, onEnd: endTake };
       const releaseCapture = captureTake(listening, writer, options);
       stopCapture = () => {
         releaseCapture();

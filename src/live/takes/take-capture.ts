@@ -1,10 +1,12 @@
+import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import type { Listening } from '../listening/listening';
 import type { CaptureEndReason } from '../listening/shared-capture';
 import type { TakeWriter } from './take-writer';
 
 interface TakeCaptureOptions {
   limitSec: number;
-  isOwnSoundAudible: () => boolean;
+  /** Called once for every frame, in order. */
+  isOwnSound: (frame: PitchFrame) => boolean;
   /** Called when the microphone is open, and after each chunk. */
   onProgress: () => void;
   onEnd: (reason: CaptureEndReason | 'limit') => void;
@@ -14,7 +16,7 @@ interface TakeCaptureOptions {
 export function captureTake(
   listening: Listening,
   writer: TakeWriter,
-  { limitSec, isOwnSoundAudible, onProgress, onEnd }: TakeCaptureOptions,
+  { limitSec, isOwnSound, onProgress, onEnd }: TakeCaptureOptions,
 ): () => void {
   let unsubscribers: (() => void)[] = [];
 
@@ -23,7 +25,7 @@ export function captureTake(
     let remainingSampleCount = Math.round(limitSec * rateHz);
     unsubscribers = [
       listening.subscribeToFrames((frame) => {
-        const sungFrame = isOwnSoundAudible() ? { ...frame, pitch: null } : frame;
+        const sungFrame = isOwnSound(frame) ? { ...frame, pitch: null } : frame;
         writer.pushFrame(sungFrame, frame.timeSec - startTimeSec);
       }),
       listening.subscribeToSamples((chunk) => {
