@@ -17,6 +17,13 @@ async function createEntriesWithRange() {
   return database.takeSnapshot();
 }
 
+/** Runs in the page. */
+function setOnlyOutput(label: string) {
+  const devices = [{ kind: 'audiooutput', label } as MediaDeviceInfo];
+  navigator.mediaDevices.enumerateDevices = () => Promise.resolve(devices);
+  navigator.mediaDevices.dispatchEvent(new Event('devicechange'));
+}
+
 test.describe('with a saved range', () => {
   test.beforeEach(async ({ page }) => writeStoredEntries(page, await createEntriesWithRange()));
 
@@ -69,6 +76,21 @@ test.describe('with a saved range', () => {
     await app.singer.singFast([{ midi: 52, durationSec: 1 }]);
     await app.expectText('You’re singing the third');
     await expectAccessiblePage(page);
+  });
+
+  test('the sound check is repeated when speakers replace the headphones', async ({ page }) => {
+    const app = new ExercisePage(page);
+    await page.addInitScript(setOnlyOutput, 'Headphones');
+    await app.open('/progressions/pop/sing', { 'capture-clock': '' });
+    await app.singer.setClockPaused(true);
+    await app.pressButton('Start');
+    await app.expectText('Stay quiet for a sound check…');
+    await app.singer.singFast([{ midi: null, durationSec: 3 }]);
+    await app.expectText('Sing any note of the chord');
+
+    await page.evaluate(setOnlyOutput, 'Speakers');
+
+    await app.expectText('Stay quiet for a sound check…');
   });
 });
 

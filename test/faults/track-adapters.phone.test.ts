@@ -166,7 +166,7 @@ test.each([
   const events: string[] = [];
   changeDevices({ outputs: [...speakers, { id: '3', name: 'External', category }] });
   createAudioRoute().subscribeToOutput({
-    onOutput: (value) => events.push(value),
+    onOutput: ({ kind }) => events.push(kind),
     onDisconnect: () => events.push('disconnect'),
   });
   await jest.advanceTimersByTimeAsync(1000);
@@ -175,4 +175,17 @@ test.each([
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(events).toEqual([output, 'disconnect', 'loudspeaker']);
+});
+
+test('the route reports one Bluetooth device that replaces another', async () => {
+  const category = Platform.select({ ios: 'BluetoothA2DPOutput', default: 'Bluetooth A2DP' });
+  const onOutput = jest.fn();
+  changeDevices({ outputs: [{ id: '3', name: 'Earbuds', category }] });
+  createAudioRoute().subscribeToOutput({ onOutput, onDisconnect: jest.fn() });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  changeDevices({ outputs: [{ id: '4', name: 'Kitchen speaker', category }] });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(onOutput.mock.calls).toEqual([[{ kind: 'unknown' }], [{ kind: 'unknown' }]]);
 });

@@ -6,15 +6,15 @@ export function createFakeAudioRoute() {
   return {
     subscribeToOutput(listener: OutputListener) {
       listeners.add(listener);
-      listener.onOutput(currentOutput);
+      listener.onOutput({ kind: currentOutput });
       return () => void listeners.delete(listener);
     },
-    /** A change to the loudspeaker also reports a disconnection. */
+    /** Each call is a change of device. A change to the loudspeaker also reports a disconnection. */
     setOutput(output: AudioOutput) {
       currentOutput = output;
       for (const listener of listeners) {
         if (output === 'loudspeaker') listener.onDisconnect();
-        listener.onOutput(output);
+        listener.onOutput({ kind: output });
       }
     },
   };

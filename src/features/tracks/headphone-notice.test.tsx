@@ -131,6 +131,16 @@ describe('at a changed speed', () => {
     expect(screen.queryByText(/headphones/i)).toBeNull();
   });
 
+  test('confirmed headphones are not assumed after a change of device', async () => {
+    const { singAlong, services } = await openTrack('unknown');
+    await slowDown();
+    await pressButton('I have them on');
+    act(() => services.audioRoute.setOutput('unknown'));
+    const frames = await singAlong(MIXTURE);
+
+    expect(new Set(frames.map(({ pitch }) => pitch))).toEqual(new Set([null]));
+  });
+
   test('the pitch returns when the singer says that headphones are now on', async () => {
     const { singAlong } = await openTrack('unknown');
     await singAlong(MIXTURE);

@@ -21,22 +21,22 @@ const MESSAGES: Record<UnavailableReason | LeakCancelling['status'], string | nu
 
 /** Runs the leak canceller, and says what it is doing or why headphones are needed. */
 export function HeadphoneNotice(props: LeakCancellingOptions): ReactNode {
-  const { output } = props;
+  const outputKind = props.output.kind;
   const { status, unavailableReason, isMuted, confirmHeadphones } = useLeakCancelling(props);
   const [dismissedTopics, setDismissedTopics] = useState<string[]>([]);
   const message = MESSAGES[unavailableReason ?? status];
-  if (message === null || (output === 'headphones' && status !== 'cancelling')) return null;
+  if (message === null || (outputKind === 'headphones' && status !== 'cancelling')) return null;
 
   if (isMuted) {
     const action =
-      output === 'loudspeaker'
+      outputKind === 'loudspeaker'
         ? undefined
         : { label: 'I have them on', onPress: confirmHeadphones };
     return <Notice severity="warning" message={message} action={action} />;
   }
 
   // A dismissed notice returns with a new output or reason, but not with each change of status.
-  const topic = unavailableReason ?? output;
+  const topic = unavailableReason ?? outputKind;
   if (dismissedTopics.includes(topic)) return null;
   return (
     <Notice

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { hasSampleCopy, isTooLongToAnalyze, type Track } from '../../core/tracks/track';
-import type { AudioOutput } from '../../ports/audio-route';
+import type { OutputDevice } from '../../ports/audio-route';
 import type { Playback } from '../playback/playback';
 import { useRuntime } from '../runtime-context';
 import type { TrackFollower } from '../tracks/track-follower';
@@ -13,7 +13,7 @@ export interface LeakCancellingOptions {
   track: Track;
   playback: Playback;
   follower: TrackFollower;
-  output: AudioOutput;
+  output: OutputDevice;
 }
 
 export type UnavailableReason = 'too-long' | 'no-copy' | 'read-failed' | 'changed-speed';
@@ -54,11 +54,11 @@ export function useLeakCancelling({
   const rate = useStore(playback.store, (state) => state.rate);
   const isPlaying = useStore(playback.store, (state) => state.status === 'playing');
   const [hasReadFailed, setHasReadFailed] = useState(false);
-  const [latest, setLatest] = useState<{ output: AudioOutput; result: LeakResult } | null>(null);
+  const [latest, setLatest] = useState<{ output: OutputDevice; result: LeakResult } | null>(null);
   const result = latest?.output === output ? latest.result : null;
   const unavailableReason = getUnavailableReason(track, rate, hasReadFailed);
   const canCancel = unavailableReason === null;
-  const mayLeak = result === null ? output !== 'headphones' : result === 'cancelling';
+  const mayLeak = result === null ? output.kind !== 'headphones' : result === 'cancelling';
   const isMuted = !canCancel && mayLeak;
   const trackId = track.id;
 

@@ -17,28 +17,35 @@ const OTHER_EXTERNAL_CATEGORIES = [
   ...['Bluetooth A2DP', 'Other (11)', 'Other (26)', 'Other (27)'],
 ];
 
+interface ExternalOutput {
+  id: string;
+  kind: AudioOutput;
+}
+
 /** On iOS these are the outputs in use. Android plays through an external one if it has any. */
-async function getExternalOutputs(): Promise<AudioOutput[]> {
+async function getExternalOutputs(): Promise<ExternalOutput[]> {
   const { availableOutputs } = await AudioManager.getDevicesInfo();
-  return availableOutputs.flatMap(({ category }): AudioOutput[] => {
-    if (HEADPHONE_CATEGORIES.includes(category)) return ['headphones'];
-    return OTHER_EXTERNAL_CATEGORIES.includes(category) ? ['unknown'] : [];
+  return availableOutputs.flatMap(({ id, category }): ExternalOutput[] => {
+    if (HEADPHONE_CATEGORIES.includes(category)) return [{ id, kind: 'headphones' }];
+    return OTHER_EXTERNAL_CATEGORIES.includes(category) ? [{ id, kind: 'unknown' }] : [];
   });
 }
 
 export function createAudioRoute(): AudioRoute {
   return {
     subscribeToOutput({ onOutput, onDisconnect }) {
-      let previous: { output: AudioOutput; deviceCount: number } | null = null;
+      let previousIds: string[] | null = null;
       let isSubscribed = true;
 
       async function pollOutputs(): Promise<void> {
         const outputs = await getExternalOutputs();
         if (!isSubscribed) return;
-        const output = outputs.includes('unknown') ? 'unknown' : (outputs[0] ?? 'loudspeaker');
-        if (previous && outputs.length < previous.deviceCount) onDisconnect();
-        if (output !== previous?.output) onOutput(output);
-        previous = { output, deviceCount: outputs.length };
+        const ids = outputs.map(({ id }) => id);
+        const kinds = outputs.map(({ kind }) => kind);
+        const kind = kinds.includes('unknown') ? 'unknown' : (kinds[0] ?? 'loudspeaker');
+        if (previousIds && ids.length < previousIds.length) onDisconnect();
+        if (ids.join() !== previousIds?.join()) onOutput({ kind });
+        previousIds = ids;
       }
 
       const timer = setInterval(() => void pollOutputs(), POLL_INTERVAL_MS);

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { createPitchlessStageFactory, startLeakProbe } from '../../../live/piano/leak-probe';
+import { useOutputDevice } from '../../../live/playback/use-output-device';
 import { useRuntime } from '../../../live/runtime-context';
-import type { AudioOutput } from '../../../ports/audio-route';
+import type { AudioOutput, OutputDevice } from '../../../ports/audio-route';
 import type { VoiceSession } from '../../../widgets/voice-tool/use-voice-session';
 
 export type PianoLeakStatus = 'unknown' | 'leak' | 'no-leak';
@@ -14,30 +15,31 @@ export interface PianoLeak {
   repeatProbe: () => void;
 }
 
-function getStatus(output: AudioOutput | null, probeStatus: PianoLeakStatus): PianoLeakStatus {
-  if (output === 'headphones') return 'no-leak';
-  return output === 'loudspeaker' ? 'leak' : probeStatus;
+interface ProbeResult {
+  device: OutputDevice | null;
+  status: PianoLeakStatus;
+}
+
+function getStatus(device: OutputDevice | null, probeResult: ProbeResult | null): PianoLeakStatus {
+  if (device?.kind === 'headphones') return 'no-leak';
+  if (device?.kind === 'loudspeaker') return 'leak';
+  return probeResult?.device === device ? probeResult.status : 'unknown';
 }
 
 /**
  * Finds out whether the microphone hears the piano, and removes the pitch from every frame while
- * it does. An unknown output is probed at each start, with a note of `pitchClass`.
+ * it does. An unknown output is probed with a note of `pitchClass`, at each start and at each
+ * change of device.
  */
 export function usePianoLeak(
   { isListening, stopListening }: VoiceSession,
   pitchClass: number,
 ): PianoLeak {
   const runtime = useRuntime();
-  const [output, setOutput] = useState<AudioOutput | null>(null);
-  const [probeStatus, setProbeStatus] = useState<PianoLeakStatus>('unknown');
-  const canProbe = isListening && output === 'unknown';
-  if (!canProbe && probeStatus !== 'unknown') setProbeStatus('unknown');
-  const status = getStatus(output, probeStatus);
-
-  useEffect(() => {
-    const listener = { onOutput: setOutput, onDisconnect: stopListening };
-    return runtime.services.audioRoute.subscribeToOutput(listener);
-  }, [runtime, stopListening]);
+  const device = useOutputDevice(stopListening);
+  const [probeResult, setProbeResult] = useState<ProbeResult | null>(null);
+  if (!isListening && probeResult !== null) setProbeResult(null);
+  const status = getStatus(device, probeResult);
 
   useEffect(() => {
     if (!isListening || status === 'no-leak') return undefined;
@@ -45,10 +47,10 @@ export function usePianoLeak(
       return runtime.listening.overrideFrameStage(createPitchlessStageFactory());
     return startLeakProbe(runtime, {
       pitchClass,
-      onResult: (hasLeak) => setProbeStatus(hasLeak ? 'leak' : 'no-leak'),
+      onResult: (hasLeak) => setProbeResult({ device, status: hasLeak ? 'leak' : 'no-leak' }),
       onInterruption: stopListening,
     });
-  }, [runtime, isListening, status, pitchClass, stopListening]);
+  }, [runtime, isListening, device, status, pitchClass, stopListening]);
 
-  return { output, status, repeatProbe: () => setProbeStatus('unknown') };
+  return { output: device?.kind ?? null, status, repeatProbe: () => setProbeResult(null) };
 }

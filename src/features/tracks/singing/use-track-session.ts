@@ -2,17 +2,18 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Playback } from '../../../live/playback/playback';
+import { useOutputDevice } from '../../../live/playback/use-output-device';
 import { useRuntime } from '../../../live/runtime-context';
 import { recordAlignments } from '../../../live/tracks/take-alignment';
 import { createTrackFollower, type TrackFollower } from '../../../live/tracks/track-follower';
-import type { AudioOutput } from '../../../ports/audio-route';
+import type { OutputDevice } from '../../../ports/audio-route';
 import { useVoiceSession, type VoiceSession } from '../../../widgets/voice-tool/use-voice-session';
 
 interface TrackSession {
   session: VoiceSession;
   follower: TrackFollower;
   /** Null until the system has reported it. */
-  output: AudioOutput | null;
+  output: OutputDevice | null;
 }
 
 /** Connects the track's playback to the microphone, the recorder and the audio route. */
@@ -21,7 +22,7 @@ export function useTrackSession(playback: Playback): TrackSession {
   const session = useVoiceSession({ onEnd: playback.pause });
   const { startListening } = session;
   const [follower] = useState(() => createTrackFollower(runtime, playback));
-  const [output, setOutput] = useState<AudioOutput | null>(null);
+  const output = useOutputDevice(playback.pause);
 
   // After an interruption, Play also resumes listening.
   useEffect(
@@ -34,12 +35,6 @@ export function useTrackSession(playback: Playback): TrackSession {
 
   useFocusEffect(follower.startFollowing);
   useFocusEffect(useCallback(() => recordAlignments(runtime, follower), [runtime, follower]));
-  useFocusEffect(
-    useCallback(() => {
-      const listener = { onOutput: setOutput, onDisconnect: playback.pause };
-      return runtime.services.audioRoute.subscribeToOutput(listener);
-    }, [runtime, playback]),
-  );
 
   return { session, follower, output };
 }
