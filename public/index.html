@@ -43,6 +43,11 @@
       :is(h1, h2):focus {
         outline: none;
       }
+      /* The default ring is lost on a black key. Each key sets the color that contrasts with it. */
+      [aria-label='Piano keyboard'] > :focus-visible {
+        outline-style: solid;
+        outline-width: 2px;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Dialog } from './dialog';
-import { Text } from './text';
 import { TouchGuard } from './touch-guard';
 
 interface ConfirmDialogProps {
@@ -25,8 +24,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   return (
-    <Dialog title={title} onClose={onCancel}>
-      <Text color="textMuted">{message}</Text>
+    <Dialog title={title} description={message} onClose={onCancel}>
       {/* These buttons can appear under the one that was just tapped. */}
       <TouchGuard>
         <ButtonRow>

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,8 @@ import { TouchGuard } from './touch-guard';
 
 export interface ModalProps {
   title: string;
+  /** Shown first, and spoken with the title when a browser opens the panel. */
+  description?: string;
   /** Called for the close button, the backdrop, Escape and Android's back button. */
   onClose: () => void;
   /** Ignores taps on the backdrop, so that a stray one cannot discard typed text. */
@@ -33,6 +35,7 @@ interface ModalPanelProps extends ModalProps {
 /** The base of `Sheet` and `Dialog`. It is open for as long as it is mounted. */
 export function ModalPanel({
   title,
+  description,
   onClose,
   hasUnsavedInput = false,
   isVisible = true,
@@ -44,6 +47,7 @@ export function ModalPanel({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [isShown, setIsShown] = useState(false);
+  const descriptionId = useId();
   const isAtBottom = placement === 'bottom';
   return (
     <Modal
@@ -52,6 +56,7 @@ export function ModalPanel({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-describedby={description && descriptionId}
       visible={isVisible}
       onRequestClose={onClose}
       onShow={() => setIsShown(true)}
@@ -89,6 +94,11 @@ export function ModalPanel({
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}
             >
+              {description !== undefined && (
+                <Text id={descriptionId} color="textMuted">
+                  {description}
+                </Text>
+              )}
               <ModalShownContext value={isShown}>{children}</ModalShownContext>
             </ScrollView>
           </SlideIn>

@@ -45,7 +45,8 @@ export function Notice({ message, severity = 'info', action, onDismiss }: Notice
       <Icon aria-hidden size={20} color={colors[color]} />
       <View style={styles.content}>
         <Text
-          role={severity === 'error' ? 'alert' : 'status'}
+          // In a browser, only an alert is reliably spoken when it is inserted.
+          role={severity === 'info' ? 'status' : 'alert'}
           variant="caption"
           style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
         >

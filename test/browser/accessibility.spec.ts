@@ -62,3 +62,42 @@ test('decorative icons are hidden from screen readers', async ({ page }) => {
   await expect(content.locator('svg').first()).toBeVisible();
   await expect(content.getByRole('img')).toHaveCount(0);
 });
+
+test('a live region is inserted empty, so that its first message is a change', async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Piano' }).waitFor();
+  const regionTexts = await page.evaluateHandle(() => {
+    const texts = new Set<string>();
+    new MutationObserver(() => {
+      document.querySelectorAll('[aria-live]').forEach((region) => texts.add(region.textContent));
+    }).observe(document.body, { childList: true, subtree: true });
+    return texts;
+  });
+
+  await page.getByRole('tab', { name: 'Piano' }).click();
+
+  await expect
+    .poll(() => regionTexts.evaluate((texts) => [...texts]))
+    .toEqual(['', 'C, finger 1. E, finger 3. G, finger 5']);
+});
+
+test('a saved take is an alert', async ({ page }) => {
+  const app = new RecordingsPage(page);
+  await app.open('/record');
+
+  await app.recordTake();
+
+  await expect(page.getByRole('alert')).toContainText('Take saved');
+});
+
+test('Range Check asks for a note only once it listens', async ({ page }) => {
+  const app = new ExercisePage(page);
+  const liveRegion = page.locator('[aria-live="polite"]');
+  await app.open('/range');
+  await app.expectText('Step 1 of 2');
+  await expect(liveRegion).toHaveCount(0);
+
+  await app.pressButton('Start');
+
+  await expect(liveRegion).toHaveText('Sing your lowest comfortable note');
+});

@@ -40,14 +40,23 @@ test.describe('the pattern dialog', () => {
   });
 });
 
-test('the labels of the discard dialog each fit one line at 320 points', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.goto('/progressions/new');
-  await page.getByRole('button', { name: 'I, C major' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+test.describe('the discard dialog', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
 
-  const getLabelHeight = (label: string) =>
-    page.getByText(label, { exact: true }).evaluate((element) => element.clientHeight);
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/progressions/new');
+    await page.getByRole('button', { name: 'I, C major' }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+  });
 
-  expect(await getLabelHeight('Keep editing')).toBe(await getLabelHeight('Discard'));
+  test('is described by its message', async ({ page }) => {
+    await expect(page.getByRole('dialog')).toHaveAccessibleDescription(/will be lost/);
+  });
+
+  test('fits each label on one line at 320 points', async ({ page }) => {
+    const getLabelHeight = (label: string) =>
+      page.getByText(label, { exact: true }).evaluate((element) => element.clientHeight);
+
+    expect(await getLabelHeight('Keep editing')).toBe(await getLabelHeight('Discard'));
+  });
 });

@@ -10,6 +10,7 @@ import { SectionHeader } from '../../ui/section-header';
 import { KeyPicker } from '../../widgets/key-picker';
 import { ChordGrid } from './chord-grid';
 import { ChordKeyboard } from './chord-keyboard';
+import { FingeringAnnouncement } from './fingering-announcement';
 import { ProgressionRow } from './progression-row';
 import { SoundFailureNotice } from '../../widgets/sound-failure-notice';
 import { useChordExplorer } from './use-chord-explorer';
@@ -43,6 +44,9 @@ export function PianoScreen(): ReactNode {
         namingOptions={namingOptions}
         onNoteOn={explorer.pressKey}
       />
+      {explorer.playingId === null && (
+        <FingeringAnnouncement voicing={displayed.voicing} namingOptions={namingOptions} />
+      )}
       <VoicingChips selection={selection} onChange={explorer.changeSelection} />
       <Column gap="sm">
         <SectionHeader

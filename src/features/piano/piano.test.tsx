@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressButtons, renderApp } from '../../../test/render-app';
+import { recordAnnouncements } from '../../../test/support/announcements';
 import { getPianoMidis } from '../../../test/support/piano';
 import { getFingering } from '../../../test/support/piano-screen';
 import { practiceDaysTable } from '../../storage/practice-days';
@@ -28,6 +29,13 @@ describe('Piano tab', () => {
     await renderApp('/piano');
     await pressButtons('Sevenths', '3rd inversion', 'Sevenths');
     expect(screen.getByText('C · E · G')).toBeVisible();
+  });
+
+  test('tells a screen reader the fingering of the selected chord', async () => {
+    await renderApp('/piano');
+    const listAnnouncements = recordAnnouncements();
+    await pressButtons('V, G major');
+    expect(listAnnouncements()).toEqual(['G, finger 1. B, finger 3. D, finger 5']);
   });
 
   test('follows the naming setting', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, confirmDialog, pressButtons, renderApp } from '../../../test/render-app';
+import { recordAnnouncements } from '../../../test/support/announcements';
 import { getPianoMidis } from '../../../test/support/piano';
 import { activateKeys, getFingering } from '../../../test/support/piano-screen';
 import { progressionsTable } from '../../storage/progressions';
@@ -133,6 +134,16 @@ describe('editor', () => {
       { degree: 4, quality: 'maj' },
     ];
     expect(table.getRows()).toEqual([expect.objectContaining({ builtIn: false, chords })]);
+  });
+
+  test.each([
+    [/^Move down chord 1/, 'C major is now chord 2 of 4'],
+    [/^Remove chord 3/, 'Removed A minor, 3 left'],
+  ])('tells a screen reader the outcome of %s', async (label, expected) => {
+    await renderApp('/progressions/new?sourceId=pop');
+    const listAnnouncements = recordAnnouncements();
+    await pressButtons(label);
+    expect(listAnnouncements()).toEqual([expected]);
   });
 
   test('plays the unsaved progression', async () => {

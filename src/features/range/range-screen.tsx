@@ -66,7 +66,7 @@ export function RangeScreen(): ReactNode {
       buttons={getButtons()}
       isShowingResult={hasEnded}
     >
-      <RangeAnnouncement store={store} />
+      {(session.isListening || hasEnded) && <RangeAnnouncement store={store} />}
       {!hasEnded && (
         <SplitLayout
           summary={

@@ -44,10 +44,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   }
 
   function renderTab({ routeName, label, Icon }: (typeof TABS)[number], index: number): ReactNode {
+    const isCurrent = routeName === currentTab.routeName;
     const browserProps: object = {
+      tabIndex: isCurrent ? 0 : -1,
       onKeyDown: ({ key }: { key: string }) => handleKeyDown(key, index),
     };
-    const isCurrent = routeName === currentTab.routeName;
     const color = isCurrent ? 'accent' : 'textMuted';
     return (
       <Touchable

@@ -82,6 +82,7 @@ export function PianoKey({
           width: `${100 * layout.width}%`,
           height: `${100 * layout.height}%`,
           backgroundColor: isPressed ? palette.pressedFill : restingFill,
+          outlineColor: palette.text,
         },
       ]}
     >
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
   key: {
     position: 'absolute',
     justifyContent: 'flex-end',
+    outlineOffset: -4,
     borderWidth: 0.5,
     borderColor: DARK.textMuted,
     borderBottomLeftRadius: 5,

@@ -39,7 +39,7 @@ export function SavedTakeCard(props: SavedTakeCardProps): ReactNode {
   );
 
   return (
-    <Column role="status">
+    <Column role="alert">
       <ListRow
         title={title}
         subtitle={message}

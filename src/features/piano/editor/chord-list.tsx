@@ -7,6 +7,7 @@ import {
   type ChordNamingOptions,
 } from '../../../core/piano/chord-names';
 import { CHORD_QUALITIES, type ChordRef } from '../../../core/piano/chords';
+import { Announcement } from '../../../ui/announcement';
 import { ChipGroup } from '../../../ui/chip-group';
 import { Sheet } from '../../../ui/sheet';
 import { Text } from '../../../ui/text';
@@ -31,12 +32,20 @@ export function ChordList({
   onPlayChord,
 }: ChordListProps): ReactNode {
   const [openRowId, setOpenRowId] = useState<number | null>(null);
+  const [announcement, setAnnouncement] = useState('');
   const openChord = chords.find((chord) => chord.rowId === openRowId);
 
   function moveChord(index: number, rowOffset: number): void {
     const reordered = chords.filter((chord) => chord !== chords[index]);
     reordered.splice(Math.max(0, index + rowOffset), 0, chords[index]);
     onChange(reordered);
+    const position = `${reordered.indexOf(chords[index]) + 1} of ${chords.length}`;
+    setAnnouncement(`${formatChordName(chords[index], namingOptions)} is now chord ${position}`);
+  }
+
+  function removeChord(chord: DraftChord): void {
+    onChange(chords.filter((other) => other !== chord));
+    setAnnouncement(`Removed ${formatChordName(chord, namingOptions)}, ${chords.length - 1} left`);
   }
 
   function replaceChord(replacement: DraftChord): void {
@@ -44,11 +53,12 @@ export function ChordList({
     onChange(chords.map((chord) => (chord.rowId === replacement.rowId ? replacement : chord)));
   }
 
-  if (chords.length === 0) {
-    return <Text color="textMuted">Tap chords in the order you want to play them.</Text>;
-  }
   return (
     <View>
+      <Announcement message={announcement} />
+      {chords.length === 0 && (
+        <Text color="textMuted">Tap chords in the order you want to play them.</Text>
+      )}
       {chords.map((chord, index) => (
         <ChordRow
           key={chord.rowId}
@@ -62,7 +72,7 @@ export function ChordList({
             setOpenRowId(chord.rowId);
           }}
           onMove={(rowOffset) => moveChord(index, rowOffset)}
-          onRemove={() => onChange(chords.filter((other) => other !== chord))}
+          onRemove={() => removeChord(chord)}
         />
       ))}
       {openChord && (
