@@ -15,6 +15,8 @@ interface ListRowProps {
   /** Controls here are siblings of the pressable text, so screen readers reach each one. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Larger text and padding, to match the tiles of a large window. */
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,19 +26,20 @@ export function ListRow({
   onPress,
   leading,
   trailing,
+  isLarge = false,
   style,
 }: ListRowProps): ReactNode {
   const colors = useColors();
   const text = (
     <View style={styles.text}>
-      <Text variant="label">{title}</Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant={isLarge ? 'heading' : 'label'}>{title}</Text>
+      <Text variant={isLarge ? 'body' : 'caption'} color="textMuted">
         {subtitle}
       </Text>
     </View>
   );
   return (
-    <Row gap="none" style={[useCardStyle(), styles.row, style]}>
+    <Row gap="none" style={[useCardStyle(), styles.row, isLarge && styles.largeRow, style]}>
       {leading}
       {onPress ? (
         <Touchable label={`${title}, ${subtitle}`} onPress={onPress} style={styles.pressable}>
@@ -53,6 +56,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 0, paddingHorizontal: SPACING.sm },
+  largeRow: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.lg },
   pressable: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   text: { flex: 1, paddingVertical: SPACING.md, paddingHorizontal: SPACING.sm },
 });

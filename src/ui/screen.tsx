@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutBoundaryStyle } from './compositing';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { SPACING, useColors } from './theme';
+import { useWindowLayout } from './use-window-layout';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /** Fixed under the content: the screen's main action. */
@@ -16,6 +17,11 @@ export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
+const MAX_WIDTH = 860;
+const MAX_WIDE_WIDTH = 1280;
+/** Keeps the buttons of a wide screen from spanning a desktop window. */
+const MAX_DESKTOP_FOOTER_WIDTH = 700;
+
 /** The frame of every screen. Without `onBack` it is a tab, whose bar covers the bottom inset. */
 export function Screen({
   footer,
@@ -26,6 +32,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isLandscape, isLarge } = useWindowLayout();
   const frameStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
@@ -33,7 +40,18 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: headerProps.onBack ? insets.bottom : 0,
   };
-  const columnStyle = [styles.column, { maxWidth: isWide ? 1120 : 720 }];
+  const columnStyle = [
+    styles.column,
+    {
+      maxWidth: isWide ? MAX_WIDE_WIDTH : MAX_WIDTH,
+      paddingHorizontal: isLarge ? SPACING.xl : SPACING.lg,
+    },
+  ];
+  const footerStyle = [
+    columnStyle,
+    styles.footer,
+    isWide && isLarge && isLandscape && { maxWidth: MAX_DESKTOP_FOOTER_WIDTH },
+  ];
   // Keyboard users must be able to scroll content that has no focusable element.
   const scrollRegionProps = {
     tabIndex: 0,
@@ -58,7 +76,7 @@ export function Screen({
         ) : (
           <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+        {footer ? <View style={footerStyle}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -66,7 +84,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACING.lg, gap: SPACING.md },
+  column: { width: '100%', alignSelf: 'center', gap: SPACING.md },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

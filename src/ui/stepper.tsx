@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { clamp } from '../core/math/numbers';
 import type { AdjustableValue } from './adjustable';
@@ -9,6 +9,9 @@ import { usePhoneAnnouncement } from './announcement';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
+
+/** The label wraps down to this width before the buttons move under it. */
+const MIN_LABEL_WIDTH = 64;
 
 export function Stepper({
   label,
@@ -19,6 +22,7 @@ export function Stepper({
   step,
   onChange,
 }: AdjustableValue): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const [requestedValue, setRequestedValue] = useState<number | null>(null);
   // iOS has no live regions.
   usePhoneAnnouncement(value === requestedValue ? valueText : '');
@@ -31,7 +35,9 @@ export function Stepper({
 
   return (
     <Row role="group" aria-label={label} justify="space-between" canWrap>
-      <Text variant="label">{label}</Text>
+      <Text variant="label" style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>
+        {label}
+      </Text>
       <Row>
         <IconButton
           label={`Decrease ${label}`}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { NoteIntonation } from '../core/history/note-intonation';
 import { isBlackKey, SEMITONES_PER_OCTAVE } from '../core/music/tuning';
@@ -8,6 +8,7 @@ import { useSettings } from '../live/storage/use-settings';
 import { Keyboard } from '../ui/keyboard/keyboard';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
+import { useWindowLayout } from '../ui/use-window-layout';
 
 const MARKS = {
   flat: { label: '−', description: 'flat', color: 'flat' },
@@ -29,6 +30,7 @@ export function IntonationKeyboard({
 }: IntonationKeyboardProps): ReactNode {
   const { tonePlayer } = useRuntime();
   const { naming } = useSettings();
+  const { isLarge } = useWindowLayout();
   const [firstMidi, lastMidi] = [notes[0].midi, notes[notes.length - 1].midi];
   // At least an octave is shown, so that it includes a labeled C.
   const padding = Math.max(0, Math.ceil((SEMITONES_PER_OCTAVE - (lastMidi - firstMidi)) / 2));
@@ -39,7 +41,7 @@ export function IntonationKeyboard({
   const legend = marksOnlyErrors ? [MARKS.flat, MARKS.sharp] : Object.values(MARKS);
   return (
     <>
-      <View style={styles.keyboard}>
+      <View style={{ height: isLarge ? 200 : 110 }}>
         <Keyboard
           lowMidi={isBlackKey(lowMidi) ? lowMidi - 1 : lowMidi}
           highMidi={isBlackKey(highMidi) ? highMidi + 1 : highMidi}
@@ -59,5 +61,3 @@ export function IntonationKeyboard({
     </>
   );
 }
-
-const styles = StyleSheet.create({ keyboard: { height: 110 } });

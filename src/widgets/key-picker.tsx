@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { listIntegers } from '../core/math/numbers';
 import { getTonicSpelling, KEY_MODES, type MusicalKey } from '../core/music/keys';
@@ -11,6 +11,7 @@ import { Chip } from '../ui/chip';
 import { Column, Row } from '../ui/layout';
 import { SectionHeader } from '../ui/section-header';
 import { Sheet } from '../ui/sheet';
+import { useWindowLayout } from '../ui/use-window-layout';
 
 const MODE_TITLES = { major: 'Major', minor: 'Minor' };
 const ROOTS = listIntegers(0, SEMITONES_PER_OCTAVE - 1);
@@ -25,10 +26,12 @@ export function KeyPicker({ value, onChange }: KeyPickerProps): ReactNode {
   const { naming } = useSettings();
   const [isOpen, setIsOpen] = useState(false);
   const keyName = formatKey(value, naming);
+  // Six keys to a row in landscape, and four in portrait.
+  const minWidth = useWindowLayout().isLandscape ? '14%' : '21%';
 
   function renderOption(key: MusicalKey): ReactNode {
     return (
-      <View key={key.root} style={styles.option}>
+      <View key={key.root} style={{ flexGrow: 1, minWidth }}>
         <Chip
           label={formatSpelling(getTonicSpelling(key), { naming })}
           accessibleLabel={formatKey(key, naming)}
@@ -63,5 +66,3 @@ export function KeyPicker({ value, onChange }: KeyPickerProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ option: { flexGrow: 1, minWidth: '21%' } });

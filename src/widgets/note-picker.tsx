@@ -10,6 +10,7 @@ import { ChipGroup } from '../ui/chip-group';
 import { Keyboard } from '../ui/keyboard/keyboard';
 import { LabeledRow } from '../ui/labeled-row';
 import { Column } from '../ui/layout';
+import { useWindowLayout } from '../ui/use-window-layout';
 import { useNoteNames } from './use-note-names';
 
 interface NotePickerProps {
@@ -37,6 +38,7 @@ export function NotePicker({ midi, onChange }: NotePickerProps): ReactNode {
   const { tonePlayer } = useRuntime();
   const { naming } = useSettings();
   const { getLabel } = useNoteNames();
+  const { isLarge } = useWindowLayout();
   const [preferredStartMidi, setPreferredStartMidi] = useState<number | null>(null);
   const startMidi = findOctaveStart(midi, preferredStartMidi);
 
@@ -59,7 +61,7 @@ export function NotePicker({ midi, onChange }: NotePickerProps): ReactNode {
           onChange={(value) => selectNote(midi + value - startMidi, value)}
         />
       </LabeledRow>
-      <View style={styles.keyboard}>
+      <View style={[styles.keyboard, { maxHeight: isLarge ? 600 : 320 }]}>
         <Keyboard
           lowMidi={startMidi}
           highMidi={startMidi + SEMITONES_PER_OCTAVE}
@@ -74,5 +76,5 @@ export function NotePicker({ midi, onChange }: NotePickerProps): ReactNode {
 
 const styles = StyleSheet.create({
   picker: { flexGrow: 1, justifyContent: 'center' },
-  keyboard: { flexGrow: 1, minHeight: 130, maxHeight: 280 },
+  keyboard: { flexGrow: 1, minHeight: 130 },
 });

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   formatLongDay,
@@ -20,6 +20,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { describeDay, getHistoryDay } from './history-day';
 import type { HistoryMonth } from './month-query';
 
@@ -32,6 +33,9 @@ interface CalendarCardProps {
   onShiftMonth: (monthCount: number) => void;
   onSelectDay: (dayKey: string) => void;
 }
+
+/** Seven days of `MIN_TOUCH_SIZE`, inside the card's padding and the screen's. */
+const MIN_INSET_WINDOW_WIDTH = 7 * MIN_TOUCH_SIZE + 2 * (SPACING.xs + SPACING.lg);
 
 function describeMonth(days: PracticeDay[]): string {
   if (days.length === 0) return 'No practice days';
@@ -47,6 +51,9 @@ export function CalendarCard({
   onShiftMonth,
   onSelectDay,
 }: CalendarCardProps): ReactNode {
+  const markerSize = useWindowLayout().isLarge ? 48 : 34;
+  const isFullWidth = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
+
   function renderDay(dayKey: string | null, index: number): ReactNode {
     if (dayKey === null) return <View key={index} style={styles.day} />;
     const day = getHistoryDay(month, dayKey);
@@ -60,7 +67,7 @@ export function CalendarCard({
       >
         <DayMarker
           text={String(parseWallClockTime(dayKey).getDate())}
-          size={34}
+          size={markerSize}
           isFilled={day.minutes > 0}
           isToday={dayKey === todayKey}
           backgroundColor={day.results.length > 0 ? 'line' : 'card'}
@@ -70,7 +77,7 @@ export function CalendarCard({
   }
 
   return (
-    <Card style={{ paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md }}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <Row gap="none">
         <Column flex={1} gap="none" aria-live="polite" style={styles.title}>
           <Text role="heading" aria-level={2} variant="label">
@@ -115,7 +122,15 @@ export function CalendarCard({
 }
 
 const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  fullWidthCard: { marginHorizontal: -SPACING.lg, borderRadius: 0 },
   title: { paddingLeft: SPACING.md },
   weekday: { flex: 1 },
-  day: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  day: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

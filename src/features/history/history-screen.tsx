@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { shiftMonth } from '../../core/history/calendar';
 import { getMonthKey } from '../../core/model/dates';
@@ -20,10 +21,14 @@ import { createMonthQuery } from './month-query';
 import { ResultsCard } from './results-card';
 import { WeaknessesCard } from './weaknesses-card';
 
+/** In narrower columns the calendar's days would be too small to tap. */
+const MIN_TWO_COLUMN_WIDTH = 680;
+
 function HistoryContent(): ReactNode {
   const todayKey = useTodayKey();
   const { isPremium } = useSettings();
   const { isLandscape } = useWindowLayout();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH && isLandscape;
   const [monthOffset, setMonthOffset] = useState(0);
   const [selectedDayKey, setSelectedDayKey] = useState<string | null>(null);
   const monthKey = shiftMonth(getMonthKey(todayKey), monthOffset);
@@ -32,9 +37,11 @@ function HistoryContent(): ReactNode {
 
   // After a failure the calendar still leads to the other months.
   const month = query.status === 'ready' ? query.value : { monthKey, days: [], results: [] };
-  const columnFlex = isLandscape ? 1 : undefined;
+  const columnFlex = hasTwoColumns ? 1 : undefined;
+  // The locked charts go to the shorter column.
+  const isFirstColumnShorter = hasTwoColumns && month.results.length > 0;
   return (
-    <Column style={isLandscape && { flexDirection: 'row' }}>
+    <Column style={hasTwoColumns && { flexDirection: 'row' }}>
       <Column flex={columnFlex}>
         {query.status === 'failed' && (
           <LoadFailureNotice subject="This month" onRetry={query.retry} />
@@ -49,12 +56,12 @@ function HistoryContent(): ReactNode {
         />
         <HeadlineStats />
         {isPremium && <ProgressCharts />}
-        {!isPremium && isLandscape && <LockedCharts />}
+        {!isPremium && isFirstColumnShorter && <LockedCharts />}
       </Column>
       <Column flex={columnFlex}>
         <WeaknessesCard />
         {query.status === 'ready' && <ResultsCard month={month} />}
-        {!isPremium && !isLandscape && <LockedCharts />}
+        {!isPremium && !isFirstColumnShorter && <LockedCharts />}
       </Column>
       {selectedDayKey !== null && (
         <DaySheet
@@ -68,7 +75,7 @@ function HistoryContent(): ReactNode {
 
 export function HistoryScreen(): ReactNode {
   return (
-    <Screen title="History" isWide={useWindowLayout().isLandscape}>
+    <Screen title="History" isWide>
       <HistoryContent />
     </Screen>
   );

@@ -25,6 +25,7 @@ export function HomeScreen(): ReactNode {
       <Column flex={1}>
         <Screen
           title="Voice"
+          isWide
           actions={
             <IconButton
               label="Settings"
@@ -43,7 +44,7 @@ export function HomeScreen(): ReactNode {
               <WarmUpsTile />
             </Column>
           </Column>
-          <Row gap="md" align="stretch" canWrap>
+          <Row gap="md" align="stretch" canWrap style={styles.tools}>
             {tools.map((tool) => (
               <ToolTile key={tool.title} {...tool} />
             ))}
@@ -55,4 +56,7 @@ export function HomeScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  tools: { flexGrow: 1, alignContent: 'stretch' },
+});

@@ -10,6 +10,8 @@ import { useTodayKey } from '../../live/use-today-key';
 import { DayMarker } from '../../ui/day-marker';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useWindowLayout } from '../../ui/use-window-layout';
+import { useIsNarrow } from '../../widgets/exercise/use-is-narrow';
 import { LoadFailureNotice } from '../../widgets/load-failure-notice';
 import { createWeekQuery } from './week-query';
 
@@ -21,6 +23,8 @@ function describeWeek(days: PracticeDay[]): string {
 
 export function PracticeWeek(): ReactNode {
   const todayKey = useTodayKey();
+  const { isLarge } = useWindowLayout();
+  const isNarrow = useIsNarrow();
   const week = useQuery(useMemo(() => createWeekQuery(todayKey), [todayKey]));
   if (week.status === 'failed') {
     return <LoadFailureNotice subject="Your practice minutes" onRetry={week.retry} />;
@@ -43,12 +47,19 @@ export function PracticeWeek(): ReactNode {
           {' today'}
         </Text>
       </Text>
-      <Row gap="xs" accessible role="img" aria-label={describeWeek(days)}>
+      <Row
+        gap="xs"
+        justify="space-between"
+        style={isNarrow && { flexGrow: 1 }}
+        accessible
+        role="img"
+        aria-label={describeWeek(days)}
+      >
         {listWeekDays(todayKey).map((dayKey, index) => (
           <DayMarker
             key={dayKey}
             text={WEEKDAY_INITIALS[index]}
-            size={26}
+            size={isLarge ? 36 : 26}
             isFilled={days.some(({ date }) => date === dayKey)}
             isToday={dayKey === todayKey}
             backgroundColor="card"

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCardStyle } from '../../ui/card';
 import { Text } from '../../ui/text';
@@ -10,8 +10,6 @@ import { Touchable } from '../../ui/touchable';
 import { useWindowLayout } from '../../ui/use-window-layout';
 
 const MIN_TILE_WIDTH = 130;
-/** In a large window, a tile's minimum height as a share of the window's. */
-const LARGE_HEIGHT_SHARE = 0.2;
 
 export interface Tool {
   href: Href;
@@ -23,26 +21,22 @@ export interface Tool {
 
 export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode {
   const colors = useColors();
-  const { isLandscape, isLarge } = useWindowLayout();
-  const { height, fontScale } = useWindowDimensions();
+  const { isLandscape, isCompact, isLarge } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const layout = {
-    flexGrow: 1,
     // Three tiles fit in a row in landscape, two in portrait, and one with large text.
     flexBasis: isLandscape ? '30%' : '40%',
     minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2),
-    minHeight: isLarge ? LARGE_HEIGHT_SHARE * height : undefined,
-    justifyContent: isLarge ? 'space-between' : 'flex-start',
-    gap: isLarge ? SPACING.xl : SPACING.sm,
-    paddingVertical: isLarge ? SPACING.xl : SPACING.lg,
+    padding: isLarge ? SPACING.xl : SPACING.lg,
   } as const;
   return (
     <Touchable
       label={`${title}, ${subtitle}`}
       onPress={() => router.navigate(href)}
-      style={[useCardStyle(), layout]}
+      style={[useCardStyle(), styles.tile, layout, isLandscape && isCompact && styles.lowTile]}
     >
-      <Icon size={isLarge ? 32 : 22} color={colors.accent} />
-      <View>
+      <Icon size={isLarge ? 44 : 22} color={colors.accent} />
+      <View style={styles.text}>
         <Text variant={isLarge ? 'heading' : 'label'}>{title}</Text>
         <Text variant={isLarge ? 'body' : 'caption'} color="textMuted" numberOfLines={2}>
           {subtitle}
@@ -51,3 +45,15 @@ export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm },
+  lowTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flexShrink: 1 },
+});

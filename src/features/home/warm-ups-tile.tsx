@@ -9,11 +9,13 @@ import { useDocument } from '../../live/storage/use-document';
 import { useSettings } from '../../live/storage/use-settings';
 import { warmUpSetupDocument } from '../../storage/warm-ups';
 import { ListRow } from '../../ui/list-row';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { useSavedRange } from '../../widgets/exercise/use-saved-range';
 import { StartRoutineButton } from '../../widgets/start-routine-button';
 
 export function WarmUpsTile(): ReactNode {
   const { naming } = useSettings();
+  const { isLarge } = useWindowLayout();
   const range = useSavedRange();
   const [{ routineId }] = useDocument(warmUpSetupDocument);
   const routine = ROUTINES[routineId];
@@ -24,6 +26,7 @@ export function WarmUpsTile(): ReactNode {
       subtitle={`${routine.name} · ${formatMinutes(routine.minutes)}${rangeText}`}
       onPress={() => router.navigate('/warm-ups')}
       trailing={<StartRoutineButton routine={routine} />}
+      isLarge={isLarge}
       style={{ flexGrow: 1 }}
     />
   );

@@ -9,12 +9,11 @@ import { DEFAULT_TOLERANCE_CENTS } from '../../core/model/exercise-setups';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import { formatCount, formatSeconds } from '../../core/text/quantities';
 import { useSettings } from '../../live/storage/use-settings';
-import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { PitchGraph } from '../../ui/pitch-graph/pitch-graph';
 import { SplitLayout } from '../../ui/split-layout';
 import { type Stat, StatTiles } from '../../ui/stat-tiles';
-import { Text } from '../../ui/text';
+import { ResultHeadline } from '../../widgets/exercise/result-headline';
 import { useNoteNames } from '../../widgets/use-note-names';
 
 interface LongToneSummaryProps {
@@ -47,8 +46,8 @@ function EndingNotice({ driftCents }: { driftCents: number }): ReactNode {
     <Notice
       message={
         driftCents < 0
-          ? `The end sagged by ${cents} cents. Keep the air moving, and finish before it runs out.`
-          : `The end rose by ${cents} cents. Stay relaxed, and don’t push the last of the air.`
+          ? `The end sagged by ${cents} cents. Finish before the air runs out.`
+          : `The end rose by ${cents} cents. Don’t push the last of the air.`
       }
     />
   );
@@ -85,16 +84,14 @@ export function LongToneSummary(props: LongToneSummaryProps): ReactNode {
   const octaveSuffix = octaveOffset === 0 ? '' : `, sung ${formatOctaveOffset(octaveOffset)}`;
   const summary = (
     <>
-      <Column gap="none" align="center">
-        <Text
-          color="textMuted"
-          align="center"
-        >{`Your long tone on ${formatName(result.targetMidi)}${octaveSuffix}`}</Text>
-        <Text variant="hero">{formatSeconds(result.durationSec)}</Text>
-        <Text variant="subheading" color={isBest ? 'inTune' : 'textMuted'}>
-          {isBest ? 'A new personal best!' : `Personal best: ${formatSeconds(previousBestSec)}`}
-        </Text>
-      </Column>
+      <ResultHeadline
+        caption={`Your long tone on ${formatName(result.targetMidi)}${octaveSuffix}`}
+        value={formatSeconds(result.durationSec)}
+        outcome={
+          isBest ? 'A new personal best!' : `Personal best: ${formatSeconds(previousBestSec)}`
+        }
+        outcomeColor={isBest ? 'inTune' : 'textMuted'}
+      />
       <StatTiles stats={listStats(props)} />
     </>
   );

@@ -46,7 +46,10 @@ export function MonitorScreen(): ReactNode {
     <>
       <Column gap="none" align="center">
         <LiveNote variant={isLarge ? 'poster' : undefined} />
-        <LiveIntonation silenceText={isListening ? 'Sing a note' : 'Not listening'} />
+        <LiveIntonation
+          variant={isLarge ? 'title' : undefined}
+          silenceText={isListening ? 'Sing a note' : 'Not listening'}
+        />
         <PitchDetails
           silenceText={isListening ? 'Any vowel will do' : 'Tap Start when you are ready'}
         />

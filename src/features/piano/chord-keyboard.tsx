@@ -40,10 +40,10 @@ export function ChordKeyboard({
   onNoteOn,
 }: ChordKeyboardProps): ReactNode {
   const { piano } = useRuntime();
-  const { isLandscape, isCompact } = useWindowLayout();
+  const { isLandscape, isCompact, isLarge } = useWindowLayout();
   const keyboardRef = useRef<KeyboardHandle>(null);
   const chordName = formatChordName(chord, namingOptions);
-  const hasLongName = voicing.length > 3;
+  const hasLongName = voicing.length > 3 && !isLarge;
   const noteNames = voicing.map((note) => formatSpelling(note.spelling, namingOptions));
 
   return (
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   landscapeSelector: { flex: 5 },
   landscapeNames: { flex: 2, flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
   tallName: { lineHeight: TYPOGRAPHY.title.lineHeight },
-  keyboard: { flexGrow: 1, minHeight: 140, maxHeight: 440 },
+  keyboard: { flexGrow: 1, minHeight: 140, maxHeight: 640 },
 });

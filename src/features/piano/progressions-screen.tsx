@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import ListMusic from 'lucide-react-native/icons/list-music';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { useProgressionPlayback } from '../../live/piano/use-progression-playback';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section-header';
 import { Spinner } from '../../ui/spinner';
 import { SPACING } from '../../ui/theme';
@@ -31,10 +30,9 @@ export function ProgressionsScreen(): ReactNode {
         return <LoadFailureNotice subject="Your progressions" onRetry={tableState.retry} />;
       case 'ready':
         return (
-          <EmptyState
-            icon={ListMusic}
+          <ListRow
             title="Build your first progression"
-            message="Tap New progression, or open one below and duplicate it."
+            subtitle="Tap New progression, or open one below and duplicate it."
           />
         );
     }

@@ -8,6 +8,7 @@ import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING, useColors } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 const BENEFITS = [
   { Icon: Timer, title: 'Takes of up to 30 minutes', detail: 'Free takes stop at 6 minutes.' },
@@ -18,14 +19,16 @@ const BENEFITS = [
 
 export function BenefitList(): ReactNode {
   const colors = useColors();
+  const { isLarge } = useWindowLayout();
+  const spacing = isLarge ? SPACING.xl : SPACING.lg;
   return (
-    <Card style={{ gap: SPACING.lg }}>
+    <Card style={{ gap: spacing, padding: spacing }}>
       {BENEFITS.map(({ Icon, title, detail }) => (
         <Row key={title} gap="lg" accessible>
-          <Icon aria-hidden size={24} color={colors.accent} />
+          <Icon aria-hidden size={isLarge ? 32 : 24} color={colors.accent} />
           <Column gap="none" flex={1}>
-            <Text variant="label">{title}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant={isLarge ? 'heading' : 'label'}>{title}</Text>
+            <Text variant={isLarge ? 'body' : 'caption'} color="textMuted">
               {detail}
             </Text>
           </Column>

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { useNoteNames } from '../../widgets/use-note-names';
 
 const VOICE_TYPES_HIGH_TO_LOW = [...VOICE_TYPES].reverse();
@@ -17,6 +18,7 @@ const VOICE_TYPES_HIGH_TO_LOW = [...VOICE_TYPES].reverse();
 export function ChoirRanges({ result }: { result: RangeResult }): ReactNode {
   const colors = useColors();
   const { formatName } = useNoteNames();
+  const { isLarge } = useWindowLayout();
   const convertToPercent = scaleLinear(
     [
       Math.min(result.lowMidi, TYPICAL_RANGES.bass.lowMidi),
@@ -36,7 +38,7 @@ export function ChoirRanges({ result }: { result: RangeResult }): ReactNode {
   }).join(', ');
 
   return (
-    <Card title="Beside typical choir voices" style={styles.card}>
+    <Card title="Beside typical choir voices" style={styles.growing}>
       <Row
         accessible
         role="img"
@@ -71,6 +73,7 @@ export function ChoirRanges({ result }: { result: RangeResult }): ReactNode {
                   styles.bar,
                   getBounds(TYPICAL_RANGES[type]),
                   {
+                    height: isLarge ? 28 : 14,
                     backgroundColor: type === result.voiceType ? colors.accent : colors.textMuted,
                     opacity: type === result.voiceType ? 1 : 0.4,
                   },
@@ -85,11 +88,10 @@ export function ChoirRanges({ result }: { result: RangeResult }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, maxHeight: 560, marginVertical: 'auto' },
   growing: { flexGrow: 1 },
   chart: { flexGrow: 1, paddingBottom: SPACING.lg },
   lane: { flexGrow: 1, justifyContent: 'center' },
-  bar: { height: 14, borderRadius: RADIUS.pill },
+  bar: { borderRadius: RADIUS.pill },
   band: { position: 'absolute', top: 0, bottom: 0, alignItems: 'center' },
   bandFill: { flex: 1, alignSelf: 'stretch', borderRadius: 6, opacity: 0.18 },
   bandLabel: { position: 'absolute', top: '100%', width: 48, marginTop: SPACING.xs },

@@ -11,6 +11,7 @@ import { Notice } from '../../ui/notice';
 import { SplitLayout } from '../../ui/split-layout';
 import { type Stat, StatTiles } from '../../ui/stat-tiles';
 import { Text } from '../../ui/text';
+import { useHeadlineVariant } from '../../ui/use-headline-variant';
 import { useNoteNames } from '../../widgets/use-note-names';
 import { ChoirRanges } from './choir-ranges';
 
@@ -38,16 +39,17 @@ function listStats({ result, previousResult }: RangeSummaryProps): Stat[] {
 export function RangeSummary(props: RangeSummaryProps): ReactNode {
   const { result } = props;
   const { getLabel } = useNoteNames();
+  const variant = useHeadlineVariant();
   const summary = (
     <>
       <Column gap="none" align="center">
         <Text color="textMuted">Your comfortable range</Text>
         <Row justify="center" canWrap>
-          <NoteText variant="hero" note={getLabel(result.lowMidi)} />
-          <Text variant="hero" role="img" aria-label="to">
+          <NoteText variant={variant} note={getLabel(result.lowMidi)} />
+          <Text variant={variant} role="img" aria-label="to">
             –
           </Text>
-          <NoteText variant="hero" note={getLabel(result.highMidi)} />
+          <NoteText variant={variant} note={getLabel(result.highMidi)} />
         </Row>
       </Column>
       <StatTiles stats={listStats(props)} />

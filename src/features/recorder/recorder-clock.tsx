@@ -7,6 +7,7 @@ import { useRuntime } from '../../live/runtime-context';
 import { useSettings } from '../../live/storage/use-settings';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useHeadlineVariant } from '../../ui/use-headline-variant';
 import { RemainingTime } from '../../widgets/recorder/remaining-time';
 
 export function RecorderClock(): ReactNode {
@@ -15,7 +16,7 @@ export function RecorderClock(): ReactNode {
   const isIdle = status === 'idle';
   return (
     <Column gap="none" align="center">
-      <Text role="timer" variant="hero" color={isIdle ? 'textMuted' : 'record'}>
+      <Text role="timer" variant={useHeadlineVariant()} color={isIdle ? 'textMuted' : 'record'}>
         {formatClockTime(elapsedSec)}
       </Text>
       {isIdle ? (

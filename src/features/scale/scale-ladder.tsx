@@ -94,7 +94,7 @@ export function ScaleLadder({
 }
 
 const styles = StyleSheet.create({
-  ladder: { flexGrow: 1, minHeight: 84, maxHeight: 360 },
+  ladder: { flexGrow: 1, minHeight: 84, maxHeight: 620 },
   step: { flex: 1 },
   bar: {
     flexBasis: 22,

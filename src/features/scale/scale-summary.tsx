@@ -14,7 +14,7 @@ import { Column, Row } from '../../ui/layout';
 import { SplitLayout } from '../../ui/split-layout';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { PromptText } from '../../widgets/exercise/prompt-text';
+import { ResultHeadline } from '../../widgets/exercise/result-headline';
 import { useNoteNames } from '../../widgets/use-note-names';
 import { ScaleLadder } from './scale-ladder';
 
@@ -64,16 +64,15 @@ export function ScaleSummary({ scale }: { scale: EndedScale }): ReactNode {
   const { key, targetMidis, notes } = scale.run;
   const { formatName } = useNoteNames(key);
   const summary = (
-    <Column gap="none" align="center">
-      <Text color="textMuted">{`${formatKey(key, naming)} · ±${result.toleranceCents} cents`}</Text>
-      <Text variant="hero">{`${result.notesHit} of ${SCALE_NOTE_COUNT}`}</Text>
-      <PromptText color={result.notesHit === SCALE_NOTE_COUNT ? 'inTune' : 'text'}>
-        {describeOutcome(scale)}
-      </PromptText>
-    </Column>
+    <ResultHeadline
+      caption={`${formatKey(key, naming)} · ±${result.toleranceCents} cents`}
+      value={`${result.notesHit} of ${SCALE_NOTE_COUNT}`}
+      outcome={describeOutcome(scale)}
+      outcomeColor={result.notesHit === SCALE_NOTE_COUNT ? 'inTune' : 'text'}
+    />
   );
   return (
-    <SplitLayout summary={summary}>
+    <SplitLayout summary={summary} hasTallContent>
       <Column justify="center" style={styles.results}>
         <ScaleLadder
           musicalKey={key}

@@ -41,18 +41,20 @@ export function AccompanimentControls(): ReactNode {
         onChange={(pattern) => updateSetup({ pattern })}
       />
       <SectionHeader title="Fingering" />
-      <ChipGroup
-        label="Hand"
-        options={HAND_OPTIONS}
-        value={setup.hand}
-        onChange={(hand) => updateSetup({ hand })}
-      />
-      <ChipGroup
-        label="Voicing"
-        options={VOICING_OPTIONS}
-        value={setup.isSmooth}
-        onChange={(isSmooth) => updateSetup({ isSmooth })}
-      />
+      <Row gap="md" justify="space-between" canWrap>
+        <ChipGroup
+          label="Hand"
+          options={HAND_OPTIONS}
+          value={setup.hand}
+          onChange={(hand) => updateSetup({ hand })}
+        />
+        <ChipGroup
+          label="Voicing"
+          options={VOICING_OPTIONS}
+          value={setup.isSmooth}
+          onChange={(isSmooth) => updateSetup({ isSmooth })}
+        />
+      </Row>
       <SectionHeader title="Also play" />
       <Row canWrap>
         {EXTRAS.map(({ field, label }) => (

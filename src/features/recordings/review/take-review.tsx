@@ -58,19 +58,20 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
       <TakePlaybackError playback={playback} />
       {feedback}
       <SplitLayout
+        isStacked={singing === null}
         summary={
           <>
             <Text variant="caption" color="textMuted">
               {formatTakeDetails(take, clock.getDate())}
             </Text>
             {singing && <SingingStats singing={singing} />}
+            <TakeTrackSwitch take={take} takePeaks={summary?.peaks} playback={playback} />
             {hasTallSidebar && tendencyList}
           </>
         }
       >
         <PitchPanel takeId={take.id} state={summaryState} playback={playback} />
         <PlaybackSeekBar playback={playback} peaks={summary?.peaks} />
-        <TakeTrackSwitch take={take} takePeaks={summary?.peaks} playback={playback} />
       </SplitLayout>
       {!hasTallSidebar && tendencyList}
     </StackScreen>

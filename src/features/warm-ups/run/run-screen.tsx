@@ -14,7 +14,6 @@ import { getRunButtons } from './run-buttons';
 import { RunGraph } from './run-graph';
 import { RunReadout } from './run-readout';
 import { RunSummary } from './run-summary';
-import { SetupCard } from './setup-card';
 import { useWarmUp } from './use-warm-up';
 
 export function RunScreen({ program, range }: { program: Program; range: MidiRange }): ReactNode {
@@ -38,11 +37,7 @@ export function RunScreen({ program, range }: { program: Program; range: MidiRan
     >
       <Announcement message={finishedRun ? `Finished. ${outcome}.` : ''} />
       <SoundFailureNotice />
-      {phase === 'idle' && (
-        <SplitLayout summary={<ProgramOverview program={program} parts={parts} range={range} />}>
-          <SetupCard range={range} />
-        </SplitLayout>
-      )}
+      {phase === 'idle' && <ProgramOverview program={program} parts={parts} range={range} />}
       {(phase === 'active' || phase === 'paused') && (
         <SplitLayout summary={<RunReadout runner={runner} />}>
           <RunGraph runner={runner} />

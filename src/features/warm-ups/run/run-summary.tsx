@@ -16,7 +16,7 @@ import { LabeledRow } from '../../../ui/labeled-row';
 import { Column } from '../../../ui/layout';
 import { SplitLayout } from '../../../ui/split-layout';
 import { Text } from '../../../ui/text';
-import { PromptText } from '../../../widgets/exercise/prompt-text';
+import { ResultHeadline } from '../../../widgets/exercise/result-headline';
 import { IntonationKeyboard } from '../../../widgets/intonation-keyboard';
 import { useNoteNames } from '../../../widgets/use-note-names';
 
@@ -64,33 +64,32 @@ export function RunSummary({ run }: { run: WarmUpRun }): ReactNode {
   const marks = listRangeMarks(result.notes);
   const { parts } = run.settings;
   const summary = (
-    <Column gap="none" align="center">
-      <Text color="textMuted" align="center">
-        {describeWarmUp(result).detail}
-      </Text>
-      <Text variant="hero">{`${percent}%`}</Text>
-      <PromptText color={percent >= EXCELLENT_PERCENT ? 'inTune' : 'text'}>
-        {describeOutcome(percent)}
-      </PromptText>
-    </Column>
+    <ResultHeadline
+      caption={describeWarmUp(result).detail}
+      value={`${percent}%`}
+      outcome={describeOutcome(percent)}
+      outcomeColor={percent >= EXCELLENT_PERCENT ? 'inTune' : 'text'}
+    />
   );
   return (
-    <SplitLayout summary={summary}>
-      <Card title="Across your range">
-        <BestRangeText range={findBestRange(marks)} />
-        <IntonationKeyboard notes={marks} />
-      </Card>
-      {parts.length > 1 && (
-        <Card title="Part by part">
-          {listNotesByPart(run).map((notes, index) => (
-            <LabeledRow key={index} label={parts[index].warmUp.name}>
-              <Text color="textMuted">
-                {notes.length === 0 ? 'Skipped' : `${getHitPercent(notes)}% in tune`}
-              </Text>
-            </LabeledRow>
-          ))}
+    <Column style={{ marginVertical: 'auto' }}>
+      <SplitLayout summary={summary} hasTallContent>
+        <Card title="Across your range">
+          <BestRangeText range={findBestRange(marks)} />
+          <IntonationKeyboard notes={marks} />
         </Card>
-      )}
-    </SplitLayout>
+        {parts.length > 1 && (
+          <Card title="Part by part">
+            {listNotesByPart(run).map((notes, index) => (
+              <LabeledRow key={index} label={parts[index].warmUp.name}>
+                <Text color="textMuted">
+                  {notes.length === 0 ? 'Skipped' : `${getHitPercent(notes)}% in tune`}
+                </Text>
+              </LabeledRow>
+            ))}
+          </Card>
+        )}
+      </SplitLayout>
+    </Column>
   );
 }
