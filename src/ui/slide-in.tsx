@@ -3,6 +3,7 @@ import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -10,9 +11,9 @@ import Animated, {
 const START_OFFSET = 32;
 const TIMING = { duration: 180, easing: Easing.out(Easing.cubic) };
 
-/** Moves up into position when mounted. Reanimated skips the motion if the system reduces it. */
+/** Moves up into position when mounted, unless the system reduces motion. */
 export function SlideIn({ style, ...viewProps }: ViewProps): ReactNode {
-  const offset = useSharedValue(START_OFFSET);
+  const offset = useSharedValue(useReducedMotion() ? 0 : START_OFFSET);
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   return <Animated.View {...viewProps} style={[style, animatedStyle]} />;

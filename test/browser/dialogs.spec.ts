@@ -1,4 +1,4 @@
-import { expect, test } from './fixtures';
+import { expect, test, waitForPaint } from './fixtures';
 
 for (const { name, delayMs, expectedCount } of [
   { name: 'ignores the second half of a double tap', delayMs: 200, expectedCount: 1 },
@@ -19,6 +19,26 @@ for (const { name, delayMs, expectedCount } of [
     await expect(page.getByRole('dialog')).toHaveCount(expectedCount);
   });
 }
+
+test('with reduced motion, a sheet appears in its final position', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/piano');
+  const titleYs = await page.evaluateHandle(() => {
+    const values = new Set<number>();
+    requestAnimationFrame(function sampleTitleY() {
+      const title = document.querySelector('[aria-modal] h2');
+      if (title !== null) values.add(title.getBoundingClientRect().y);
+      requestAnimationFrame(sampleTitleY);
+    });
+    return values;
+  });
+
+  await page.getByRole('button', { name: 'Key: C major' }).press('Enter');
+  await page.getByRole('dialog').waitFor();
+  await waitForPaint(page);
+
+  expect(await titleYs.evaluate((values) => values.size)).toBe(1);
+});
 
 test.describe('the pattern dialog', () => {
   test.beforeEach(async ({ page }) => {
