@@ -50,6 +50,7 @@ export function Screen({
   const footerStyle = [
     columnStyle,
     styles.footer,
+    isLarge && styles.largeBottomPadding,
     isWide && isLarge && isLandscape && { maxWidth: MAX_DESKTOP_FOOTER_WIDTH },
   ];
   // Keyboard users must be able to scroll content that has no focusable element.
@@ -69,7 +70,11 @@ export function Screen({
             {...(Platform.OS === 'web' && scrollRegionProps)}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerStyle={[columnStyle, styles.scrollContent]}
+            contentContainerStyle={[
+              columnStyle,
+              styles.scrollContent,
+              isLarge && styles.largeBottomPadding,
+            ]}
           >
             {children}
           </ScrollView>
@@ -87,4 +92,5 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', gap: SPACING.md },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  largeBottomPadding: { paddingBottom: SPACING.lg },
 });

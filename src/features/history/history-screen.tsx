@@ -24,6 +24,9 @@ import { WeaknessesCard } from './weaknesses-card';
 /** In narrower columns the calendar's days would be too small to tap. */
 const MIN_TWO_COLUMN_WIDTH = 680;
 
+/** About this many results are as tall as the calendar and the stat tiles. */
+const BALANCED_RESULT_COUNT = 4;
+
 function HistoryContent(): ReactNode {
   const todayKey = useTodayKey();
   const { isPremium } = useSettings();
@@ -39,7 +42,7 @@ function HistoryContent(): ReactNode {
   const month = query.status === 'ready' ? query.value : { monthKey, days: [], results: [] };
   const columnFlex = hasTwoColumns ? 1 : undefined;
   // The locked charts go to the shorter column.
-  const isFirstColumnShorter = hasTwoColumns && month.results.length > 0;
+  const isFirstColumnShorter = hasTwoColumns && month.results.length >= BALANCED_RESULT_COUNT;
   return (
     <Column style={hasTwoColumns && { flexDirection: 'row' }}>
       <Column flex={columnFlex}>

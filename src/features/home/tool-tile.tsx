@@ -27,15 +27,22 @@ export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode
     // Three tiles fit in a row in landscape, two in portrait, and one with large text.
     flexBasis: isLandscape ? '30%' : '40%',
     minWidth: MIN_TILE_WIDTH * Math.min(fontScale, 2),
-    padding: isLarge ? SPACING.xl : SPACING.lg,
   } as const;
+  const compactStyle = isLandscape ? styles.lowTile : styles.smallTile;
+  const phoneIconSize = isCompact ? 22 : 28;
   return (
     <Touchable
       label={`${title}, ${subtitle}`}
       onPress={() => router.navigate(href)}
-      style={[useCardStyle(), styles.tile, layout, isLandscape && isCompact && styles.lowTile]}
+      style={[
+        useCardStyle(),
+        styles.tile,
+        layout,
+        isCompact && compactStyle,
+        isLarge && styles.largeTile,
+      ]}
     >
-      <Icon size={isLarge ? 44 : 22} color={colors.accent} />
+      <Icon size={isLarge ? 44 : phoneIconSize} color={colors.accent} />
       <View style={styles.text}>
         <Text variant={isLarge ? 'heading' : 'label'}>{title}</Text>
         <Text variant={isLarge ? 'body' : 'caption'} color="textMuted" numberOfLines={2}>
@@ -48,6 +55,8 @@ export function ToolTile({ href, icon: Icon, title, subtitle }: Tool): ReactNode
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm },
+  smallTile: { gap: SPACING.xs, paddingVertical: SPACING.md },
+  largeTile: { padding: SPACING.xl },
   lowTile: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -37,6 +37,8 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
   const { fontScale } = useWindowDimensions();
   const Icon = isHit ? Check : X;
   const color = isHit ? 'inTune' : 'textMuted';
+  // A no-break space keeps the unit with its number when the line wraps.
+  const settling = describeSettling(settledCents, toleranceCents).replace(' cent', '\u00a0cent');
   return (
     <Row accessible role="listitem" canWrap>
       <Text variant="subheading" style={styles.name}>
@@ -52,7 +54,7 @@ function NoteRow({ name, note: { isHit, settledCents }, toleranceCents }: NoteRo
         align="right"
         style={{ flexGrow: 1, flexBasis: 90 * fontScale }}
       >
-        {describeSettling(settledCents, toleranceCents)}
+        {settling}
       </Text>
     </Row>
   );

@@ -6,6 +6,7 @@ import type { InputHint } from '../../core/pitch/input-hint';
 import { useRuntime } from '../../live/runtime-context';
 import { Notice } from '../../ui/notice';
 import { SPACING } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 
 const HINT_MESSAGES: Record<InputHint, string> = {
   'too-quiet': 'Too quiet to hear. Come closer, or raise the sensitivity in Settings.',
@@ -15,9 +16,10 @@ const HINT_MESSAGES: Record<InputHint, string> = {
 /** Floats above its parent, so that nothing moves while someone is singing. */
 export function InputHintNotice(): ReactNode {
   const hint = useStore(useRuntime().listening.readoutStore, (readout) => readout.inputHint);
+  const { isLandscape, isCompact } = useWindowLayout();
   if (hint === null) return null;
   return (
-    <View style={styles.overlay}>
+    <View style={[styles.overlay, isLandscape && isCompact && styles.besideReadout]}>
       <Notice severity="warning" message={HINT_MESSAGES[hint]} />
     </View>
   );
@@ -32,4 +34,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xl,
     pointerEvents: 'none',
   },
+  besideReadout: { left: '43%' },
 });

@@ -10,6 +10,8 @@ import { useSettings } from '../../../live/storage/use-settings';
 import { Column } from '../../../ui/layout';
 import { SparseAnnouncement } from '../../../ui/sparse-announcement';
 import { Text } from '../../../ui/text';
+import { useHeadlineVariant } from '../../../ui/use-headline-variant';
+import { useWindowLayout } from '../../../ui/use-window-layout';
 import { useLivePitch } from '../../../widgets/live-readout/use-live-pitch';
 import type { PianoLeakStatus } from './use-piano-leak';
 
@@ -32,6 +34,8 @@ interface ChordToneReadoutProps {
 export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
   const { status, progression, chordIndex, toneNames } = props;
   const options = { key: getProgressionKey(progression), naming: useSettings().naming };
+  const { isLarge } = useWindowLayout();
+  const toneVariant = useHeadlineVariant();
   const { chords } = progression;
   const [chord, nextChord] = [chords[chordIndex], chords[(chordIndex + 1) % chords.length]];
   const noteNames = getChordSpellings(chord, options.key).map((spelling) =>
@@ -47,13 +51,13 @@ export function ChordToneReadout(props: ChordToneReadoutProps): ReactNode {
 
   return (
     <Column gap="none" align="center">
-      <Text variant="heading" align="center">
+      <Text variant={isLarge ? 'title' : 'heading'} align="center">
         {formatChordName(chord, options)}
       </Text>
       <Text variant="caption" color="textMuted" align="center">
         {`${noteNames.join(' ')} · next ${formatChordSymbol(nextChord, options)}`}
       </Text>
-      <Text variant="hero" color={toneName ? 'inTune' : 'textMuted'}>
+      <Text variant={toneVariant} color={toneName ? 'inTune' : 'textMuted'}>
         {toneName ?? '—'}
       </Text>
       <Text color="textMuted" align="center">

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { getGuidance } from '../../../core/exercises/guidance';
@@ -9,7 +9,7 @@ import { formatCents, formatCount } from '../../../core/text/quantities';
 import { useRuntime } from '../../../live/runtime-context';
 import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
-import { INTONATION_COLORS, type ColorName } from '../../../ui/theme';
+import { type ColorName, INTONATION_COLORS, type TextVariant } from '../../../ui/theme';
 import { useWindowLayout } from '../../../ui/use-window-layout';
 import { LevelMeter } from '../../../widgets/live-readout/level-meter';
 import { INTONATION_LABELS, LiveIntonation } from '../../../widgets/live-readout/live-intonation';
@@ -28,14 +28,14 @@ function describeOffset(cents: number | null): { text: string; color: ColorName 
   return { text, color: INTONATION_COLORS[intonation] };
 }
 
-function GuideIntonation({ guide }: { guide: Guide }): ReactNode {
+function GuideIntonation({ guide, variant }: { guide: Guide; variant: TextVariant }): ReactNode {
   const cents = useStore(useRuntime().listening.readoutStore, ({ frame }) => {
     const offset = frame?.pitch && guide.comparePitch(frame.pitch, frame.timeSec);
     return offset ? Math.round(offset.cents) : null;
   });
   const { text, color } = describeOffset(cents);
   return (
-    <Text variant="subheading" color={color} align="right">
+    <Text variant={variant} color={color} align="right">
       {text}
     </Text>
   );
@@ -43,14 +43,19 @@ function GuideIntonation({ guide }: { guide: Guide }): ReactNode {
 
 /** The sung note, its distance from the guide or else from the nearest note, and the volume. */
 export function TrackReadout({ guide }: { guide: Guide | null }): ReactNode {
-  const { isCompact, isLarge } = useWindowLayout();
-  const phoneVariant = isCompact ? 'title' : 'hero';
+  const { isLandscape, isCompact, isLarge } = useWindowLayout();
+  const phoneVariant = isCompact && !isLandscape ? 'title' : 'hero';
+  const textVariant = isLarge ? 'title' : 'subheading';
   return (
-    <Row>
+    <Row style={{ flexGrow: 1 }}>
       <LiveNote variant={isLarge ? 'display' : phoneVariant} />
       <Column flex={1} gap="xs" align="flex-end">
-        {guide ? <GuideIntonation guide={guide} /> : <LiveIntonation silenceText="Sing along" />}
-        <View style={styles.meter}>
+        {guide ? (
+          <GuideIntonation guide={guide} variant={textVariant} />
+        ) : (
+          <LiveIntonation silenceText="Sing along" variant={textVariant} />
+        )}
+        <View style={{ width: isLarge ? 220 : 130 }}>
           <LevelMeter />
         </View>
       </Column>
@@ -58,5 +63,3 @@ export function TrackReadout({ guide }: { guide: Guide | null }): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ meter: { width: 130 } });

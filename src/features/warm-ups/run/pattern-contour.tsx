@@ -37,4 +37,4 @@ export function PatternContour({ degrees, barHeight }: PatternContourProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ contour: { flexGrow: 1 }, note: { flex: 1 } });
+const styles = StyleSheet.create({ contour: { flexGrow: 1, minHeight: 28 }, note: { flex: 1 } });

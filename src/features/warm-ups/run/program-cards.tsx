@@ -11,7 +11,11 @@ import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { RADIUS, SPACING, useColors } from '../../../ui/theme';
 import { useWindowLayout } from '../../../ui/use-window-layout';
+import { useIsNarrow } from '../../../widgets/exercise/use-is-narrow';
 import { PatternContour } from './pattern-contour';
+
+/** A longer pattern is drawn smaller. */
+const MAX_SHORT_NOTE_COUNT = 12;
 
 function describePart({ warmUp, rounds }: PlanPart): string {
   return `on “${warmUp.vowel}” · ${formatClockTime(getTotalDurationSec(rounds))}`;
@@ -19,10 +23,11 @@ function describePart({ warmUp, rounds }: PlanPart): string {
 
 function PartRow({ part }: { part: PlanPart }): ReactNode {
   const { isCompact, isLarge } = useWindowLayout();
+  const isNarrow = useIsNarrow();
   const { background } = useColors();
   const { name, degrees } = part.warmUp;
   const description = <Text color="textMuted">{describePart(part)}</Text>;
-  if (isCompact) return <LabeledRow label={name}>{description}</LabeledRow>;
+  if (isCompact || isNarrow) return <LabeledRow label={name}>{description}</LabeledRow>;
   return (
     <Row align="stretch" style={styles.part}>
       <Column flex={1} gap="none" justify="center">
@@ -50,10 +55,12 @@ export function RoutineCard({ parts }: { parts: PlanPart[] }): ReactNode {
 export function WarmUpCard({ warmUp, part }: { warmUp: WarmUp; part?: PlanPart }): ReactNode {
   const { isCompact, isLarge } = useWindowLayout();
   const phoneBarHeight = isCompact ? 8 : 16;
+  const barHeight = isLarge ? 28 : phoneBarHeight;
+  const isShort = warmUp.degrees.length <= MAX_SHORT_NOTE_COUNT;
   return (
     <Card style={styles.card}>
-      <PatternContour degrees={warmUp.degrees} barHeight={isLarge ? 28 : phoneBarHeight} />
-      <Text variant="title" align="center">
+      <PatternContour degrees={warmUp.degrees} barHeight={isShort ? barHeight : barHeight / 2} />
+      <Text variant={isShort ? 'title' : 'subheading'} align="center">
         {formatPattern(warmUp.degrees, '  ')}
       </Text>
       <Text align="center">{warmUp.purpose}</Text>
