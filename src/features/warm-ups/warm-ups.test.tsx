@@ -9,6 +9,7 @@ import { buildRange } from '../../../test/support/result-builders';
 import { createRest, LOUDSPEAKER_LEAK } from '../../../test/support/run-exercise';
 import { type Leak, singInRoom } from '../../../test/support/simulated-room';
 import { createServicesWithData } from '../../../test/support/stored-data';
+import { readFrames } from '../../live/takes/pitch-line-file';
 import { practiceDaysTable } from '../../storage/practice-days';
 import { rangeResultsTable, warmUpResultsTable } from '../../storage/results';
 
@@ -20,9 +21,10 @@ async function openWithRange(url: string, range = {}, leak?: Leak) {
     getMonthlyTable(rangeResultsTable).putRow(buildRange('2027-01-05T10:00:00Z', range)),
   );
   services.microphone.sampleRate = 16_000;
-  const { storage } = await renderApp(url, services);
+  const { runtime, storage } = await renderApp(url, services);
   return {
     services,
+    runtime,
     storage,
     async sing(...segments: VoiceSegment[]) {
       await act(() => singInRoom(services, segments, { leak }));
@@ -212,6 +214,19 @@ describe('singing over a progression', () => {
     await act(() => singInRoom(services, [createRest(2)]));
     await act(() => singInRoom(services, [{ midi: 55, durationSec: 1 }]));
     expect(screen.getByText('You’re singing the fifth')).toBeVisible();
+  });
+
+  it('keeps the chord that rings on after Stop out of a take', async () => {
+    const { services, runtime, sing } = await startOnOutput('loudspeaker', LOUDSPEAKER_LEAK);
+    await pressButton('Record');
+    const { takeId } = runtime.recorder.store.getState();
+
+    await pressButton('Stop');
+    await sing(createRest(1.5), { midi: 70, durationSec: 0.5 });
+    await pressButton('Stop recording');
+
+    const frames = await readFrames(services.files, takeId, { startSec: 0, endSec: 2 });
+    expect(new Set(frames.flatMap(({ pitch }) => pitch?.noteMidi ?? []))).toEqual(new Set([70]));
   });
 
   it('stops and asks for headphones when they are unplugged', async () => {

@@ -1,7 +1,8 @@
 import { createRest, LOUDSPEAKER_LEAK, runExercise } from '../../../test/support/run-exercise';
+import type { Leak } from '../../../test/support/simulated-room';
 import type { Exercise } from '../../core/exercises/exercise';
 import { longToneExercise } from '../../core/exercises/long-tone';
-import type { Leak } from '../../../test/support/simulated-room';
+import { readFrames } from '../takes/pitch-line-file';
 
 async function startLongTone(leak?: Leak) {
   const run = await runExercise(longToneExercise, leak);
@@ -76,4 +77,26 @@ test('stopping silences the tone', async () => {
   run.stopRun();
   await run.sing(createRest(0.1));
   expect(run.services.speaker.getActiveSounds()).toEqual([]);
+});
+
+test('a take omits the cue that rings on after its run has stopped', async () => {
+  const cueEffect = { type: 'play-cue', notes: [{ midi: 60, startSec: 0, endSec: 2 }] } as const;
+  const cueExercise: Exercise<null, { type: 'start' }, never> = {
+    initialState: null,
+    step: (state, { type }) => ({ state, effects: type === 'start' ? [cueEffect] : [] }),
+  };
+  const run = await runExercise(cueExercise, LOUDSPEAKER_LEAK);
+  const { recorder } = run.runtime;
+  recorder.start({ sourceTool: 'warmup' });
+  const { takeId } = recorder.store.getState();
+  run.dispatchCommand({ type: 'start' });
+  await run.sing(createRest(1.5));
+
+  run.stopRun();
+  await run.sing(createRest(1.5), { midi: 70, durationSec: 0.5 });
+  recorder.stop();
+  await jest.advanceTimersByTimeAsync(0);
+
+  const frames = await readFrames(run.services.files, takeId, { startSec: 0, endSec: 4 });
+  expect(new Set(frames.flatMap(({ pitch }) => pitch?.noteMidi ?? []))).toEqual(new Set([70]));
 });

@@ -167,6 +167,17 @@ test('the summary ignores a reference tone that plays outside an exercise', asyn
   expect(singing).toMatchObject({ lowMidi: 57, highMidi: 57 });
 });
 
+test('a sound that ended before a take does not mask its first note', async () => {
+  const app = await launchTakeHarness();
+  const endExclusion = app.recorder.excludeOwnSound(() => true);
+  endExclusion();
+
+  const take = await app.recordTake([{ midi: 57, durationSec: 1 }]);
+
+  const { singing } = await app.takeLibrary.requestSummary(take, jest.fn()).summary;
+  expect(singing).toMatchObject({ lowMidi: 57, highMidi: 57 });
+});
+
 describe('double taps', () => {
   async function launchWithStoppedClock() {
     return launchTakeHarness({ clock: { getDate: () => new Date(2027, 0, 1) } });

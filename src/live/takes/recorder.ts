@@ -3,13 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { StorageFullError } from '../../core/errors/storage-full-error';
 import type { Recording, SourceTool } from '../../core/model/recording';
 import { getTakeLimitSec } from '../../core/model/tier-limits';
-import type { PitchFrame } from '../../core/pitch/pitch-frame';
 import type { TakeMetadata } from '../../core/takes/take-paths';
 import { recordingsTable } from '../../storage/recordings';
 import type { Dependencies } from '../dependencies';
 import type { Listening } from '../listening/listening';
-import { createOwnSoundDetector } from '../listening/own-sound-detector';
 import type { TonePlayer } from '../tones/tone-player';
+import { createOwnSoundMask } from './own-sound-mask';
 import { clearMarker, getMarkerPath } from './pending-marker';
 import { IDLE_RECORDER_STATE, type RecorderState, type TakeEndReason } from './recorder-state';
 import { captureTake } from './take-capture';
@@ -35,7 +34,7 @@ export interface Recorder {
   getElapsedSec(): number;
   /**
    * Leaves the pitch line empty whenever `isAudible` holds, so that review does not score the app's
-   * own sound. Applies until the returned function is called.
+   * own sound. Applies until the returned function is called and the sound has decayed.
    */
   excludeOwnSound(isAudible: () => boolean): () => void;
   dismissOutcome(): void;
@@ -50,7 +49,7 @@ interface RecorderDependencies extends Dependencies {
 export function createRecorder(dependencies: RecorderDependencies): Recorder {
   const { services, storage, listening, takeLibrary, tonePlayer } = dependencies;
   const store = createStore(() => IDLE_RECORDER_STATE);
-  const ownSoundChecks = new Set<() => boolean>();
+  const ownSoundMask = createOwnSoundMask(storage, tonePlayer);
   let activeWriter: TakeWriter | null = null;
   let stopCapture: (() => void) | null = null;
   let endReason: TakeEndReason = 'stopped';
@@ -80,13 +79,8 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
   }
 
   function captureUntilEnd(writer: TakeWriter, limitSec: number): Promise<void> {
-    // A note picker plays reference tones while no exercise is running.
-    const toneDetector = createOwnSoundDetector(storage, tonePlayer.isPlaying);
-    function isOwnSound(frame: PitchFrame): boolean {
-      toneDetector.pushFrame(frame);
-      return toneDetector.isAudible() || [...ownSoundChecks].some((isAudible) => isAudible());
-    }
-
+    ownSoundMask.resetDecay();
+    const { isOwnSound } = ownSoundMask;
     return new Promise((resolve) => {
       const options = { limitSec, isOwnSound, onProgress: publishProgress, onEnd: endTake };
       const releaseCapture = captureTake(listening, writer, options);
@@ -143,10 +137,7 @@ export function createRecorder(dependencies: RecorderDependencies): Recorder {
       else endTake();
     },
     getElapsedSec,
-    excludeOwnSound(isAudible) {
-      ownSoundChecks.add(isAudible);
-      return () => void ownSoundChecks.delete(isAudible);
-    },
+    excludeOwnSound: ownSoundMask.addSource,
     dismissOutcome: () => store.setState({ outcome: null }),
   };
 }

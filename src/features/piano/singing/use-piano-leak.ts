@@ -40,9 +40,16 @@ export function usePianoLeak(
   const [probeResult, setProbeResult] = useState<ProbeResult | null>(null);
   if (!isListening && probeResult !== null) setProbeResult(null);
   const status = getStatus(device, probeResult);
+  const mayLeak = isListening && status !== 'no-leak';
+
+  // A take goes on after Stop, when frames have a pitch again and the last chord still rings.
+  useEffect(
+    () => (mayLeak ? runtime.recorder.excludeOwnSound(() => true) : undefined),
+    [runtime, mayLeak],
+  );
 
   useEffect(() => {
-    if (!isListening || status === 'no-leak') return undefined;
+    if (!mayLeak) return undefined;
     if (status === 'leak')
       return runtime.listening.overrideFrameStage(createPitchlessStageFactory());
     return startLeakProbe(runtime, {
@@ -50,7 +57,7 @@ export function usePianoLeak(
       onResult: (hasLeak) => setProbeResult({ device, status: hasLeak ? 'leak' : 'no-leak' }),
       onInterruption: stopListening,
     });
-  }, [runtime, isListening, device, status, pitchClass, stopListening]);
+  }, [runtime, mayLeak, device, status, pitchClass, stopListening]);
 
   return { output: device?.kind ?? null, status, repeatProbe: () => setProbeResult(null) };
 }
