@@ -11,18 +11,21 @@ interface NoteTextProps {
   note: NoteLabel | null;
   /** By default, the largest size that suits the window's height. */
   variant?: 'poster' | 'display' | 'hero' | 'title';
+  /** Overrides the variant's size, but not its line height. */
+  fontSize?: number;
 }
 
 /** A large note name with a smaller octave number. */
-export function NoteText({ note, variant }: NoteTextProps): ReactNode {
+export function NoteText({ note, variant, fontSize }: NoteTextProps): ReactNode {
   const { isCompact } = useWindowLayout();
   const textVariant = variant ?? (isCompact ? 'hero' : 'display');
   const label = note ? expandAccidentals(`${note.name}${note.octave ?? ''}`) : 'No note';
-  const { fontSize, lineHeight } = TYPOGRAPHY[textVariant];
+  const typography = TYPOGRAPHY[textVariant];
+  const nameFontSize = fontSize ?? typography.fontSize;
   // In CSS, a smaller span with the full line height would make the line taller.
   const octaveStyle = {
-    fontSize: fontSize / 2,
-    lineHeight: Platform.OS === 'web' ? 0 : lineHeight,
+    fontSize: nameFontSize / 2,
+    lineHeight: Platform.OS === 'web' ? 0 : typography.lineHeight,
   };
   return (
     <Text
@@ -31,6 +34,7 @@ export function NoteText({ note, variant }: NoteTextProps): ReactNode {
       variant={textVariant}
       color={note ? 'text' : 'textMuted'}
       numberOfLines={1}
+      style={{ fontSize: nameFontSize }}
     >
       {note?.name ?? '—'}
       <Text variant={textVariant} color="textMuted" style={octaveStyle}>

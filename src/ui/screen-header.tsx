@@ -12,12 +12,19 @@ export interface ScreenHeaderProps {
   title: string;
   onBack?: () => void;
   actions?: ReactNode;
+  /** The number of icon buttons in `actions`. The title leaves their width free on both sides. */
+  actionCount?: number;
 }
 
 /** Space between an icon and the edge of its touch target. */
 const ICON_INSET = 10;
 
-export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  onBack,
+  actions,
+  actionCount = 1,
+}: ScreenHeaderProps): ReactNode {
   const heightStyle = { minHeight: useWindowLayout().isCompact ? 52 : 64 };
   if (onBack === undefined) {
     return (
@@ -38,7 +45,7 @@ export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): Rea
         variant="subheading"
         align="center"
         numberOfLines={2}
-        style={styles.title}
+        style={{ flex: 1, marginLeft: (actionCount - 1) * MIN_TOUCH_SIZE }}
       >
         {title}
       </Text>
@@ -52,6 +59,5 @@ export function ScreenHeader({ title, onBack, actions }: ScreenHeaderProps): Rea
 const styles = StyleSheet.create({
   tabHeader: { alignContent: 'center' },
   stackHeader: { marginHorizontal: -ICON_INSET },
-  title: { flex: 1 },
   actions: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -16,7 +16,7 @@ const MAX_BOUNDARY_GAP_SEMITONES = 2;
 const MAX_DESCRIPTION_COUNT = 3;
 const ROUNDING_CENTS = 5;
 
-interface NoteAssessment extends NoteIntonation {
+export interface NoteAssessment extends NoteIntonation {
   meanCents: number;
 }
 

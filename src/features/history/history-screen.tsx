@@ -19,6 +19,7 @@ import { HeadlineStats } from './headline-stats';
 import { getHistoryDay } from './history-day';
 import { createMonthQuery } from './month-query';
 import { ResultsCard } from './results-card';
+import { useAssessedNotes } from './use-assessed-notes';
 import { WeaknessesCard } from './weaknesses-card';
 
 /** In narrower columns the calendar's days would be too small to tap. */
@@ -30,6 +31,7 @@ const BALANCED_RESULT_COUNT = 4;
 function HistoryContent(): ReactNode {
   const todayKey = useTodayKey();
   const { isPremium } = useSettings();
+  const assessedNotes = useAssessedNotes();
   const { isLandscape } = useWindowLayout();
   const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH && isLandscape;
   const [monthOffset, setMonthOffset] = useState(0);
@@ -42,7 +44,8 @@ function HistoryContent(): ReactNode {
   const month = query.status === 'ready' ? query.value : { monthKey, days: [], results: [] };
   const columnFlex = hasTwoColumns ? 1 : undefined;
   // The locked charts go to the shorter column.
-  const isFirstColumnShorter = hasTwoColumns && month.results.length >= BALANCED_RESULT_COUNT;
+  const isFirstColumnShorter =
+    hasTwoColumns && (assessedNotes.length > 0 || month.results.length >= BALANCED_RESULT_COUNT);
   return (
     <Column style={hasTwoColumns && { flexDirection: 'row' }}>
       <Column flex={columnFlex}>
@@ -62,7 +65,7 @@ function HistoryContent(): ReactNode {
         {!isPremium && isFirstColumnShorter && <LockedCharts />}
       </Column>
       <Column flex={columnFlex}>
-        <WeaknessesCard />
+        <WeaknessesCard notes={assessedNotes} />
         {query.status === 'ready' && <ResultsCard month={month} />}
         {!isPremium && !isFirstColumnShorter && <LockedCharts />}
       </Column>

@@ -2,32 +2,24 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { isInTargetRange } from '../../core/exercises/target-notes';
-import { assessNotes, describeWeaknesses, findWeakestNote } from '../../core/history/weaknesses';
-import { mergeNoteOffsets } from '../../core/model/note-offsets';
+import {
+  describeWeaknesses,
+  findWeakestNote,
+  type NoteAssessment,
+} from '../../core/history/weaknesses';
 import { formatNote } from '../../core/music/note-names';
 import { useSettings } from '../../live/storage/use-settings';
-import { useSummary } from '../../live/storage/use-summary';
-import {
-  longToneResultsTable,
-  pitchMatchResultsTable,
-  scaleResultsTable,
-  warmUpResultsTable,
-} from '../../storage/results';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { IntonationKeyboard } from '../../widgets/intonation-keyboard';
 
-/** Reads only the tables' total summaries, so its cost does not depend on the number of results. */
-export const WeaknessesCard = memo(function WeaknessesCard(): ReactNode {
+export const WeaknessesCard = memo(function WeaknessesCard({
+  notes,
+}: {
+  notes: NoteAssessment[];
+}): ReactNode {
   const { naming } = useSettings();
-  const offsets = [
-    useSummary(longToneResultsTable),
-    useSummary(pitchMatchResultsTable),
-    useSummary(scaleResultsTable),
-    useSummary(warmUpResultsTable),
-  ].flatMap((summary) => summary?.noteOffsets ?? []);
-  const notes = assessNotes(mergeNoteOffsets(offsets));
   if (notes.length === 0) return null;
 
   const descriptions = describeWeaknesses(notes, naming);

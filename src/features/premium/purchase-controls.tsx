@@ -34,7 +34,7 @@ export function PurchaseControls(): ReactNode {
 
   if (!premium.isAvailable && !isPremium) {
     return (
-      <Notice message="Purchases are not available in this build. Every practice tool is free to use." />
+      <Notice message="Purchases are not available in this build. Every practice tool is free." />
     );
   }
   return (

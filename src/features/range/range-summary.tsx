@@ -5,15 +5,13 @@ import type { RangeResult } from '../../core/model/exercise-results';
 import { VOICE_TYPE_LABELS } from '../../core/model/voice-type';
 import { formatDate } from '../../core/text/dates';
 import { formatSignedInteger } from '../../core/text/quantities';
-import { Column, Row } from '../../ui/layout';
-import { NoteText } from '../../ui/note-text';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { SplitLayout } from '../../ui/split-layout';
 import { type Stat, StatTiles } from '../../ui/stat-tiles';
 import { Text } from '../../ui/text';
-import { useHeadlineVariant } from '../../ui/use-headline-variant';
-import { useNoteNames } from '../../widgets/use-note-names';
 import { ChoirRanges } from './choir-ranges';
+import { RangeHeadline } from './range-headline';
 
 interface RangeSummaryProps {
   result: RangeResult;
@@ -38,19 +36,11 @@ function listStats({ result, previousResult }: RangeSummaryProps): Stat[] {
 
 export function RangeSummary(props: RangeSummaryProps): ReactNode {
   const { result } = props;
-  const { getLabel } = useNoteNames();
-  const variant = useHeadlineVariant();
   const summary = (
     <>
       <Column gap="none" align="center">
         <Text color="textMuted">Your comfortable range</Text>
-        <Row justify="center" canWrap>
-          <NoteText variant={variant} note={getLabel(result.lowMidi)} />
-          <Text variant={variant} role="img" aria-label="to">
-            –
-          </Text>
-          <NoteText variant={variant} note={getLabel(result.highMidi)} />
-        </Row>
+        <RangeHeadline range={result} />
       </Column>
       <StatTiles stats={listStats(props)} />
       {result.voiceType === 'unknown' && (

@@ -10,7 +10,7 @@ interface PlaybackSeekBarProps {
   peaks?: ArrayLike<number>;
   /** The start of a loop that has no end yet. */
   markSec?: number | null;
-  /** By default, the position moves on every display frame. */
+  /** By default, about one display frame. */
   refreshIntervalSec?: number;
   onSeek?: (positionSec: number) => void;
 }

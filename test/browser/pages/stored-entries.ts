@@ -11,11 +11,15 @@ export async function waitForSaves(page: Page) {
   await page.waitForFunction(() => pendingDatabaseCallCount === 0);
 }
 
-/** Writes `entries` to the app's IndexedDB database. They take effect at the next navigation. */
-export async function writeStoredEntries(page: Page, entries: Record<string, string>) {
-  // An empty page of the same origin saves one launch of the app.
+/** Gives access to the app's storage without launching the app. */
+export async function openEmptyPage(page: Page) {
   await page.route('/empty', (route) => route.fulfill(EMPTY_PAGE), { times: 1 });
   await page.goto('/empty');
+}
+
+/** Writes `entries` to the app's IndexedDB database. They take effect at the next navigation. */
+export async function writeStoredEntries(page: Page, entries: Record<string, string>) {
+  await openEmptyPage(page);
   await page.evaluate(async (jsonByName) => {
     const request = indexedDB.open('vocal-pitch-practice');
     request.onupgradeneeded = () => request.result.createObjectStore('stores');

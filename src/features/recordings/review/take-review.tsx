@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import type { Recording } from '../../../core/model/recording';
 import { usePlayback } from '../../../live/playback/use-playback';
@@ -26,6 +27,7 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
   const { isLandscape, isCompact } = useWindowLayout();
   const hasTallSidebar = isLandscape && !isCompact;
   const playback = usePlayback();
+  const hasPlaybackFailed = useStore(playback.store, ({ status }) => status === 'failed');
   const summaryState = useTakeSummary(take);
   const { openDialog, exportTake, feedback } = useTakeActions(playback, () =>
     navigateBack('/recordings'),
@@ -34,6 +36,8 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
 
   const summary = summaryState.status === 'ready' ? summaryState.summary : undefined;
   const singing = summary?.singing;
+  const hasSidebarContent =
+    Boolean(singing) || summaryState.status === 'loading' || hasPlaybackFailed;
   const tendencyList = singing && (
     <TendencyList tendencies={singing.tendencies} playback={playback} />
   );
@@ -43,6 +47,7 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
       title={take.name}
       parentHref="/recordings"
       isWide
+      actionCount={2}
       actions={
         <>
           <IconButton label="Export" icon={Share} onPress={() => exportTake(take)} />
@@ -55,15 +60,15 @@ export function TakeReview({ take }: { take: Recording }): ReactNode {
       }
       footer={<ReviewTransport playback={playback} />}
     >
-      <TakePlaybackError playback={playback} />
       {feedback}
       <SplitLayout
-        isStacked={singing === null}
+        isStacked={!hasSidebarContent}
         summary={
           <>
             <Text variant="caption" color="textMuted">
               {formatTakeDetails(take, clock.getDate())}
             </Text>
+            <TakePlaybackError playback={playback} />
             {singing && <SingingStats singing={singing} />}
             <TakeTrackSwitch take={take} takePeaks={summary?.peaks} playback={playback} />
             {hasTallSidebar && tendencyList}

@@ -71,7 +71,7 @@ export function SingingScreen(props: TrackProps): ReactNode {
   );
   const footer = (
     <Row justify="center">
-      {isSideBySide && <Column flex={1}>{chips}</Column>}
+      {isSideBySide && !hasFailed && <Column flex={1}>{chips}</Column>}
       <PlaybackTransport
         playback={playback}
         trailing={<RecordButton source={{ sourceTool: 'track', trackId: track.id }} />}
