@@ -28,7 +28,7 @@ test('700 beats at 140 BPM with 200 ms stalls end at 300 s, each beat within 1 m
   const { speaker } = await startSequence({ tempoBpm: 140 });
   while (speaker.getTimeSec() < 301) {
     speaker.advanceClock(0.2);
-    jest.advanceTimersByTime(25);
+    jest.advanceTimersByTime(50);
   }
 
   const sounds = speaker.getPlayedSounds().slice(0, 700);
@@ -73,7 +73,7 @@ test('a tempo change sets the interval between later notes', async () => {
 test('skips the notes that a long stall has missed', async () => {
   const { speaker } = await startSequence();
   speaker.advanceClock(3.2);
-  jest.advanceTimersByTime(25);
+  jest.advanceTimersByTime(50);
   expect(getPianoMidis(speaker.getPlayedSounds())).toEqual([60, 65]);
 });
 

@@ -5,7 +5,7 @@ import type { Sampler } from './sampler';
 import { createScheduler, type Scheduler, type SequenceSettings } from './scheduler';
 
 /** The timer only wakes the scheduler; every note carries an audio-clock time. */
-const TICK_INTERVAL_MS = 25;
+const TICK_INTERVAL_MS = 50;
 
 /** `interrupted` also covers the background, `Piano.stopAll` and output that fails to start. */
 export type SequenceEndReason = 'finished' | 'interrupted';
