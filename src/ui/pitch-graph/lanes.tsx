@@ -70,7 +70,7 @@ export const Lanes = memo(function Lanes({
   // A zoom changes only this height, so the lanes that were in view do not render again.
   return (
     <View style={[styles.lanes, { height: SEMITONE_COUNT * pixelsPerSemitone }]}>
-      {listIntegers(Math.floor(lowMidi), Math.ceil(highMidi)).map(renderLane)}
+      {listIntegers(Math.ceil(lowMidi), Math.floor(highMidi)).map(renderLane)}
     </View>
   );
 });
