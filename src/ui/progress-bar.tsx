@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { clamp } from '../core/math/numbers';
 import { type ColorName, RADIUS, useColors } from './theme';
 
-export interface ProgressProps {
+interface ProgressProps {
   /** Accessible name. */
   label: string;
   /** 0 to 1. */

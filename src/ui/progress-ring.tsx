@@ -1,48 +1,67 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { clamp } from '../core/math/numbers';
-import { getProgressAccessibilityProps, type ProgressProps } from './progress-bar';
+import { getProgressAccessibilityProps } from './progress-bar';
+import { mapSignal, type Signal, useSignal } from './signals/signal';
+import { SignalPath } from './signals/signal-path';
 import { useColors } from './theme';
 
-const MemoizedCircle = memo(Circle);
+/** The accessible value is coarse, so that most changes do not render the ring. */
+const ACCESSIBLE_STEP_COUNT = 4;
 
-interface ProgressRingProps extends ProgressProps {
-  size?: number;
+interface ProgressRingProps {
+  /** Accessible name. */
+  label: string;
+  /** 0 to 1. */
+  fraction: Signal<number>;
+  size: number;
   style?: ViewStyle;
   /** Centered inside the ring. */
   children?: ReactNode;
 }
 
+/** Runs clockwise from the top, in thirds: one SVG arc cannot draw a whole circle. */
+function buildArcPath(fraction: number, center: number, radius: number): string {
+  const [start, ...ends] = [0, 1 / 3, 2 / 3, 1].map((share) => {
+    const angle = 2 * Math.PI * fraction * share;
+    const x = center + radius * Math.sin(angle);
+    const y = center - radius * Math.cos(angle);
+    return `${x.toFixed(2)} ${y.toFixed(2)}`;
+  });
+  return `M${start}${ends.map((end) => `A${radius} ${radius} 0 0 1 ${end}`).join('')}`;
+}
+
 export function ProgressRing({
   label,
   fraction,
-  color = 'inTune',
-  size = 104,
+  size,
   style,
   children,
 }: ProgressRingProps): ReactNode {
   const colors = useColors();
+  const coarseFraction = useSignal(
+    fraction,
+    (value) => Math.floor(value * ACCESSIBLE_STEP_COUNT) / ACCESSIBLE_STEP_COUNT,
+  );
+  const hasProgress = useSignal(fraction, (value) => value > 0);
   const strokeWidth = Math.min(12, size / 11);
-  const radius = (size - strokeWidth) / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+  const center = size / 2;
+  const radius = center - strokeWidth / 2;
+  const outline = { strokeWidth, fill: 'none' };
   return (
     <View
-      {...getProgressAccessibilityProps(label, fraction)}
+      {...getProgressAccessibilityProps(label, coarseFraction)}
       style={[styles.ring, { width: size, height: size }, style]}
     >
       <Svg width={size} height={size} style={styles.drawing}>
-        <MemoizedCircle {...circle} stroke={colors.line} />
-        {fraction > 0 && (
-          <Circle
-            {...circle}
-            stroke={colors[color]}
+        <Circle {...outline} cx={center} cy={center} r={radius} stroke={colors.line} />
+        {hasProgress && (
+          <SignalPath
+            {...outline}
+            pathData={mapSignal(fraction, (value) => buildArcPath(value, center, radius))}
+            stroke={colors.inTune}
             strokeLinecap="round"
-            strokeDasharray={[circumference * clamp(fraction, 0, 1), circumference]}
-            // An SVG circle starts at 3 o'clock.
-            transform={`rotate(-90 ${size / 2} ${size / 2})`}
           />
         )}
       </Svg>

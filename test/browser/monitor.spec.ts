@@ -75,6 +75,31 @@ test('a note with vibrato reads in tune, with its rate and width', async ({ page
   await expect(page.getByText(/vibrato (5\.9|6\.[01]) Hz ±(6[5-9]|7[0-5])$/)).toBeVisible();
 });
 
+test('the cents follow a change within one note', async ({ page }) => {
+  const monitor = new MonitorPage(page);
+  const singer = new Singer(page);
+  await page.goto('/monitor?scripted');
+  await singer.setClockPaused(true);
+  await singer.singFast([{ midi: 69.2, durationSec: 1 }]);
+  await expect(monitor.getIntonation()).toHaveText('Sharp · +20 cents');
+  await singer.singFast([{ midi: 69.4, durationSec: 1 }]);
+  await expect(monitor.getIntonation()).toHaveText('Sharp · +40 cents');
+});
+
+test('the line grows with each tenth of a second', async ({ page }) => {
+  const singer = new Singer(page);
+  const graph = page.getByRole('img', { name: /^Graph of your pitch/ });
+  const newestPath = graph.locator('path').last();
+  await page.goto('/monitor?scripted');
+  await singer.setClockPaused(true);
+  await singer.singFast([{ midi: 69, durationSec: 0.5 }]);
+  for (let stepIndex = 0; stepIndex < 4; stepIndex++) {
+    const previousPathData = await newestPath.getAttribute('d');
+    await singer.singFast([{ midi: 69, durationSec: 0.1 }]);
+    await expect(newestPath).not.toHaveAttribute('d', previousPathData);
+  }
+});
+
 test('the level meter in Settings follows the microphone', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Test microphone' }).click();

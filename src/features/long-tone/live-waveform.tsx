@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { createStore, useStore } from 'zustand';
+import { createStore } from 'zustand';
 
 import { convertSensitivityToRms } from '../../core/pitch/sensitivity';
 import { useRuntime } from '../../live/runtime-context';
 import { useSettings } from '../../live/storage/use-settings';
-import { WaveformBars } from '../../ui/seek-bar/waveform-bars';
+import { SignalWaveformBars } from '../../ui/seek-bar/waveform-bars';
 import { useColors } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/use-layout-size';
 import { useWindowLayout } from '../../ui/use-window-layout';
@@ -20,9 +20,7 @@ export function LiveWaveform(): ReactNode {
   const colors = useColors();
   const { isCompact } = useWindowLayout();
   const [size, handleLayout] = useLayoutSize();
-  // A store, because React state would be committed separately from the readout.
   const [store] = useState(() => createStore(() => Array<number>(LEVEL_COUNT).fill(0)));
-  const levels = useStore(store);
 
   useEffect(
     () =>
@@ -42,7 +40,7 @@ export function LiveWaveform(): ReactNode {
       onLayout={handleLayout}
       style={{ height: isCompact ? 48 : 72 }}
     >
-      <WaveformBars {...size} peaks={levels} color={colors.accent} />
+      <SignalWaveformBars {...size} peaks={store} color={colors.accent} />
     </View>
   );
 }

@@ -9,11 +9,13 @@ import {
 import { getCurrentCents, getDurationSec } from '../../core/exercises/long-tone-run';
 import { getStdCents } from '../../core/exercises/offset-statistics';
 import { DEFAULT_TOLERANCE_CENTS } from '../../core/model/exercise-setups';
+import { mapSignal } from '../../ui/signals/signal';
 import { SplitLayout } from '../../ui/split-layout';
-import { GuidanceLine } from '../../widgets/exercise/guidance-line';
+import { LivePrompt } from '../../widgets/exercise/prompt-text';
+import { getGuidancePrompt, type Prompt } from '../../widgets/exercise/prompts';
 import { TargetGraph } from '../../widgets/exercise/target-graph';
 import { LiveWaveform } from './live-waveform';
-import { NoteAndTimer } from './note-and-timer';
+import { NO_PROGRESS, NoteAndTimer, type RunProgress } from './note-and-timer';
 
 interface LongToneLiveProps {
   store: StoreApi<LongToneState>;
@@ -30,33 +32,29 @@ function getRetryHint({ run, dropReason }: ActiveLongTone): string | undefined {
   return HINT_BY_DROP_REASON[dropReason];
 }
 
-function getPrompt({ run, chosenMidi }: ActiveLongTone): string {
+function getInstruction({ run, chosenMidi }: ActiveLongTone): string {
   if (getDurationSec(run) > 0) return 'Keep it steady…';
   return chosenMidi === null ? 'Breathe in, then hold a note' : 'Breathe in, then hold it';
 }
 
-function Readout({ store }: Pick<LongToneLiveProps, 'store'>): ReactNode {
-  const state = useStore(store);
-  if (state.phase !== 'active') return null;
-  const { run, ownSoundPhase } = state;
+function getPrompt(state: LongToneState): Prompt {
+  if (state.phase !== 'active') return { text: '' };
   const targetMidi = getTargetMidi(state);
   const retryHint = getRetryHint(state);
-  return (
-    <>
-      <NoteAndTimer
-        midi={targetMidi}
-        durationSec={getDurationSec(run)}
-        stdCents={run.lock ? getStdCents(run.lock.statistics) : undefined}
-      />
-      <GuidanceLine
-        cents={targetMidi === null ? null : getCurrentCents(run.noteWindow, targetMidi)}
-        toleranceCents={DEFAULT_TOLERANCE_CENTS}
-        ownSoundPhase={ownSoundPhase}
-        silenceText={retryHint ?? getPrompt(state)}
-        silenceAnnouncement={retryHint}
-      />
-    </>
-  );
+  return getGuidancePrompt({
+    cents: targetMidi === null ? null : getCurrentCents(state.run.noteWindow, targetMidi),
+    toleranceCents: DEFAULT_TOLERANCE_CENTS,
+    ownSoundPhase: state.ownSoundPhase,
+    silenceText: retryHint ?? getInstruction(state),
+    silenceAnnouncement: retryHint,
+  });
+}
+
+function getProgress(state: LongToneState): RunProgress {
+  if (state.phase !== 'active') return NO_PROGRESS;
+  const { run } = state;
+  const stdCents = run.lock ? getStdCents(run.lock.statistics) : undefined;
+  return { durationSec: getDurationSec(run), stdCents };
 }
 
 export function LongToneLive({ store, isOwnSoundAudible }: LongToneLiveProps): ReactNode {
@@ -67,7 +65,8 @@ export function LongToneLive({ store, isOwnSoundAudible }: LongToneLiveProps): R
     <SplitLayout
       summary={
         <>
-          <Readout store={store} />
+          <NoteAndTimer midi={targetMidi} progress={mapSignal(store, getProgress)} />
+          <LivePrompt prompt={mapSignal(store, getPrompt)} />
           <LiveWaveform />
         </>
       }

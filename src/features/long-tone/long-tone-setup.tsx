@@ -25,7 +25,7 @@ export function LongToneSetup(): ReactNode {
   const history = useSummary(longToneResultsTable);
   const summary = (
     <>
-      <NoteAndTimer midi={setup.isAutoLock ? null : setup.targetMidi} durationSec={0} />
+      <NoteAndTimer midi={setup.isAutoLock ? null : setup.targetMidi} />
       <PromptText>Hold one note on one breath</PromptText>
       <Column align="center">
         <ChipGroup

@@ -1,33 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { classifyIntonation, IN_TUNE_CENTS } from '../../core/music/tuning';
+import { IN_TUNE_CENTS } from '../../core/music/tuning';
 import { formatSignedInteger } from '../../core/text/quantities';
 import { compositedStyle } from '../../ui/compositing';
 import { Column, Row } from '../../ui/layout';
+import { mapSignal, useSignal } from '../../ui/signals/signal';
+import { SignalTransform } from '../../ui/signals/signal-transform';
 import { Text } from '../../ui/text';
-import { INTONATION_COLORS, RADIUS, SPACING, useColors } from '../../ui/theme';
+import { RADIUS, SPACING, useColors } from '../../ui/theme';
 import { useLayoutSize } from '../../ui/use-layout-size';
-import { MAX_DISPLAYED_CENTS, useLiveCents } from '../../widgets/live-readout/use-live-pitch';
+import { getCentsColor } from '../../widgets/live-readout/live-intonation';
+import { MAX_DISPLAYED_CENTS, useCentsSignal } from '../../widgets/live-readout/use-live-pitch';
 
 const TICK_COUNT = 21;
 const MAJOR_TICK_INTERVAL = 5;
 
 function Needle({ scaleWidth }: { scaleWidth: number }): ReactNode {
   const colors = useColors();
-  const cents = useLiveCents();
+  const centsSignal = useCentsSignal();
+  const color = useSignal(centsSignal, (cents) => (cents === null ? null : getCentsColor(cents)));
   // Hidden in silence, because a centered needle would read as in tune.
-  if (cents === null) return null;
+  if (color === null) return null;
+  const pixelsPerCent = scaleWidth / (2 * MAX_DISPLAYED_CENTS);
   return (
-    <View
-      style={[
-        styles.needle,
-        compositedStyle,
-        {
-          backgroundColor: colors[INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)]],
-          transform: [{ translateX: (cents / MAX_DISPLAYED_CENTS) * (scaleWidth / 2) }],
-        },
-      ]}
+    <SignalTransform
+      operation="translateX"
+      amount={mapSignal(centsSignal, (cents) => (cents ?? 0) * pixelsPerCent)}
+      style={[styles.needle, compositedStyle, { backgroundColor: colors[color] }]}
     />
   );
 }

@@ -4,9 +4,10 @@ import { useWindowDimensions } from 'react-native';
 import { convertMidiToHz } from '../../core/music/tuning';
 import type { Pitch } from '../../core/pitch/pitch-frame';
 import { useSettings } from '../../live/storage/use-settings';
-import { Text } from '../../ui/text';
+import { mapSignal } from '../../ui/signals/signal';
+import { SignalText } from '../../ui/signals/signal-text';
 import { TYPOGRAPHY } from '../../ui/theme';
-import { useLivePitch } from '../../widgets/live-readout/use-live-pitch';
+import { usePitchSignal } from '../../widgets/live-readout/use-live-pitch';
 
 /** With larger text, the line wraps when it includes a vibrato. */
 const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
@@ -20,14 +21,20 @@ function formatDetails({ centerMidi, vibrato }: Pitch, a4Hz: number): string {
 /** The frequency of the sung note, and its vibrato if it has one. */
 export function PitchDetails({ silenceText }: { silenceText: string }): ReactNode {
   const { a4Hz } = useSettings();
-  const details = useLivePitch((pitch) => formatDetails(pitch, a4Hz));
+  const details = mapSignal(usePitchSignal(), (pitch) =>
+    pitch ? formatDetails(pitch, a4Hz) : silenceText,
+  );
   const { fontScale } = useWindowDimensions();
   // The height is reserved so that the graph does not move when a vibrato starts.
   const lineCount = fontScale > MAX_SINGLE_LINE_FONT_SCALE ? 2 : 1;
   const minHeight = lineCount * TYPOGRAPHY.caption.lineHeight * fontScale;
   return (
-    <Text variant="caption" color="textMuted" align="center" style={{ minHeight }}>
-      {details ?? silenceText}
-    </Text>
+    <SignalText
+      text={details}
+      variant="caption"
+      color="textMuted"
+      align="center"
+      style={{ minHeight }}
+    />
   );
 }

@@ -10,6 +10,7 @@ import {
   type RangeSearchState,
 } from '../../core/exercises/range-check';
 import { Column } from '../../ui/layout';
+import { mapSignal } from '../../ui/signals/signal';
 import { Text } from '../../ui/text';
 import { NoteAndRing } from '../../widgets/exercise/note-and-ring';
 import { PromptText } from '../../widgets/exercise/prompt-text';
@@ -28,17 +29,8 @@ function getHint(state: RangeSearchState, startLabel: string | null): string {
   return STEP_TEXTS[state.phase].hint;
 }
 
-function SungNote({ store }: Pick<RangeReadoutProps, 'store'>): ReactNode {
-  const state = useStore(store);
-  if (!isSearching(state)) return null;
-  return (
-    <NoteAndRing
-      caption={STEP_TEXTS[state.phase].caption}
-      midi={state.sungMidi}
-      heldFrames={state.noteWindow.hold.heldFrames}
-      goalSec={RANGE_HOLD_SEC}
-    />
-  );
+function getHeldFrames(state: RangeCheckState): number {
+  return isSearching(state) ? state.noteWindow.hold.heldFrames : 0;
 }
 
 export function RangeReadout({ store, startLabel }: RangeReadoutProps): ReactNode {
@@ -49,14 +41,20 @@ export function RangeReadout({ store, startLabel }: RangeReadoutProps): ReactNod
       if (!isSearching(state)) return null;
       const needsHint = startLabel !== null || isNoteUnsteady(state);
       const furthestMidi = needsHint ? undefined : state.furthestNote?.targetMidi;
-      return { phase: state.phase, hint: getHint(state, startLabel), furthestMidi };
+      const { phase, sungMidi } = state;
+      return { phase, sungMidi, hint: getHint(state, startLabel), furthestMidi };
     }),
   );
   if (step === null) return null;
-  const { prompt, describeFurthest } = STEP_TEXTS[step.phase];
+  const { caption, prompt, describeFurthest } = STEP_TEXTS[step.phase];
   return (
     <>
-      <SungNote store={store} />
+      <NoteAndRing
+        caption={caption}
+        midi={step.sungMidi}
+        heldFrames={mapSignal(store, getHeldFrames)}
+        goalSec={RANGE_HOLD_SEC}
+      />
       <Column gap="xs">
         <PromptText>{prompt}</PromptText>
         {step.furthestMidi === undefined ? (

@@ -13,11 +13,12 @@ import {
 } from '../../core/exercises/scale';
 import type { ExerciseRunner } from '../../live/exercises/exercise-runner';
 import { Announcement } from '../../ui/announcement';
+import { mapSignal } from '../../ui/signals/signal';
 import { SplitLayout } from '../../ui/split-layout';
 import { useWindowLayout } from '../../ui/use-window-layout';
-import { AttemptReadout } from '../../widgets/exercise/attempt-readout';
 import { NoteAndRing } from '../../widgets/exercise/note-and-ring';
-import { PromptText } from '../../widgets/exercise/prompt-text';
+import { LivePrompt } from '../../widgets/exercise/prompt-text';
+import { getAttemptPrompt, type Prompt } from '../../widgets/exercise/prompts';
 import { TargetGraph } from '../../widgets/exercise/target-graph';
 import { ScaleLadder } from './scale-ladder';
 
@@ -32,27 +33,16 @@ function getDisplayedIndex({ notes, toneDelayFrames }: ScaleRun): number {
   return toneDelayFrames > 0 ? notes.length - 1 : notes.length;
 }
 
-function Readout({ runner }: ScaleRunnerProps): ReactNode {
-  const state = useStore(runner.store);
-  if (state.phase !== 'active') return null;
-  const { attempt, key, targetMidis, toneDelayFrames } = state.run;
-  const index = getDisplayedIndex(state.run);
-  const noteProps = {
-    caption: `Note ${index + 1} of ${targetMidis.length}`,
-    goalSec: SCALE_HOLD_SEC,
-    musicalKey: key,
-  };
-  if (toneDelayFrames === 0) return <AttemptReadout {...noteProps} attempt={attempt} />;
-  return (
-    <>
-      <NoteAndRing
-        {...noteProps}
-        midi={targetMidis[index]}
-        heldFrames={convertSecToFrames(SCALE_HOLD_SEC)}
-      />
-      <PromptText color="inTune">{HIT_MESSAGE}</PromptText>
-    </>
-  );
+function getHeldFrames(state: ScaleState): number {
+  if (state.phase !== 'active') return 0;
+  const { attempt, toneDelayFrames } = state.run;
+  return toneDelayFrames > 0 ? convertSecToFrames(SCALE_HOLD_SEC) : attempt.inTuneHold.heldFrames;
+}
+
+function getPrompt(state: ScaleState): Prompt {
+  if (state.phase !== 'active') return { text: '' };
+  const { attempt, toneDelayFrames } = state.run;
+  return toneDelayFrames > 0 ? { text: HIT_MESSAGE, color: 'inTune' } : getAttemptPrompt(attempt);
 }
 
 export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
@@ -70,7 +60,14 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
   const { key, targetMidis, notes, index, toleranceCents } = progress;
   const summary = (
     <>
-      <Readout runner={runner} />
+      <NoteAndRing
+        caption={`Note ${index + 1} of ${targetMidis.length}`}
+        midi={targetMidis[index]}
+        musicalKey={key}
+        heldFrames={mapSignal(runner.store, getHeldFrames)}
+        goalSec={SCALE_HOLD_SEC}
+      />
+      <LivePrompt prompt={mapSignal(runner.store, getPrompt)} />
       <Announcement message={index < notes.length ? HIT_MESSAGE : ''} />
       <View style={isLarge && styles.largeLadder}>
         <ScaleLadder

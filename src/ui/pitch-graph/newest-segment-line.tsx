@@ -1,62 +1,32 @@
 import { memo, type ReactNode, useMemo } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
-import {
-  buildSegmentShape,
-  type GraphScale,
-  type SegmentShape,
-} from '../../core/graph/segment-shape';
-import type { TraceHead, TraceSegment } from '../../core/graph/trace';
-import type { Intonation } from '../../core/music/tuning';
-import { SegmentCanvas, SegmentPath } from './segment-line';
+import { buildSegmentShape } from '../../core/graph/segment-shape';
+import { mapSignal, useSignal } from '../signals/signal';
+import { SignalPath } from '../signals/signal-path';
+import { useColors } from '../theme';
+import { getStrokeProps, SegmentCanvas } from './segment-line';
 import type { TraceHeadProps } from './trace-head';
 
-const INTONATIONS = ['flat', 'in-tune', 'sharp', null] as const;
-
-type ShapeSelector = (head: TraceHead) => SegmentShape | undefined;
-
-/** Builds each shape once, however many components select it. */
-function createShapeSelector(scale: GraphScale): ShapeSelector {
-  let segment: TraceSegment | undefined;
-  let shape: SegmentShape | undefined;
-  return ({ newestSegment }) => {
-    if (newestSegment !== segment) {
-      segment = newestSegment;
-      shape = segment && buildSegmentShape(segment, scale);
-    }
-    return shape;
-  };
-}
-
-interface GrowingPathProps extends TraceHeadProps {
-  selectShape: ShapeSelector;
-  intonation: Intonation | null;
-}
-
-function GrowingPath({ store, scale, selectShape, intonation }: GrowingPathProps): ReactNode {
-  const pathData = useStore(store, (head) => selectShape(head)?.paths.get(intonation));
-  if (pathData === undefined) return null;
-  return <SegmentPath pathData={pathData} intonation={intonation} scale={scale} />;
-}
-
-/** A refresh renders only the path that has grown, unless the segment's bounds change. */
-export const NewestSegmentLine = memo(function NewestSegmentLine(props: TraceHeadProps): ReactNode {
-  const { store, scale } = props;
-  const selectShape = useMemo(() => createShapeSelector(scale), [scale]);
-  const bounds = useStore(
-    store,
-    useShallow((head) => selectShape(head)?.bounds),
-  );
+/** Renders only when the segment's bounds or colors change; its paths grow by themselves. */
+export const NewestSegmentLine = memo(function NewestSegmentLine({
+  store,
+  scale,
+}: TraceHeadProps): ReactNode {
+  const colors = useColors();
+  const shapeSignal = useMemo(() => {
+    const segmentSignal = mapSignal(store, (head) => head.newestSegment);
+    return mapSignal(segmentSignal, (segment) => segment && buildSegmentShape(segment, scale));
+  }, [store, scale]);
+  const bounds = useSignal(shapeSignal, (shape) => shape?.bounds);
+  const intonations = useSignal(shapeSignal, (shape) => (shape ? [...shape.paths.keys()] : []));
   if (bounds === undefined) return null;
   return (
     <SegmentCanvas bounds={bounds}>
-      {INTONATIONS.map((intonation) => (
-        <GrowingPath
+      {intonations.map((intonation) => (
+        <SignalPath
           key={String(intonation)}
-          {...props}
-          selectShape={selectShape}
-          intonation={intonation}
+          pathData={mapSignal(shapeSignal, (shape) => shape?.paths.get(intonation) ?? '')}
+          {...getStrokeProps(intonation, scale, colors)}
         />
       ))}
     </SegmentCanvas>

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import {
   buildSegmentShape,
@@ -9,7 +9,7 @@ import {
 } from '../../core/graph/segment-shape';
 import type { TraceSegment } from '../../core/graph/trace';
 import type { Intonation } from '../../core/music/tuning';
-import { INTONATION_COLORS, useColors } from '../theme';
+import { type Colors, INTONATION_COLORS, useColors } from '../theme';
 
 /** Below this scale, the regular stroke would merge the waves of a vibrato. */
 const THIN_STROKE_PIXELS_PER_SEC = 40;
@@ -34,25 +34,19 @@ export function SegmentCanvas({ bounds, children }: SegmentCanvasProps): ReactNo
   );
 }
 
-interface SegmentPathProps {
-  pathData: string;
-  intonation: Intonation | null;
-  scale: GraphScale;
-}
-
-export function SegmentPath({ pathData, intonation, scale }: SegmentPathProps): ReactNode {
-  const colors = useColors();
+export function getStrokeProps(
+  intonation: Intonation | null,
+  scale: GraphScale,
+  colors: Colors,
+): PathProps {
   const strokePixels = scale.pixelsPerSec < THIN_STROKE_PIXELS_PER_SEC ? 1.8 : 2.5;
-  return (
-    <Path
-      d={pathData}
-      stroke={colors[intonation === null ? 'textMuted' : INTONATION_COLORS[intonation]]}
-      strokeWidth={strokePixels * PATH_UNITS_PER_PIXEL}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      fill="none"
-    />
-  );
+  return {
+    stroke: colors[intonation === null ? 'textMuted' : INTONATION_COLORS[intonation]],
+    strokeWidth: strokePixels * PATH_UNITS_PER_PIXEL,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    fill: 'none',
+  };
 }
 
 interface SegmentLineProps {
@@ -64,15 +58,15 @@ export const SegmentLine = memo(function SegmentLine({
   segment,
   scale,
 }: SegmentLineProps): ReactNode {
+  const colors = useColors();
   const { bounds, paths } = buildSegmentShape(segment, scale);
   return (
     <SegmentCanvas bounds={bounds}>
       {Array.from(paths, ([intonation, pathData]) => (
-        <SegmentPath
+        <Path
           key={String(intonation)}
-          pathData={pathData}
-          intonation={intonation}
-          scale={scale}
+          d={pathData}
+          {...getStrokeProps(intonation, scale, colors)}
         />
       ))}
     </SegmentCanvas>

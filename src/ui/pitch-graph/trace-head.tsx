@@ -6,6 +6,8 @@ import type { GraphScale } from '../../core/graph/segment-shape';
 import type { TraceHead } from '../../core/graph/trace';
 import { CENTS_PER_SEMITONE, IN_TUNE_CENTS } from '../../core/music/tuning';
 import { compositedStyle } from '../compositing';
+import { mapSignal } from '../signals/signal';
+import { SignalTransform } from '../signals/signal-transform';
 import { RADIUS, useColors } from '../theme';
 import { LABEL_WIDTH } from './lanes';
 
@@ -18,11 +20,18 @@ export interface TraceHeadProps {
 
 export function VoiceDot({ store, scale, x }: TraceHeadProps & { x: number }): ReactNode {
   const colors = useColors();
-  const midi = useStore(store, (head) => head.voiceMidi);
-  if (midi === undefined) return null;
-  const transform = [{ translateX: x }, { translateY: -midi * scale.pixelsPerSemitone }];
+  const isSilent = useStore(store, (head) => head.voiceMidi === undefined);
+  if (isSilent) return null;
   return (
-    <View style={[styles.dot, compositedStyle, { transform, backgroundColor: colors.text }]} />
+    <SignalTransform
+      operation="translateY"
+      amount={mapSignal(store, ({ voiceMidi = 0 }) => -voiceMidi * scale.pixelsPerSemitone)}
+      style={[
+        styles.dot,
+        compositedStyle,
+        { left: x - DOT_SIZE / 2, backgroundColor: colors.text },
+      ]}
+    />
   );
 }
 
@@ -39,7 +48,6 @@ const styles = StyleSheet.create({
   band: { position: 'absolute', left: LABEL_WIDTH, right: 0, opacity: 0.3 },
   dot: {
     position: 'absolute',
-    left: -DOT_SIZE / 2,
     top: -DOT_SIZE / 2,
     width: DOT_SIZE,
     height: DOT_SIZE,

@@ -2,6 +2,8 @@ import { memo, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { fitPeaks } from '../../core/sound/waveform-peaks';
+import { mapSignal, type Signal } from '../signals/signal';
+import { SignalPath } from '../signals/signal-path';
 import type { Size } from '../use-layout-size';
 
 const BAR_WIDTH = 3;
@@ -51,3 +53,21 @@ export const WaveformBars = memo(function WaveformBars({
     </Svg>
   );
 });
+
+interface SignalWaveformBarsProps extends Size {
+  peaks: Signal<ArrayLike<number>>;
+  color: string;
+}
+
+export function SignalWaveformBars({ peaks, color, ...size }: SignalWaveformBarsProps): ReactNode {
+  return (
+    <Svg {...size}>
+      <SignalPath
+        pathData={mapSignal(peaks, (levels) => buildBarsPath(levels, size))}
+        stroke={color}
+        strokeWidth={BAR_WIDTH}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}

@@ -1,4 +1,4 @@
-import { type ComponentProps, memo, type ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { CaptionedNote } from './captioned-note';
 import { HoldRing } from './hold-ring';
@@ -6,15 +6,11 @@ import { ReadoutRow } from './readout-row';
 
 type NoteAndRingProps = ComponentProps<typeof CaptionedNote> & ComponentProps<typeof HoldRing>;
 
-export const NoteAndRing = memo(function NoteAndRing({
-  heldFrames,
-  goalSec,
-  ...noteProps
-}: NoteAndRingProps): ReactNode {
+export function NoteAndRing({ heldFrames, goalSec, ...noteProps }: NoteAndRingProps): ReactNode {
   return (
     <ReadoutRow>
       <CaptionedNote {...noteProps} />
       <HoldRing heldFrames={heldFrames} goalSec={goalSec} />
     </ReadoutRow>
   );
-});
+}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { clamp } from '../../core/math/numbers';
 import type { PitchFrame } from '../../core/pitch/pitch-frame';
@@ -8,11 +7,13 @@ import { convertSensitivityToRms } from '../../core/pitch/sensitivity';
 import { useRuntime } from '../../live/runtime-context';
 import { useSettings } from '../../live/storage/use-settings';
 import { getProgressAccessibilityProps } from '../../ui/progress-bar';
+import { mapSignal, useSignal } from '../../ui/signals/signal';
+import { SignalTransform } from '../../ui/signals/signal-transform';
 import { type ColorName, RADIUS, useColors } from '../../ui/theme';
 
 const METER_RANGE_DB = 60;
 
-/** The accessible value is coarse, so that most refreshes render only the fill. */
+/** The accessible value is coarse, so that most refreshes change only the fill. */
 const ACCESSIBLE_STEP_COUNT = 10;
 const VISIBLE_STEP_COUNT = 100;
 
@@ -26,29 +27,23 @@ function getLevelColor(frame: PitchFrame | null, silenceRms: number): ColorName 
   return frame.isClipping ? 'record' : 'inTune';
 }
 
-function useLevelFraction(stepCount: number): number {
-  const { readoutStore } = useRuntime().listening;
-  return useStore(readoutStore, ({ frame }) => getLevelFraction(frame?.rms ?? 0, stepCount));
-}
-
-function LevelFill({ silenceRms }: { silenceRms: number }): ReactNode {
-  const colors = useColors();
-  const { readoutStore } = useRuntime().listening;
-  const color = useStore(readoutStore, ({ frame }) => getLevelColor(frame, silenceRms));
-  const transform = [{ scaleX: useLevelFraction(VISIBLE_STEP_COUNT) }];
-  return <View style={[styles.fill, { transform, backgroundColor: colors[color] }]} />;
-}
-
 /** The input level in decibels, with a mark at the level below which sound counts as silence. */
 export function LevelMeter(): ReactNode {
   const colors = useColors();
   const silenceRms = convertSensitivityToRms(useSettings().sensitivity);
-  const fraction = useLevelFraction(ACCESSIBLE_STEP_COUNT);
+  const { readoutStore } = useRuntime().listening;
+  const rmsSignal = mapSignal(readoutStore, ({ frame }) => frame?.rms ?? 0);
+  const fraction = useSignal(rmsSignal, (rms) => getLevelFraction(rms, ACCESSIBLE_STEP_COUNT));
+  const color = useSignal(readoutStore, ({ frame }) => getLevelColor(frame, silenceRms));
   const left = `${100 * getLevelFraction(silenceRms, VISIBLE_STEP_COUNT)}%` as const;
   return (
     <View {...getProgressAccessibilityProps('Microphone level', fraction)} style={styles.meter}>
       <View style={[styles.track, { backgroundColor: colors.line }]}>
-        <LevelFill silenceRms={silenceRms} />
+        <SignalTransform
+          operation="scaleX"
+          amount={mapSignal(rmsSignal, (rms) => getLevelFraction(rms, VISIBLE_STEP_COUNT))}
+          style={[styles.fill, { backgroundColor: colors[color] }]}
+        />
       </View>
       <View style={[styles.gateMark, { left, backgroundColor: colors.text }]} />
     </View>

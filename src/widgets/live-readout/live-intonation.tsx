@@ -2,15 +2,24 @@ import type { ReactNode } from 'react';
 
 import { classifyIntonation, IN_TUNE_CENTS, type Intonation } from '../../core/music/tuning';
 import { formatCents } from '../../core/text/quantities';
-import { Text } from '../../ui/text';
-import { INTONATION_COLORS, type TextVariant } from '../../ui/theme';
-import { useLiveCents } from './use-live-pitch';
+import { mapSignal, useSignal } from '../../ui/signals/signal';
+import { SignalText } from '../../ui/signals/signal-text';
+import { type ColorName, INTONATION_COLORS, type TextVariant } from '../../ui/theme';
+import { useCentsSignal } from './use-live-pitch';
 
 export const INTONATION_LABELS: Record<Intonation, string> = {
   flat: 'Flat',
   'in-tune': 'In tune',
   sharp: 'Sharp',
 };
+
+export function getCentsColor(cents: number): ColorName {
+  return INTONATION_COLORS[classifyIntonation(cents, IN_TUNE_CENTS)];
+}
+
+function describeCents(cents: number): string {
+  return `${INTONATION_LABELS[classifyIntonation(cents, IN_TUNE_CENTS)]} · ${formatCents(cents)}`;
+}
 
 interface LiveIntonationProps {
   silenceText: string;
@@ -22,18 +31,12 @@ export function LiveIntonation({
   silenceText,
   variant = 'subheading',
 }: LiveIntonationProps): ReactNode {
-  const cents = useLiveCents();
-  if (cents === null) {
-    return (
-      <Text variant={variant} color="textMuted" align="center">
-        {silenceText}
-      </Text>
-    );
-  }
-  const intonation = classifyIntonation(cents, IN_TUNE_CENTS);
-  return (
-    <Text variant={variant} color={INTONATION_COLORS[intonation]} align="center">
-      {`${INTONATION_LABELS[intonation]} · ${formatCents(cents)}`}
-    </Text>
+  const centsSignal = useCentsSignal();
+  const color = useSignal(centsSignal, (cents) =>
+    cents === null ? 'textMuted' : getCentsColor(cents),
   );
+  const text = mapSignal(centsSignal, (cents) =>
+    cents === null ? silenceText : describeCents(cents),
+  );
+  return <SignalText text={text} variant={variant} color={color} align="center" />;
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { getGuidance } from '../../../core/exercises/guidance';
 import { DEFAULT_TOLERANCE_CENTS } from '../../../core/model/exercise-setups';
@@ -8,7 +7,8 @@ import { CENTS_PER_SEMITONE, classifyIntonation } from '../../../core/music/tuni
 import { formatCents, formatCount } from '../../../core/text/quantities';
 import { useRuntime } from '../../../live/runtime-context';
 import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { mapSignal, useSignal } from '../../../ui/signals/signal';
+import { SignalText } from '../../../ui/signals/signal-text';
 import { type ColorName, INTONATION_COLORS, type TextVariant } from '../../../ui/theme';
 import { useWindowLayout } from '../../../ui/use-window-layout';
 import { LevelMeter } from '../../../widgets/live-readout/level-meter';
@@ -29,16 +29,13 @@ function describeOffset(cents: number | null): { text: string; color: ColorName 
 }
 
 function GuideIntonation({ guide, variant }: { guide: Guide; variant: TextVariant }): ReactNode {
-  const cents = useStore(useRuntime().listening.readoutStore, ({ frame }) => {
+  const reading = mapSignal(useRuntime().listening.readoutStore, ({ frame }) => {
     const offset = frame?.pitch && guide.comparePitch(frame.pitch, frame.timeSec);
-    return offset ? Math.round(offset.cents) : null;
+    return describeOffset(offset ? Math.round(offset.cents) : null);
   });
-  const { text, color } = describeOffset(cents);
-  return (
-    <Text variant={variant} color={color} align="right">
-      {text}
-    </Text>
-  );
+  const color = useSignal(reading, (value) => value.color);
+  const text = mapSignal(reading, (value) => value.text);
+  return <SignalText text={text} variant={variant} color={color} align="right" />;
 }
 
 /** The sung note, its distance from the guide or else from the nearest note, and the volume. */
