@@ -25,6 +25,7 @@ function getPrompt(state: PitchMatchState): Prompt {
 
 export function MatchReadout({ match: { runner, setup } }: { match: PitchMatch }): ReactNode {
   const { store } = runner;
+  const phase = useStore(store, (state) => state.phase);
   const targetMidi = useStore(store, (state) =>
     state.phase === 'idle' ? setup.targetMidi : state.attempt.targetMidi,
   );
@@ -39,7 +40,7 @@ export function MatchReadout({ match: { runner, setup } }: { match: PitchMatch }
         heldFrames={mapSignal(store, getHeldFrames)}
         goalSec={MATCH_HOLD_SEC}
       />
-      <LivePrompt prompt={mapSignal(store, getPrompt)} />
+      <LivePrompt key={phase} prompt={mapSignal(store, getPrompt)} />
       <Announcement message={outcome} />
     </>
   );

@@ -67,7 +67,7 @@ export function ScaleLive({ runner }: ScaleRunnerProps): ReactNode {
         heldFrames={mapSignal(runner.store, getHeldFrames)}
         goalSec={SCALE_HOLD_SEC}
       />
-      <LivePrompt prompt={mapSignal(runner.store, getPrompt)} />
+      <LivePrompt key={index} prompt={mapSignal(runner.store, getPrompt)} />
       <Announcement message={index < notes.length ? HIT_MESSAGE : ''} />
       <View style={isLarge && styles.largeLadder}>
         <ScaleLadder

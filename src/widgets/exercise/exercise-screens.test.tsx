@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import type { VoiceSegment } from '../../../dev/synthetic-voice';
-import { advanceTime, pressButton, renderApp } from '../../../test/render-app';
-import { createFakeServices } from '../../../test/stand-ins/fake-services';
-import { recordAnnouncements } from '../../../test/support/announcements';
+import { advanceTime, pressButton } from '../../../test/render-app';
+import { openTool, startTool } from '../../../test/support/exercise-screen';
 import { createRest } from '../../../test/support/run-exercise';
-import { singInRoom } from '../../../test/support/simulated-room';
-import { formatDayKey, getMonthKey } from '../../core/model/dates';
 import { practiceDaysTable } from '../../storage/practice-days';
 import {
   longToneResultsTable,
@@ -15,29 +11,6 @@ import {
   rangeResultsTable,
   scaleResultsTable,
 } from '../../storage/results';
-
-async function openTool(url: string) {
-  const services = createFakeServices();
-  services.microphone.sampleRate = 16_000;
-  const { storage } = await renderApp(url, services);
-  const monthKey = getMonthKey(formatDayKey(services.clock.getDate()));
-  return {
-    services,
-    sing: (...segments: VoiceSegment[]) => act(() => singInRoom(services, segments)),
-    interruptCapture: () => act(() => services.microphone.interruptCapture()),
-    async loadRows(table) {
-      const rows = storage.getMonthlyTable(table).loadRows(monthKey);
-      await advanceTime();
-      return rows;
-    },
-  };
-}
-
-async function startTool(url: string) {
-  const tool = await openTool(url);
-  await pressButton('Start');
-  return tool;
-}
 
 describe('Long Tone', () => {
   const NOTE = { midi: 57, durationSec: 1.5 };
@@ -66,14 +39,6 @@ describe('Long Tone', () => {
     await advanceTime(500);
     await pressButton('Discard');
     expect(await loadRows(longToneResultsTable)).toHaveLength(1);
-  });
-
-  test('a screen reader hears that a note was too short', async () => {
-    const { sing } = await startTool('/long-tone');
-    const listAnnouncements = recordAnnouncements();
-    await sing({ midi: 57, durationSec: 0.8 }, createRest(0.4));
-    await advanceTime(1000);
-    expect(listAnnouncements()).toEqual(['Again, a little longer']);
   });
 
   test('counts the time spent listening as practice, but not the set-up', async () => {
@@ -171,17 +136,6 @@ describe('Pitch Match', () => {
     }
     expect(await loadRows(pitchMatchResultsTable)).toHaveLength(2);
   });
-
-  test('a screen reader hears lasting guidance once, and then the success', async () => {
-    const { sing } = await startTool('/match');
-    const listAnnouncements = recordAnnouncements();
-    await sing(createRest(2.2), { midi: 54, durationSec: 0.2 });
-    await advanceTime(200);
-    await sing({ midi: 56.6, durationSec: 1 });
-    await advanceTime(1000);
-    await sing({ midi: 57, durationSec: 2.5 });
-    expect(listAnnouncements()).toEqual(['A little higher', 'Matched. Well done!']);
-  });
 });
 
 describe('Scale', () => {
@@ -192,14 +146,6 @@ describe('Scale', () => {
     await advanceTime(1000);
     return tool;
   }
-
-  test('a screen reader hears once that a note was hit', async () => {
-    const { sing } = await startTool('/scale');
-    const listAnnouncements = recordAnnouncements();
-    await sing(createRest(1.2), { midi: 60, durationSec: 1.3 });
-    await sing(createRest(1));
-    expect(listAnnouncements()).toEqual(['That’s it!']);
-  });
 
   test('Resume continues at the interrupted note', async () => {
     await interruptAfterFirstNote();

@@ -39,7 +39,10 @@ export const PromptText = memo(function PromptText({
   );
 });
 
-/** A `PromptText` that follows the voice, and is spoken by a screen reader. */
+/**
+ * A `PromptText` that follows the voice. A screen reader does not repeat it, so the caller changes
+ * its `key` for each attempt.
+ */
 export function LivePrompt({ prompt }: { prompt: Signal<Prompt> }): ReactNode {
   const layout = usePromptLayout();
   const color = useSignal(prompt, (value) => value.color);
