@@ -93,3 +93,9 @@ test.each([
   const { segments } = createContent(midis);
   expect(exceedsSustainedRange(segments.at(-1), segments.slice(0, -1))).toBe(expected);
 });
+
+test('a pan while zoomed out settles in one fit', () => {
+  const wideViewport = fitViewport(INITIAL_VIEWPORT, createContent([57, 72]));
+  const pannedViewport = fitViewport(wideViewport, createContent([45]));
+  expect(fitViewport(pannedViewport, createContent([45]))).toBe(pannedViewport);
+});

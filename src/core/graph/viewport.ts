@@ -124,5 +124,9 @@ export function fitViewport(viewport: Viewport, content: GraphContent): Viewport
   }
   // Both edges fall between two lanes, so that no label is cut.
   const lowMidi = Math.floor(centerMidi - span / 2) + 0.5;
-  return { lowMidi, highMidi: lowMidi + span };
+  return {
+    lowMidi,
+    highMidi: lowMidi + span,
+    oversizedSinceSec: preferredSpan < span ? content.timeSec : undefined,
+  };
 }
